@@ -1,0 +1,1 @@
+export const COINS_PER_USD = 100;

@@ -1,0 +1,18 @@
+import {
+  getCountryCallingCode,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
+import { normalizeIdentifier } from './text.js';
+
+/** Returns `text` in E.164 format, or null if it is invalid. `countryCode` applies to national numbers. */
+export function normalizePhoneNumber(text, countryCode) {
+  const phoneNumber = parsePhoneNumberFromString(
+    normalizeIdentifier(text),
+    countryCode,
+  );
+  return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
+export function getCallingCode(countryCode) {
+  return `+${getCountryCallingCode(countryCode)}`;
+}

@@ -1,0 +1,25 @@
+import { EventEmitter } from 'node:events';
+
+/** Collects the emails and text messages that the server sends. Emits `message` for each. */
+export class Inbox extends EventEmitter {
+  messages = [];
+
+  addMessage({ channel, to, subject, text }) {
+    const message = {
+      channel,
+      to,
+      subject,
+      text,
+      code: text.match(/\b\d{6}\b/)?.[0],
+      receivedAt: new Date(),
+    };
+    this.messages.push(message);
+    this.emit('message', message);
+  }
+
+  getLatestCode(destination) {
+    return this.messages.findLast(
+      message => message.to === destination && message.code,
+    )?.code;
+  }
+}

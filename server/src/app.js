@@ -1,0 +1,65 @@
+import { fileURLToPath } from 'node:url';
+import autoload from '@fastify/autoload';
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { LOG_SERIALIZERS } from './lib/logging.js';
+import authentication from './plugins/authentication.js';
+import errorHandling from './plugins/errorHandling.js';
+import openApi from './plugins/openApi.js';
+import rateLimits from './plugins/rateLimits.js';
+import realtime from './plugins/realtime.js';
+import validation from './plugins/validation.js';
+
+const MAX_BODY_BYTES = 512 * 1024;
+
+/** Builds the HTTP and Socket.IO server without listening. `logStream` defaults to standard output. */
+export async function buildApp({
+  config,
+  db,
+  clock,
+  mailer,
+  smsSender,
+  logStream,
+}) {
+  const app = Fastify({
+    logger: {
+      level: config.LOG_LEVEL,
+      serializers: LOG_SERIALIZERS,
+      stream: logStream,
+    },
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: config.TRUSTED_PROXIES,
+  });
+
+  // The first argument of every service function.
+  app.decorate('context', {
+    config,
+    db,
+    clock,
+    mailer,
+    smsSender,
+    log: app.log,
+    // Role name to the function that creates the role's profile record.
+    roleInitializers: new Map(),
+  });
+  // Idempotent functions of the context, which the worker runs every minute.
+  app.decorate('periodicTasks', []);
+
+  await app.register(helmet);
+  await app.register(etag, { weak: true });
+  await app.register(compress, { globalDecompression: false });
+  await app.register(errorHandling);
+  await app.register(validation);
+  await app.register(authentication);
+  await app.register(rateLimits);
+  await app.register(openApi);
+  await app.register(realtime);
+  await app.register(autoload, {
+    dir: fileURLToPath(new URL('modules', import.meta.url)),
+    matchFilter: /index\.js$/,
+    dirNameRoutePrefix: false,
+  });
+  return app;
+}

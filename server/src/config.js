@@ -1,0 +1,62 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { StartupError } from './lib/errors.js';
+
+function createIntegerSchema(defaultValue, minimum = 0) {
+  return z.coerce.number().int().min(minimum).default(defaultValue);
+}
+
+const configSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  AUTH_SECRET: z.string().min(32),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform(url => url.replace(/\/+$/, '')),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  STUN_URL: z.string().regex(/^stuns?:\S+$/, 'expected stun:host:port'),
+  MEDIA_DIRECTORY: z.string().transform(directory => path.resolve(directory)),
+  SMS_SENDER_MODULE: z.string().optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  DATABASE_POOL_SIZE: createIntegerSchema(10, 2),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  USER_REQUESTS_PER_MINUTE: createIntegerSchema(600, 1),
+  IP_REQUESTS_PER_MINUTE: createIntegerSchema(6000, 1),
+  REFERRAL_REWARD_COINS: createIntegerSchema(100),
+});
+
+function parseEnvironment(schema, environment) {
+  const entries = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const variables = Object.fromEntries(entries);
+  const result = schema.safeParse(variables);
+  if (!result.success) {
+    const messages = result.error.issues.map(({ path: [name], message }) =>
+      variables[name]
+        ? `${name} is invalid (${message})`
+        : `${name} is required`,
+    );
+    throw new StartupError(`Invalid configuration: ${messages.join('; ')}`);
+  }
+  return result.data;
+}
+
+export function loadConfig(environment) {
+  return parseEnvironment(configSchema, environment);
+}
+
+/** For commands that need only the database. */
+export function loadDatabaseUrl(environment) {
+  return parseEnvironment(
+    configSchema.pick({ DATABASE_URL: true }),
+    environment,
+  ).DATABASE_URL;
+}

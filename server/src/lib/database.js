@@ -1,0 +1,85 @@
+import { fileURLToPath } from 'node:url';
+import knex from 'knex';
+import knexStringcase from 'knex-stringcase';
+import pg from 'pg';
+import { StartupError } from './errors.js';
+
+const MIGRATION_DIRECTORY = fileURLToPath(
+  new URL('../../migrations', import.meta.url),
+);
+
+// Input limits keep every bigint below Number.MAX_SAFE_INTEGER.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+// The default parser returns local midnight, which is the previous UTC date east of Greenwich.
+pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
+
+/** Returns a knex instance that maps camelCase identifiers to snake_case, except inside raw SQL. */
+export async function connectDatabase(databaseUrl, poolSize = 10) {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10000,
+  });
+  try {
+    await client.connect();
+  } catch (error) {
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at DATABASE_URL (${client.host}:${client.port}): ${error.message || error.code}`,
+    );
+  }
+  await client.end();
+
+  return knex({
+    client: 'pg',
+    connection: databaseUrl,
+    pool: { min: 0, max: poolSize },
+    migrations: { directory: MIGRATION_DIRECTORY },
+    // Keeps bound values, which may be personal data, out of error messages and logs.
+    compileSqlOnError: false,
+    ...knexStringcase(),
+  });
+}
+
+/** Calls `callback` once `trx` has committed, and never after a rollback. */
+export function runAfterCommit(trx, callback) {
+  // The caller of db.transaction receives the rejection.
+  trx.executionPromise.then(callback, () => {});
+}
+
+/** Replaces knex's pluck, which yields undefined for a camelCase column under knex-stringcase. */
+export async function fetchColumnValues(query, column) {
+  const rows = await query.select({ value: column });
+  return rows.map(row => row.value);
+}
+
+export async function countRows(query) {
+  const { count } = await query.count().first();
+  return count;
+}
+
+/** Returns `{ [value]: rowCount }` for each value of `column` that occurs in `query`. */
+export async function countRowsByColumn(query, column) {
+  const rows = await query.select({ value: column }).count().groupBy(column);
+  return Object.fromEntries(rows.map(row => [row.value, row.count]));
+}
+
+/**
+ * Inserts `values` unless a row with the same `ownerColumn` and `idempotencyKey` exists.
+ * `table` needs a unique index on those two columns. Returns `{ row, isNew }`.
+ */
+export async function insertIdempotently(trx, { table, ownerColumn, values }) {
+  const [insertedRow] = await trx(table)
+    .insert(values)
+    .onConflict([ownerColumn, 'idempotencyKey'])
+    .ignore()
+    .returning('*');
+  if (insertedRow) {
+    return { row: insertedRow, isNew: true };
+  }
+  const row = await trx(table)
+    .where({
+      [ownerColumn]: values[ownerColumn],
+      idempotencyKey: values.idempotencyKey,
+    })
+    .first();
+  return { row, isNew: false };
+}

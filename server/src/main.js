@@ -1,0 +1,65 @@
+import { pathToFileURL } from 'node:url';
+import closeWithGrace from 'close-with-grace';
+import { buildApp } from './app.js';
+import { loadConfig } from './config.js';
+import { runCommand } from './lib/command.js';
+import { connectDatabase } from './lib/database.js';
+import { StartupError } from './lib/errors.js';
+import { createMailer } from './lib/mailer.js';
+import { systemClock } from './lib/time.js';
+import { startWorker } from './worker.js';
+
+/** Returns the default export of the module that `config[variableName]` names, or null if it is unset. */
+async function loadAdapter(config, variableName) {
+  const modulePath = config[variableName];
+  if (!modulePath) {
+    return null;
+  }
+  const adapterModule = await import(pathToFileURL(modulePath)).catch(error => {
+    throw new StartupError(`Cannot load ${variableName}: ${error.message}`);
+  });
+  if (!adapterModule.default) {
+    throw new StartupError(
+      `${variableName} (${modulePath}) has no default export`,
+    );
+  }
+  return adapterModule.default;
+}
+
+async function assertMigrated(db) {
+  const [, pendingMigrations] = await db.migrate.list();
+  if (pendingMigrations.length > 0) {
+    throw new StartupError(
+      `The database at DATABASE_URL has ${pendingMigrations.length} pending migrations: run "npm run migrate"`,
+    );
+  }
+}
+
+async function main() {
+  const config = loadConfig(process.env);
+  const db = await connectDatabase(
+    config.DATABASE_URL,
+    config.DATABASE_POOL_SIZE,
+  );
+  await assertMigrated(db);
+  const app = await buildApp({
+    config,
+    db,
+    clock: systemClock,
+    mailer: createMailer(config),
+    smsSender: await loadAdapter(config, 'SMS_SENDER_MODULE'),
+  });
+  const worker = await startWorker(app);
+
+  closeWithGrace({ logger: app.log }, async ({ err: error }) => {
+    if (error) {
+      app.log.error({ err: error }, 'Stopping after an uncaught error');
+    }
+    await worker.stop();
+    await app.close();
+    await db.destroy();
+  });
+  await app.listen({ host: config.HOST, port: config.PORT });
+}
+
+await runCommand(main);

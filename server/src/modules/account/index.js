@@ -1,0 +1,5 @@
+import { registerAccountRoutes } from './routes.js';
+
+export default async function registerAccountModule(app) {
+  registerAccountRoutes(app);
+}

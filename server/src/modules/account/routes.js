@@ -1,0 +1,61 @@
+import { profileUpdateSchema } from '@dandali/common/profile.js';
+import { z } from 'zod';
+import { enableRole, getAccount, updateProfile } from './service.js';
+
+const accountSchema = z.object({
+  id: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  name: z.string().nullable(),
+  country: z.string().nullable(),
+  dob: z.string().nullable(),
+  avatarUrl: z.string().nullable(),
+  headline: z.string(),
+  bio: z.string(),
+  skills: z.array(z.string()),
+  roles: z.array(z.string()),
+  referralCode: z.string(),
+  isProfileComplete: z.boolean(),
+  coinBalance: z.int(),
+  unreadNotificationCount: z.int(),
+  createdAt: z.date(),
+});
+
+export function registerAccountRoutes(app) {
+  const { context } = app;
+  const response = { 200: accountSchema };
+
+  app.get(
+    '/me',
+    { config: { allowsIncompleteProfile: true }, schema: { response } },
+    request => getAccount(context, { userId: request.user.id }),
+  );
+
+  app.patch(
+    '/me',
+    {
+      config: { allowsIncompleteProfile: true },
+      schema: { body: profileUpdateSchema, response },
+    },
+    request =>
+      updateProfile(context, {
+        userId: request.user.id,
+        changes: request.body,
+      }),
+  );
+
+  app.put(
+    '/me/roles/:role',
+    {
+      schema: {
+        params: z.object({ role: z.string().regex(/^[a-z]+$/) }),
+        response,
+      },
+    },
+    request =>
+      enableRole(context, {
+        userId: request.user.id,
+        role: request.params.role,
+      }),
+  );
+}

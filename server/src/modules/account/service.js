@@ -1,0 +1,89 @@
+import {
+  hasMinimumAge,
+  MINIMUM_AGE,
+  profileSetupSchema,
+} from '@dandali/common/profile.js';
+import { BusinessRuleError, ForbiddenError } from '../../lib/errors.js';
+import { validateInput } from '../../lib/validation.js';
+import { resolveOwnMediaId } from '../media/service.js';
+import { getImageUrl } from '../media/urls.js';
+import { countUnreadNotifications } from '../notifications/service.js';
+import { rewardReferrer } from '../referrals/service.js';
+import { addUserRole, findUser, lockUser } from '../users/queries.js';
+import { buildEditedModerationStatus } from '../visibility/filter.js';
+import { getCoinBalance } from '../wallet/ledger.js';
+
+export async function getAccount({ db }, { userId }) {
+  const [user, coinBalance, unreadNotificationCount] = await Promise.all([
+    findUser(db, userId),
+    getCoinBalance(db, userId),
+    countUnreadNotifications(db, userId),
+  ]);
+  return {
+    ...user,
+    avatarUrl: getImageUrl(user.avatarId),
+    isProfileComplete: user.profileCompletedAt !== null,
+    coinBalance,
+    unreadNotificationCount,
+  };
+}
+
+async function completeProfile(context, trx, { user, changes }) {
+  const { error } = validateInput(profileSetupSchema, changes);
+  if (error) {
+    throw error;
+  }
+  await trx('users')
+    .where({ id: user.id })
+    .update({ profileCompletedAt: context.clock.getCurrentTime() });
+  await rewardReferrer(context, trx, user);
+}
+
+export async function updateProfile(
+  context,
+  { userId, changes: { avatarUrl, ...changes } },
+) {
+  const { db, clock } = context;
+  if (changes.dob && !hasMinimumAge(changes.dob, clock.getCurrentTime())) {
+    throw new BusinessRuleError(
+      'UNDER_MINIMUM_AGE',
+      `dob gives an age below ${MINIMUM_AGE}`,
+      { minimumAge: MINIMUM_AGE },
+    );
+  }
+  await db.transaction(async trx => {
+    const user = await lockUser(trx, userId);
+    const avatarId = await resolveOwnMediaId(trx, {
+      ownerId: userId,
+      kind: 'image',
+      url: avatarUrl,
+    });
+    await trx('users')
+      .where({ id: userId })
+      .update({
+        ...changes,
+        avatarId,
+        moderationStatus: buildEditedModerationStatus(trx),
+      });
+    if (!user.profileCompletedAt) {
+      await completeProfile(context, trx, { user, changes });
+    }
+  });
+  return getAccount(context, { userId });
+}
+
+export async function enableRole(context, { userId, role }) {
+  const initializeRole = context.roleInitializers.get(role);
+  if (!initializeRole) {
+    throw new ForbiddenError(
+      'ROLE_NOT_AVAILABLE',
+      `Members cannot enable the role ${role}`,
+    );
+  }
+  await context.db.transaction(async trx => {
+    if (await addUserRole(trx, { userId, role })) {
+      await initializeRole(context, trx, await findUser(trx, userId));
+    }
+  });
+  return getAccount(context, { userId });
+}

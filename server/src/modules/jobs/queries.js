@@ -1,0 +1,76 @@
+import { NotFoundError } from '../../lib/errors.js';
+import { buildSearchVector } from '../../lib/search.js';
+import { joinAuthor } from '../users/authors.js';
+import { applyVisibilityFilter } from '../visibility/filter.js';
+
+export const JOB_ORDER = { sortColumn: 'jobs.createdAt', idColumn: 'jobs.id' };
+
+export function buildJobSearchVector(
+  { title, skills, description },
+  companyName,
+) {
+  return buildSearchVector([title, companyName, ...skills, description]);
+}
+
+/** Selects the input of `serializeCompany`. `query` must include the jobs table. */
+export function joinCompany(query) {
+  query
+    .join('employerProfiles', 'employerProfiles.userId', 'jobs.employerId')
+    .select('employerProfiles.companyName', 'employerProfiles.logoId')
+    .modify(joinAuthor, 'jobs.employerId', 'employer');
+}
+
+export function selectVisibleJobs(db, viewerId) {
+  return db('jobs')
+    .select(
+      'jobs.id',
+      'jobs.employerId',
+      'jobs.title',
+      'jobs.type',
+      'jobs.remote',
+      'jobs.country',
+    )
+    .select('jobs.salaryText', 'jobs.skills', 'jobs.status', 'jobs.createdAt')
+    .modify(applyVisibilityFilter, {
+      viewerId,
+      table: 'jobs',
+      authorColumn: 'employerId',
+    });
+}
+
+export function selectJobsWithViewerState(db, viewerId) {
+  return selectVisibleJobs(db, viewerId)
+    .modify(joinCompany)
+    .leftJoin('savedJobs', join =>
+      join
+        .on('savedJobs.jobId', 'jobs.id')
+        .andOnVal('savedJobs.userId', viewerId),
+    )
+    .leftJoin('applications', join =>
+      join
+        .on('applications.jobId', 'jobs.id')
+        .andOnVal('applications.userId', viewerId),
+    )
+    .select({
+      isSaved: db.raw('saved_jobs.job_id IS NOT NULL'),
+      applicationId: 'applications.id',
+      applicationStatus: 'applications.status',
+    });
+}
+
+/** A correlated subquery on the jobs table of the enclosing query. */
+export function selectApplicantCount(db) {
+  return db('applications')
+    .count()
+    .where('applications.jobId', db.ref('jobs.id'))
+    .whereNot('applications.status', 'withdrawn');
+}
+
+/** Returns the row of `query` with id `jobId`, or throws NotFoundError. */
+export async function fetchJob(query, jobId) {
+  const job = await query.where('jobs.id', jobId).first();
+  if (!job) {
+    throw new NotFoundError(`Job ${jobId} not found`);
+  }
+  return job;
+}

@@ -1,0 +1,65 @@
+import { fetchPage } from '../../lib/pagination.js';
+import { applySearchFilter } from '../../lib/search.js';
+import { findUser } from '../users/queries.js';
+import {
+  fetchJob,
+  JOB_ORDER,
+  selectApplicantCount,
+  selectJobsWithViewerState,
+  selectVisibleJobs,
+} from './queries.js';
+import { getSkillKey, serializeJob } from './serializers.js';
+
+async function getSkillKeys(db, userId) {
+  const { skills } = await findUser(db, userId);
+  return new Set(skills.map(getSkillKey));
+}
+
+/** `filters` holds equality conditions on columns of the jobs table. The saved list includes closed jobs. */
+export async function listJobs(
+  { db },
+  { viewerId, cursor, q: searchText, saved: isSavedOnly, ...filters },
+) {
+  const query = selectJobsWithViewerState(db, viewerId).modify(
+    applySearchFilter,
+    'jobs.searchVector',
+    searchText,
+  );
+  if (isSavedOnly) {
+    query.whereNotNull('savedJobs.jobId');
+  } else {
+    query.where('jobs.status', 'open');
+  }
+  for (const [column, value] of Object.entries(filters)) {
+    query.where(`jobs.${column}`, value);
+  }
+  const skillKeys = await getSkillKeys(db, viewerId);
+  return fetchPage(query, {
+    ...JOB_ORDER,
+    cursor,
+    serializeRow: row => serializeJob(row, skillKeys),
+  });
+}
+
+export async function getJob({ db }, { viewerId, jobId }) {
+  const query = selectJobsWithViewerState(db, viewerId).select(
+    'jobs.description',
+    { applicantCount: selectApplicantCount(db) },
+  );
+  const [job, skillKeys] = await Promise.all([
+    fetchJob(query, jobId),
+    getSkillKeys(db, viewerId),
+  ]);
+  return serializeJob(job, skillKeys);
+}
+
+export async function addSavedJob({ db }, { userId, jobId }) {
+  await fetchJob(selectVisibleJobs(db, userId), jobId);
+  await db('savedJobs').insert({ userId, jobId }).onConflict().ignore();
+  return { isSaved: true };
+}
+
+export async function removeSavedJob({ db }, { userId, jobId }) {
+  await db('savedJobs').where({ userId, jobId }).delete();
+  return { isSaved: false };
+}

@@ -1,0 +1,8 @@
+import path from 'node:path';
+
+export const DOCUMENT_FILE_NAME = 'document.pdf';
+
+/** Each upload has a directory that holds all of its files. The prefix bounds the entries per directory. */
+export function getMediaDirectory(config, mediaId) {
+  return path.join(config.MEDIA_DIRECTORY, mediaId.slice(0, 2), mediaId);
+}
