@@ -16,3 +16,8 @@ export function normalizePhoneNumber(text, countryCode) {
 export function getCallingCode(countryCode) {
   return `+${getCountryCallingCode(countryCode)}`;
 }
+
+/** Formats an E.164 number for reading: "+234 803 000 0042". */
+export function formatPhoneNumber(e164Number) {
+  return parsePhoneNumberFromString(e164Number).formatInternational();
+}

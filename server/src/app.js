@@ -47,6 +47,11 @@ export async function buildApp({
   // Idempotent functions of the context, which the worker runs every minute.
   app.decorate('periodicTasks', []);
 
+  // A connection that is busy when closing starts would otherwise stay open for the whole keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
+
   await app.register(helmet);
   await app.register(etag, { weak: true });
   await app.register(compress, { globalDecompression: false });

@@ -66,12 +66,10 @@ async function rotateRefreshToken(context, trx, tokenHash) {
     await revokeSessions(context, trx, { id: session.id });
     return null;
   }
-  await trx('sessions')
-    .where({ id: session.id })
-    .update({
-      lastUsedTokenHash: tokenHash,
-      refreshedAt: clock.getCurrentTime(),
-    });
+  await trx('sessions').where({ id: session.id }).update({
+    lastUsedTokenHash: tokenHash,
+    refreshedAt: clock.getCurrentTime(),
+  });
   return issueTokens(context, trx, {
     sessionId: session.id,
     parentTokenHash: tokenHash,

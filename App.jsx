@@ -1,0 +1,33 @@
+import './src/locales';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from './src/components/overlays/OverlayHost';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { DeviceProvider } from './src/providers/DeviceProvider';
+import { SessionProvider } from './src/providers/SessionProvider';
+import { ThemeProvider } from './src/providers/ThemeProvider';
+
+/** `deviceAdapters` supplies everything that needs native code; `src/native/index.js` lists its members. */
+export function App({ deviceAdapters, apiUrl }) {
+  return (
+    <SafeAreaProvider>
+      <DeviceProvider deviceAdapters={deviceAdapters}>
+        <SessionProvider apiUrl={apiUrl}>
+          <GestureHandlerRootView style={styles.root}>
+            <KeyboardProvider>
+              <ThemeProvider>
+                <OverlayHost>
+                  <RootNavigator />
+                </OverlayHost>
+              </ThemeProvider>
+            </KeyboardProvider>
+          </GestureHandlerRootView>
+        </SessionProvider>
+      </DeviceProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,41 @@
+import { clearAccountStorage } from './accountStorage';
+import { useApi } from './context';
+import { useApiMutation, useApiQuery } from './hooks';
+import { getDeviceId } from './sessionStore';
+
+const SIGN_OUT_TIMEOUT_MS = 5000;
+
+export function useServerConfig() {
+  return useApiQuery({ queryKey: ['config'], path: '/config' });
+}
+
+export function useRequestCode() {
+  return useApiMutation({
+    sendRequest: (client, destination) =>
+      client.post('/auth/request-code', destination),
+  });
+}
+
+export function useVerifyCode() {
+  const { sessionStore } = useApi();
+  return useApiMutation({
+    sendRequest: async (client, values) =>
+      client.post('/auth/verify', { ...values, deviceId: await getDeviceId() }),
+    onSuccess: session => sessionStore.setSession(session),
+  });
+}
+
+export function useSignOut() {
+  const { sessionStore } = useApi();
+  return useApiMutation({
+    async sendRequest(client) {
+      const { userId } = sessionStore.getSession();
+      // Sign-out must work offline, for example before handing over a shared phone. The tokens are erased either way.
+      await Promise.allSettled([
+        client.post('/auth/sign-out', {}, { timeout: SIGN_OUT_TIMEOUT_MS }),
+      ]);
+      await sessionStore.setSession(null);
+      await clearAccountStorage(userId);
+    },
+  });
+}

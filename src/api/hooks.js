@@ -1,0 +1,126 @@
+import {
+  hashKey,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { nanoid } from 'nanoid/non-secure';
+import { useState } from 'react';
+import { useApi } from './context';
+
+/** Fetches `path`. `params` become the query string and the last element of the query key. */
+export function useApiQuery({ queryKey, path, params = {}, ...options }) {
+  const { client } = useApi();
+  return useQuery({
+    queryKey: [...queryKey, params],
+    queryFn: ({ signal }) => client.get(path, { params, signal }),
+    ...options,
+  });
+}
+
+/** Fetches an `{ items, nextCursor }` list page by page. Pass the result to `PagedList`. */
+export function usePagedQuery({ queryKey, path, params = {}, ...options }) {
+  const { client } = useApi();
+  const queryClient = useQueryClient();
+  const fullQueryKey = [...queryKey, params];
+  const {
+    data,
+    dataUpdatedAt,
+    error,
+    isPaused,
+    isFetching,
+    hasNextPage,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    fetchNextPage,
+    refetch,
+  } = useInfiniteQuery({
+    queryKey: fullQueryKey,
+    queryFn: ({ pageParam, signal }) =>
+      client.get(path, { params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    ...options,
+  });
+
+  // A plain refetch would download every loaded page again.
+  function refetchFirstPage() {
+    queryClient.setQueryData(
+      fullQueryKey,
+      current =>
+        current && { pages: current.pages.slice(0, 1), pageParams: [null] },
+      { updatedAt: dataUpdatedAt },
+    );
+    return refetch();
+  }
+
+  return {
+    queryHash: hashKey(fullQueryKey),
+    data,
+    firstPage: data?.pages[0],
+    dataUpdatedAt,
+    error,
+    isPaused,
+    isFetching,
+    hasNextPage,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    fetchNextPage,
+    refetch: refetchFirstPage,
+  };
+}
+
+export function invalidateQueryKeys(queryClient, queryKeys) {
+  for (const queryKey of queryKeys) {
+    queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+/**
+ * Runs `sendRequest(client, variables)`, then invalidates `invalidatedKeys`. It does so after a failure too:
+ * a conflict means that the cache is stale, and a lost reply may hide a success.
+ */
+export function useApiMutation({
+  sendRequest,
+  invalidatedKeys = [],
+  ...options
+}) {
+  const { client } = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: variables => sendRequest(client, variables),
+    onSettled: () => invalidateQueryKeys(queryClient, invalidatedKeys),
+    ...options,
+  });
+}
+
+/** Merges `changes` into the item with `itemId` in every cached list and detail under `queryKey`. */
+export function updateCachedItem(queryClient, { queryKey, itemId, changes }) {
+  function updateItem(item) {
+    return item.id === itemId ? { ...item, ...changes } : item;
+  }
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const { data } = query.state;
+    // setState keeps the fetch time and staleness, which setQueryData would reset.
+    if (data?.pages) {
+      query.setState({
+        data: {
+          ...data,
+          pages: data.pages.map(page => ({
+            ...page,
+            items: page.items.map(updateItem),
+          })),
+        },
+      });
+    } else if (data?.id === itemId) {
+      query.setState({ data: updateItem(data) });
+    }
+  }
+}
+
+/** Returns a key that stays the same for every submission attempt of the calling form. */
+export function useIdempotencyKey() {
+  const [idempotencyKey] = useState(nanoid);
+  return idempotencyKey;
+}

@@ -1,0 +1,50 @@
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  updateCachedItem,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from './hooks';
+
+export const JOBS_KEY = ['jobs'];
+const JOB_LIST_KEY = [...JOBS_KEY, 'list'];
+
+export function useJobs(filters) {
+  const isUnfiltered = !Object.values(filters).some(Boolean);
+  return usePagedQuery({
+    queryKey: JOB_LIST_KEY,
+    path: '/jobs',
+    params: filters,
+    meta: { isPinned: isUnfiltered },
+  });
+}
+
+export function useJob(jobId) {
+  return useApiQuery({
+    queryKey: [...JOBS_KEY, 'detail', jobId],
+    path: `/jobs/${jobId}`,
+    enabled: Boolean(jobId),
+  });
+}
+
+export function useSetJobSaved() {
+  const queryClient = useQueryClient();
+  function setCachedValue(itemId, isSaved) {
+    updateCachedItem(queryClient, {
+      queryKey: JOBS_KEY,
+      itemId,
+      changes: { isSaved },
+    });
+  }
+  return useApiMutation({
+    sendRequest: (client, { jobId, isSaved }) =>
+      isSaved
+        ? client.put(`/me/saved-jobs/${jobId}`, {})
+        : client.delete(`/me/saved-jobs/${jobId}`),
+    // Requests of one scope are sent in order, so the last tap decides.
+    scope: { id: 'savedJobs' },
+    onMutate: ({ jobId, isSaved }) => setCachedValue(jobId, isSaved),
+    onError: (error, { jobId, isSaved }) => setCachedValue(jobId, !isSaved),
+    invalidatedKeys: [[...JOB_LIST_KEY, { saved: true }]],
+  });
+}

@@ -1,0 +1,99 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { RADIUS } from '../../assets/theme';
+import { useTheme } from '../../providers/ThemeProvider';
+import { Touchable } from '../controls/Touchable';
+import { Column } from '../layout/Flex';
+import { Icon, IconCircle } from './Icon';
+import { Text } from './Text';
+
+/** A row with an icon circle (or `leading`), a title and a subtitle. Other props go to Touchable. */
+export function ListRow({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  hasChevron = true,
+  ...props
+}) {
+  const Container = props.onPress ? Touchable : View;
+  return (
+    <Container style={styles.row} {...props}>
+      {icon ? <IconCircle name={icon} tone={tone} /> : leading}
+      <Column flex={1}>
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing}
+      {props.onPress && hasChevron ? <Icon name="chevron-right" /> : null}
+    </Container>
+  );
+}
+
+/** One row's part of a card, so that a virtualized list can look like a ListGroup. */
+export function GroupedItem({ isFirst, isLast, children }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.item,
+        isFirst && styles.firstItem,
+        isLast && styles.lastItem,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
+      {children}
+      {isLast ? null : <Divider bold style={styles.divider} />}
+    </View>
+  );
+}
+
+/** A card of rows with dividers between them. */
+export function ListGroup({ children }) {
+  const rows = Children.toArray(children);
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <GroupedItem
+          key={row.key}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+        >
+          {row}
+        </GroupedItem>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingVertical: 12,
+    paddingHorizontal: 14,
+  },
+  item: { borderLeftWidth: 1, borderRightWidth: 1 },
+  firstItem: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastItem: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  divider: { marginHorizontal: 14 },
+});

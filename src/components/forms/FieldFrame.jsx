@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CONTROL_HEIGHT, RADIUS } from '../../assets/theme';
+import { useTheme } from '../../providers/ThemeProvider';
+import { Text } from '../content/Text';
+import { Column, Row } from '../layout/Flex';
+
+/** Returns the style of the bordered box of an input or picker. */
+export function useInputBoxStyle({ hasError, isFocused }) {
+  const { colors } = useTheme();
+  return [
+    styles.box,
+    { backgroundColor: colors.surface, borderColor: colors.border },
+    isFocused && { borderColor: colors.primary },
+    hasError && { borderColor: colors.error },
+  ];
+}
+
+/** The label above a control and the error, hint or counter below it. */
+export function FieldFrame({
+  label,
+  isOptional,
+  error,
+  hint,
+  counter,
+  children,
+}) {
+  const { t } = useTranslation();
+  // react-hook-form reports the errors of array items as a sparse array.
+  const errorMessage = Array.isArray(error)
+    ? error.find(Boolean)?.message
+    : error?.message;
+  const message = errorMessage ?? hint;
+  return (
+    <Column gap={6}>
+      {label ? (
+        <Row justify="space-between">
+          <Text variant="label">{label}</Text>
+          {isOptional ? (
+            <Text variant="secondary">{t('forms.optional')}</Text>
+          ) : null}
+        </Row>
+      ) : null}
+      {children}
+      {message || counter ? (
+        <Row align="flex-start">
+          <Text
+            variant="secondary"
+            color={errorMessage ? 'error' : 'textSecondary'}
+            aria-live="polite"
+            style={styles.message}
+          >
+            {message}
+          </Text>
+          {counter}
+        </Row>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: 14,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.card,
+  },
+  message: { flex: 1 },
+});

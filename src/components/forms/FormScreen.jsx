@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PAGE_MARGIN } from '../../assets/theme';
+import { ActionBar } from '../layout/ActionBar';
+import { Header } from '../layout/Header';
+import { Screen, ScrollContent } from '../layout/Screen';
+import { hasContent, QueryFallback } from '../states/QueryFallback';
+import { FormSkeleton } from '../states/Skeleton';
+import { Form, FormError, SubmitButton } from './Form';
+import { useDiscardGuard } from './useDiscardGuard';
+
+// Leaves room below the focused input for its error message.
+const FOCUSED_INPUT_MARGIN = 36;
+
+/** A screen of fields with a submit button that stays above the keyboard. `footer` goes above the button. */
+export function FormScreen({
+  form,
+  title,
+  header = <Header title={title} />,
+  submitLabel,
+  footer,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const [actionBarHeight, setActionBarHeight] = useState(0);
+  useDiscardGuard(form);
+
+  const actionBar = (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <ActionBar
+        onLayout={event => setActionBarHeight(event.nativeEvent.layout.height)}
+      >
+        <FormError message={form.errorMessage ?? form.validationSummary} />
+        {footer}
+        <SubmitButton label={submitLabel} />
+      </ActionBar>
+    </KeyboardStickyView>
+  );
+  return (
+    <Form form={form}>
+      <Screen header={header} footer={actionBar}>
+        <KeyboardAwareScrollView
+          bottomOffset={actionBarHeight - insets.bottom + FOCUSED_INPUT_MARGIN}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      </Screen>
+    </Form>
+  );
+}
+
+/** Calls `renderEditor` once `query` has finished fetching, so that an edit never starts from outdated cached values. */
+export function EditorLoader({ query, title, renderEditor }) {
+  const [initialData, setInitialData] = useState(null);
+  if (initialData) {
+    return renderEditor(initialData);
+  }
+  if (
+    hasContent(query) &&
+    !query.isFetching &&
+    !query.isPaused &&
+    !query.error
+  ) {
+    setInitialData(query.data);
+  }
+  return (
+    <Screen header={<Header title={title} />}>
+      <ScrollContent>
+        <QueryFallback query={query} skeleton={<FormSkeleton />} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: 18,
+    paddingTop: 8,
+    paddingBottom: 24,
+    paddingHorizontal: PAGE_MARGIN,
+  },
+});

@@ -1,0 +1,23 @@
+import { Sheet } from '../overlays/Sheet';
+import { OfflineBanner } from '../states/OfflineBanner';
+import { Form, FormError, SubmitButton } from './Form';
+import { useDiscardGuard } from './useDiscardGuard';
+
+/** A sheet of fields. Closing it keeps the values, and leaving the screen asks before discarding them. */
+export function FormSheet({ form, submitLabel, children, ...sheetProps }) {
+  useDiscardGuard(form);
+  const footer = (
+    <>
+      <OfflineBanner isInline />
+      <FormError message={form.errorMessage} />
+      <SubmitButton label={submitLabel} />
+    </>
+  );
+  return (
+    <Form form={form}>
+      <Sheet footer={footer} {...sheetProps}>
+        {children}
+      </Sheet>
+    </Form>
+  );
+}

@@ -1,0 +1,59 @@
+export { Avatar, CompanyLogo } from './content/Avatar';
+export { Card } from './content/Card';
+export { CoinAmount, CoinIcon } from './content/Coin';
+export { DocumentRow } from './content/DocumentRow';
+export { FactList } from './content/FactList';
+export { Hero } from './content/Hero';
+export { Icon, IconCircle } from './content/Icon';
+export { GroupedItem, ListGroup, ListRow } from './content/ListRow';
+export { describeMember, MemberRow } from './content/MemberRow';
+export { Notice } from './content/Notice';
+export { Section } from './content/Section';
+export { StepTracker } from './content/StepTracker';
+export { Tag, TagList } from './content/Tag';
+export { Text } from './content/Text';
+export { Button } from './controls/Button';
+export {
+  ChipBar,
+  ChipTabs,
+  CountryChip,
+  SelectChip,
+  ToggleChip,
+} from './controls/Chip';
+export { IconButton } from './controls/IconButton';
+export { SearchField, useSearchText } from './controls/SearchField';
+export { SegmentedControl } from './controls/SegmentedControl';
+export { SwitchRow } from './controls/SwitchRow';
+export { Touchable } from './controls/Touchable';
+export { ChoiceField } from './forms/ChoiceField';
+export { DateField } from './forms/DateField';
+export { DocumentField } from './forms/DocumentField';
+export { Form, FormError, SubmitButton } from './forms/Form';
+export { EditorLoader, FormScreen } from './forms/FormScreen';
+export { FormSheet } from './forms/FormSheet';
+export { PhoneField } from './forms/PhoneField';
+export { PhotoField } from './forms/PhotoField';
+export { CountryField } from './forms/SelectField';
+export { SwitchField } from './forms/SwitchField';
+export { TagsField } from './forms/TagsField';
+export { TextField } from './forms/TextField';
+export { useApiForm } from './forms/useApiForm';
+export { useCloseWithToast } from './forms/useCloseWithToast';
+export { ActionBar } from './layout/ActionBar';
+export { DetailScreen } from './layout/DetailScreen';
+export { Column, Row } from './layout/Flex';
+export { Header } from './layout/Header';
+export { PagedList } from './layout/PagedList';
+export { RoleGate } from './layout/RoleGate';
+export { Screen, ScrollContent } from './layout/Screen';
+export { TabHeader } from './layout/TabHeader';
+export { ActionSheet } from './overlays/ActionSheet';
+export { useConfirm } from './overlays/OverlayHost';
+export { PickerSheet } from './overlays/PickerSheet';
+export { Sheet, useSheet } from './overlays/Sheet';
+export { showErrorToast, showToast } from './overlays/toast';
+export { usePermissionRequest } from './overlays/usePermissionRequest';
+export { EmptyState, NoResults } from './states/EmptyState';
+export { OfflineBanner } from './states/OfflineBanner';
+export { ErrorState, QueryFallback } from './states/QueryFallback';
+export { RowListSkeleton, Skeleton, SkeletonBlock } from './states/Skeleton';

@@ -1,0 +1,67 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useScrollToTop } from '@react-navigation/native';
+import { createContext, useContext, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CARD_GAP, PAGE_MARGIN } from '../../assets/theme';
+import { useTheme } from '../../providers/ThemeProvider';
+import { OfflineBanner } from '../states/OfflineBanner';
+
+const BottomInsetContext = createContext(0);
+
+/** Returns the padding that keeps the end of scrolling content clear of the system navigation bar. */
+export function useContentBottomPadding() {
+  return useContext(BottomInsetContext) + PAGE_MARGIN;
+}
+
+/** The frame of every screen. `query` tells the offline banner when the content was saved. */
+export function Screen({ header, footer, query, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: colors.background,
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {header}
+      <OfflineBanner savedAt={query?.dataUpdatedAt} />
+      <BottomInsetContext value={footer || hasTabBar ? 0 : insets.bottom}>
+        <View style={styles.fill}>{children}</View>
+      </BottomInsetContext>
+      {footer}
+    </View>
+  );
+}
+
+/** A scrolling column with the page margins. */
+export function ScrollContent(props) {
+  const scrollRef = useRef(null);
+  const paddingBottom = useContentBottomPadding();
+  useScrollToTop(scrollRef);
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: CARD_GAP,
+    paddingTop: 4,
+    paddingHorizontal: PAGE_MARGIN,
+  },
+});

@@ -1,0 +1,43 @@
+import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
+import { createContext, useCallback, useContext, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { ConfirmDialog } from './ConfirmDialog';
+import { ToastHost } from './ToastHost';
+
+const ConfirmContext = createContext(null);
+
+/**
+ * Returns `confirm({ title, message, confirmLabel, cancelLabel?, isDestructive? })`,
+ * which shows a dialog and resolves with true if the member confirms.
+ */
+export function useConfirm() {
+  return useContext(ConfirmContext);
+}
+
+/** Renders dialogs and toasts in a native layer above any open sheet. */
+export function OverlayHost({ children }) {
+  const [dialog, setDialog] = useState(null);
+
+  const confirm = useCallback(options => {
+    // The keyboard is drawn above the overlay and would cover the dialog.
+    Keyboard.dismiss();
+    return new Promise(resolve => setDialog({ options, resolve }));
+  }, []);
+
+  function handleClose(isConfirmed) {
+    setDialog(null);
+    dialog.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      <TrueSheetOverlay>
+        {dialog ? (
+          <ConfirmDialog {...dialog.options} onClose={handleClose} />
+        ) : null}
+        <ToastHost />
+      </TrueSheetOverlay>
+    </ConfirmContext>
+  );
+}

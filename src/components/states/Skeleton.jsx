@@ -1,0 +1,136 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { CARD_GAP, RADIUS } from '../../assets/theme';
+import { useTheme } from '../../providers/ThemeProvider';
+import { Card } from '../content/Card';
+import { Column, Row } from '../layout/Flex';
+
+const PULSE_DURATION_MS = 800;
+const PLACEHOLDER_INDEXES = [0, 1, 2, 3, 4];
+
+/** Pulses its SkeletonBlock children. Reanimated skips the animation under the reduced motion setting. */
+export function Skeleton({ children }) {
+  const { t } = useTranslation();
+  const opacity = useSharedValue(0.55);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(
+      withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true),
+    );
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('states.loading')}
+      style={[styles.skeleton, animatedStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+export function SkeletonBlock({
+  width = '100%',
+  height = 12,
+  borderRadius = RADIUS.card,
+}) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{ width, height, borderRadius, backgroundColor: colors.border }}
+    />
+  );
+}
+
+function RowPlaceholder({ borderRadius }) {
+  return (
+    <Row gap={12}>
+      <SkeletonBlock width={44} height={44} borderRadius={borderRadius} />
+      <Column flex={1} gap={8}>
+        <SkeletonBlock width="65%" height={14} />
+        <SkeletonBlock width="40%" />
+      </Column>
+    </Row>
+  );
+}
+
+export function CardListSkeleton() {
+  return (
+    <Skeleton>
+      {PLACEHOLDER_INDEXES.map(index => (
+        <Card key={index} gap={14}>
+          <RowPlaceholder />
+          <Row>
+            <SkeletonBlock width={64} height={24} />
+            <SkeletonBlock width={76} height={24} />
+          </Row>
+          <SkeletonBlock width="50%" height={14} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+/** `children` are placeholders for whatever sits above the rows. */
+export function RowListSkeleton({ children }) {
+  return (
+    <Skeleton>
+      {children}
+      <Card gap={22}>
+        {PLACEHOLDER_INDEXES.map(index => (
+          <RowPlaceholder key={index} borderRadius={RADIUS.pill} />
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
+
+export function DetailSkeleton() {
+  return (
+    <Skeleton>
+      <Column gap={12} align="center">
+        <SkeletonBlock width={72} height={72} borderRadius={18} />
+        <SkeletonBlock width="55%" height={20} />
+        <SkeletonBlock width="70%" />
+      </Column>
+      <Card>
+        <RowPlaceholder borderRadius={RADIUS.pill} />
+      </Card>
+      <Card>
+        <SkeletonBlock width="35%" height={16} />
+        {PLACEHOLDER_INDEXES.map(index => (
+          <SkeletonBlock key={index} />
+        ))}
+        <SkeletonBlock width="60%" />
+      </Card>
+    </Skeleton>
+  );
+}
+
+export function FormSkeleton() {
+  return (
+    <Skeleton>
+      {PLACEHOLDER_INDEXES.map(index => (
+        <Column key={index} gap={10} style={styles.field}>
+          <SkeletonBlock width="30%" height={14} />
+          <SkeletonBlock height={48} />
+        </Column>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: CARD_GAP },
+  field: { paddingTop: 8 },
+});

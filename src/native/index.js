@@ -1,0 +1,29 @@
+import { getCountry } from 'react-native-localize';
+import { CachedImage } from './CachedImage';
+import { createConnectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import { documentPicker } from './documentPicker';
+import { imagePicker } from './imagePicker';
+import { createNotifications } from './notifications';
+import { PdfView } from './PdfView';
+import { permissions } from './permissions';
+import { sharing } from './sharing';
+
+/** Call once, before the app is registered: NetInfo and Notifee require it. */
+export function createDeviceAdapters({ apiUrl }) {
+  return {
+    connectivity: createConnectivity(apiUrl),
+    notifications: createNotifications(),
+    locale: { getCountryCode: getCountry },
+    documentPicker,
+    imagePicker,
+    permissions,
+    sharing,
+    CachedImage,
+    DatePicker,
+    // With Metro's inline requires, a getter defers evaluating a large library until its first use.
+    get PdfView() {
+      return PdfView;
+    },
+  };
+}

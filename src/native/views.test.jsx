@@ -1,0 +1,58 @@
+import '../test/nativeMocks';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import { CachedImage } from './CachedImage';
+import { DatePicker } from './DatePicker';
+import { PdfView } from './PdfView';
+
+const PDF_SOURCE = {
+  uri: 'https://api.example.com/media/document/1',
+  headers: { Authorization: 'Bearer token' },
+};
+
+test('CachedImage passes its URI as the source', () => {
+  render(<CachedImage uri="https://api.example.com/media/image/1" />);
+
+  expect(screen.root).toHaveProp('source', {
+    uri: 'https://api.example.com/media/image/1',
+  });
+});
+
+test('DatePicker reports the chosen date', () => {
+  const onChange = jest.fn();
+  render(
+    <DatePicker
+      mode="date"
+      value={new Date(2000, 0, 1)}
+      onChange={onChange}
+      onClose={jest.fn()}
+    />,
+  );
+  const { onValueChange } =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.calls[0][0]
+      : screen.root.props;
+
+  onValueChange({}, new Date(1998, 5, 15));
+
+  expect(onChange).toHaveBeenLastCalledWith(new Date(1998, 5, 15));
+});
+
+test('PdfView verifies TLS certificates', () => {
+  render(<PdfView source={PDF_SOURCE} />);
+
+  expect(screen.root).toHaveProp('trustAllCerts', false);
+});
+
+test('PdfView deletes its download when it closes', () => {
+  render(<PdfView source={PDF_SOURCE} />);
+  const { cacheFileName } = screen.root.props.source;
+
+  screen.unmount();
+
+  expect(ReactNativeBlobUtil.fs.unlink).toHaveBeenCalledWith(
+    `/cache/${cacheFileName}`,
+  );
+});

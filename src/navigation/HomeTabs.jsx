@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { JOBS_TAB } from '../screens/Jobs';
+import { ME_TAB } from '../screens/Me';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+const TABS = [JOBS_TAB, ME_TAB];
+
+function renderTabBar(props) {
+  return <TabBar {...props} />;
+}
+
+export function HomeTabs() {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS.map(({ name, getComponent, titleKey, icon, selectedIcon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          getComponent={getComponent}
+          options={{ title: t(titleKey), icon, selectedIcon }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,53 @@
+import { useColorScheme } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { DARK_COLORS, LIGHT_COLORS } from '../assets/theme';
+
+export { useTheme } from 'react-native-paper';
+
+/** Assigns every Material colour role, so that none of Paper's default palette shows. */
+function createTheme(baseTheme, colors) {
+  const { primary, onPrimary, primaryContainer, surface, text } = colors;
+  return {
+    ...baseTheme,
+    colors: {
+      ...colors,
+      onPrimaryContainer: primary,
+      secondary: primary,
+      onSecondary: onPrimary,
+      secondaryContainer: primaryContainer,
+      onSecondaryContainer: primary,
+      tertiary: colors.warning,
+      onTertiary: surface,
+      tertiaryContainer: colors.warningContainer,
+      onTertiaryContainer: colors.warning,
+      onError: surface,
+      onErrorContainer: colors.error,
+      onBackground: text,
+      onSurface: text,
+      onSurfaceVariant: colors.textSecondary,
+      surfaceDisabled: colors.surfaceVariant,
+      onSurfaceDisabled: colors.outline,
+      outlineVariant: colors.border,
+      inverseSurface: text,
+      inverseOnSurface: surface,
+      inversePrimary: primaryContainer,
+      scrim: colors.backdrop,
+      elevation: {
+        level0: colors.transparent,
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
+    },
+  };
+}
+
+const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
+const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+
+export function ThemeProvider({ children }) {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+}

@@ -1,0 +1,38 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { ACCOUNT_KEY } from '../api/account';
+import { useApi, useSocketEvent } from '../api/context';
+import { invalidateQueryKeys } from '../api/hooks';
+import { NOTIFICATIONS_KEY } from '../api/notifications';
+import { maintainConnection } from '../api/socket';
+import { WALLET_KEY } from '../api/wallet';
+import { useIsOnline } from './DeviceProvider';
+
+/** Holds the socket open while online, and keeps the coin balance and unread count current. */
+export function useRealtimeConnection() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const hasConnectedRef = useRef(false);
+
+  useEffect(
+    () => (isOnline ? maintainConnection(api) : undefined),
+    [api, isOnline],
+  );
+
+  useSocketEvent('connect', () => {
+    // Events emitted while the socket was down are not replayed.
+    if (hasConnectedRef.current) {
+      invalidateQueryKeys(queryClient, [
+        ACCOUNT_KEY,
+        NOTIFICATIONS_KEY,
+        WALLET_KEY,
+      ]);
+    }
+    hasConnectedRef.current = true;
+  });
+
+  useSocketEvent('wallet:changed', () =>
+    invalidateQueryKeys(queryClient, [ACCOUNT_KEY, WALLET_KEY]),
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useSignOut } from '../../api/auth';
+import { ListRow, useConfirm } from '../../components';
+
+export function SignOutRow({ account }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const signOut = useSignOut();
+
+  async function handleSignOut() {
+    const isConfirmed = await confirm({
+      title: t('me.signOut.title'),
+      message: t('me.signOut.message'),
+      confirmLabel: t('me.signOut.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      signOut.mutate();
+    }
+  }
+
+  return (
+    <ListRow
+      icon="logout"
+      tone="error"
+      title={t('me.signOut.action')}
+      subtitle={account.email ?? account.phone}
+      hasChevron={false}
+      isDisabled={signOut.isPending}
+      onPress={handleSignOut}
+    />
+  );
+}

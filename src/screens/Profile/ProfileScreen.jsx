@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../api/account';
+import { useUserId } from '../../api/context';
+import {
+  Button,
+  Card,
+  Column,
+  CompanyLogo,
+  DetailScreen,
+  Header,
+  Hero,
+  ListGroup,
+  ListRow,
+  Section,
+  Tag,
+  TagList,
+  Text,
+} from '../../components';
+import { formatMonth } from '../../utils/dates';
+import { joinDetails } from '../../utils/format';
+import { ACCOUNT_ROUTES } from '../../utils/routes/account';
+import { JOB_ROUTES } from '../../utils/routes/jobs';
+import { HeroIdentity } from './HeroIdentity';
+
+function AboutCard({ profile, isOwnProfile }) {
+  const { t } = useTranslation();
+  const emptyBioMessage = isOwnProfile
+    ? t('profile.ownBioEmpty')
+    : t('profile.bioEmpty', { name: profile.name });
+  return (
+    <Card>
+      <Column gap={6}>
+        <Text variant="heading" role="heading">
+          {t('profile.bio')}
+        </Text>
+        <Text selectable color={profile.bio ? 'text' : 'textSecondary'}>
+          {profile.bio || emptyBioMessage}
+        </Text>
+      </Column>
+      {profile.skills.length > 0 ? (
+        <Column gap={8}>
+          <Text variant="heading" role="heading">
+            {t('profile.skills')}
+          </Text>
+          <TagList>
+            {profile.skills.map(skill => (
+              <Tag key={skill} label={skill} />
+            ))}
+          </TagList>
+        </Column>
+      ) : null}
+    </Card>
+  );
+}
+
+function OpenJobs({ jobs }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Section title={t('profile.openJobs')}>
+      <ListGroup>
+        {jobs.map(job => (
+          <ListRow
+            key={job.id}
+            leading={
+              <CompanyLogo
+                name={job.company.name}
+                url={job.company.logoUrl}
+                size={40}
+              />
+            }
+            title={job.title}
+            subtitle={joinDetails(
+              job.company.name,
+              t(`jobs.types.${job.type}`),
+            )}
+            onPress={() =>
+              navigation.navigate(JOB_ROUTES.detail, { jobId: job.id })
+            }
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+export function ProfileScreen({ navigation, route }) {
+  const { userId } = route.params;
+  const { t } = useTranslation();
+  const query = useProfile(userId);
+  const isOwnProfile = useUserId() === userId;
+
+  function renderContent(profile) {
+    return (
+      <>
+        <Hero>
+          <HeroIdentity
+            member={profile}
+            avatarSize={72}
+            caption={t('profile.memberSince', {
+              month: formatMonth(profile.createdAt),
+            })}
+          />
+        </Hero>
+        {isOwnProfile ? (
+          <Button
+            variant="tonal"
+            icon="pencil-outline"
+            label={t('profile.edit')}
+            requiresNetwork
+            onPress={() => navigation.navigate(ACCOUNT_ROUTES.profileEditor)}
+          />
+        ) : null}
+        <AboutCard profile={profile} isOwnProfile={isOwnProfile} />
+        {profile.openJobs.length > 0 ? (
+          <OpenJobs jobs={profile.openJobs} />
+        ) : null}
+      </>
+    );
+  }
+
+  return (
+    <DetailScreen
+      query={query}
+      header={<Header title={t('profile.title')} />}
+      renderContent={renderContent}
+    />
+  );
+}

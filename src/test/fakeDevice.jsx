@@ -1,0 +1,44 @@
+import { act } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+/** Returns fake device adapters, plus `setOnline` and `pressNotification` to drive them. */
+export function createFakeDevice({ isOnline = true } = {}) {
+  let connectivityListener;
+  let notificationPressListener;
+  return {
+    setOnline: value => act(async () => connectivityListener(value)),
+    pressNotification: payload =>
+      act(async () => notificationPressListener(payload)),
+
+    connectivity: {
+      subscribe(listener) {
+        connectivityListener = listener;
+        listener(isOnline);
+        return jest.fn();
+      },
+    },
+    notifications: {
+      displayNotification: jest.fn(),
+      cancelAllNotifications: jest.fn(),
+      subscribeToPresses(listener) {
+        notificationPressListener = listener;
+        return jest.fn();
+      },
+    },
+    locale: { getCountryCode: () => 'NG' },
+    documentPicker: { pickFile: jest.fn().mockResolvedValue(null) },
+    imagePicker: {
+      pickImages: jest.fn().mockResolvedValue([]),
+      takePhoto: jest.fn().mockResolvedValue([]),
+    },
+    permissions: {
+      checkPermission: jest.fn().mockResolvedValue(true),
+      requestPermission: jest.fn().mockResolvedValue(true),
+      openSettings: jest.fn(),
+    },
+    sharing: { copyText: jest.fn(), shareText: jest.fn() },
+    CachedImage: props => <View testID="image" {...props} />,
+    DatePicker: props => <View testID="date-picker" {...props} />,
+    PdfView: props => <View testID="pdf-view" {...props} />,
+  };
+}

@@ -1,0 +1,33 @@
+import { COUNTRY_CODES } from '@dandali/common/countries.js';
+import englishTable from 'i18n-iso-countries/langs/en.json';
+import i18next from 'i18next';
+
+const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+
+/** `countryNames` in the locale replaces formal ISO names, such as "United Republic of Tanzania". */
+export function getCountryName(countryCode) {
+  if (!countryCode) {
+    return '';
+  }
+  const [isoName] = [englishTable.countries[countryCode]].flat();
+  return i18next.t(`countryNames.${countryCode}`, { defaultValue: isoName });
+}
+
+export function getCountryFlag(countryCode) {
+  return String.fromCodePoint(
+    ...Array.from(
+      countryCode,
+      letter => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET,
+    ),
+  );
+}
+
+/** Returns picker options, sorted by name. */
+export function listCountryOptions() {
+  const { compare } = new Intl.Collator(i18next.language);
+  return COUNTRY_CODES.map(code => ({
+    value: code,
+    label: getCountryName(code),
+    prefix: getCountryFlag(code),
+  })).sort((first, second) => compare(first.label, second.label));
+}

@@ -1,0 +1,50 @@
+import dayjs from 'dayjs';
+import i18next from 'i18next';
+
+export function formatTime(time) {
+  return dayjs(time).format('HH:mm');
+}
+
+export function formatLongDate(date) {
+  return dayjs(date).format('D MMMM YYYY');
+}
+
+export function formatMonth(date) {
+  return dayjs(date).format('MMMM YYYY');
+}
+
+/** Returns the calendar date on the device as YYYY-MM-DD. */
+export function formatIsoDate(date) {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
+export function isToday(time) {
+  return dayjs(time).isSame(dayjs(), 'day');
+}
+
+/** "Today", "Yesterday", "3 Jan", or "18 Dec 2025" in another year. */
+export function formatDay(time) {
+  const date = dayjs(time);
+  if (isToday(date)) {
+    return i18next.t('time.today');
+  }
+  if (isToday(date.add(1, 'day'))) {
+    return i18next.t('time.yesterday');
+  }
+  return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** "Just now", "12m ago", "2h ago", and after 24 hours the result of `formatDay`. */
+export function formatElapsedTime(time) {
+  const minuteCount = dayjs().diff(time, 'minute');
+  if (minuteCount < 1) {
+    return i18next.t('time.justNow');
+  }
+  if (minuteCount < 60) {
+    return i18next.t('time.minutesAgo', { minutes: minuteCount });
+  }
+  if (minuteCount < 24 * 60) {
+    return i18next.t('time.hoursAgo', { hours: Math.floor(minuteCount / 60) });
+  }
+  return formatDay(time);
+}

@@ -1,0 +1,3 @@
+export const HOME_ROUTE = 'Home';
+
+export const TAB_ROUTES = { jobs: 'JobsTab', me: 'MeTab' };
