@@ -1,4 +1,7 @@
 import { EventEmitter } from 'node:events';
+import { SIGN_IN_CODE_LENGTH } from '@dandali/common/auth.js';
+
+const CODE_PATTERN = new RegExp(`\\b\\d{${SIGN_IN_CODE_LENGTH}}\\b`);
 
 /** Collects the emails and text messages that the server sends. Emits `message` for each. */
 export class Inbox extends EventEmitter {
@@ -10,7 +13,7 @@ export class Inbox extends EventEmitter {
       to,
       subject,
       text,
-      code: text.match(/\b\d{6}\b/)?.[0],
+      code: text.match(CODE_PATTERN)?.[0],
       receivedAt: new Date(),
     };
     this.messages.push(message);

@@ -1,0 +1,22 @@
+import { CachedImage } from './CachedImage';
+import { connectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import { documentPicker, imagePicker } from './filePickers';
+import { notifications } from './notifications';
+import { PdfView } from './PdfView';
+import { permissions } from './permissions';
+import { sharing } from './sharing';
+
+/** Browser versions of the adapters in src/native. */
+export const browserAdapters = {
+  connectivity,
+  notifications,
+  locale: { getCountryCode: () => new Intl.Locale(navigator.language).region },
+  documentPicker,
+  imagePicker,
+  permissions,
+  sharing,
+  CachedImage,
+  DatePicker,
+  PdfView,
+};

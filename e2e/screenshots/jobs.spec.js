@@ -1,0 +1,134 @@
+import { TEST_COVER_NOTE } from '@dandali/dev/testing/fixtures/jobs.js';
+import { createPdf } from '@dandali/dev/testing/fixtures/media.js';
+import {
+  fillField,
+  getControl,
+  getText,
+  openScreen,
+  pickFiles,
+  pressButton,
+  selectTab,
+} from '../support/actions.js';
+import {
+  captureQueryStates,
+  captureScreen,
+  restartWithoutCache,
+} from '../support/capture.js';
+import { test } from '../support/test.js';
+
+test.use({ seedNames: 'jobs' });
+
+async function getNewestJobId(user) {
+  return (await user.client.get('/jobs')).json().items[0].id;
+}
+
+test('job list', async ({ members, openApp }) => {
+  const page = await openApp(members.amara);
+  await captureQueryStates(page, 'jobs/list', {
+    apiPath: '/jobs',
+    async open() {
+      await restartWithoutCache(page);
+      await selectTab(page, 'Jobs');
+    },
+  });
+  await pressButton(page, 'Saved');
+  await captureScreen(page, 'jobs/saved-empty');
+  await getControl(page, 'searchbox', 'Role, skill or company').fill(
+    'astronaut',
+  );
+  await getText(page, 'No matches').waitFor();
+  await captureScreen(page, 'jobs/no-results');
+  await pressButton(page, 'Filters');
+  await captureScreen(page, 'jobs/filters');
+});
+
+test('job detail and apply sheet', async ({ members, openApp }) => {
+  const jobId = await getNewestJobId(members.amara);
+  const page = await openApp(members.amara);
+  await captureQueryStates(page, 'jobs/detail', {
+    apiPath: `/jobs/${jobId}`,
+    open: () => openScreen(page, 'JobDetail', { jobId }),
+  });
+  await pressButton(page, 'Apply');
+  await captureScreen(page, 'jobs/apply');
+  await fillField(page, 'Cover note', 'Please hire me.');
+  await pressButton(page, 'Send application');
+  await pickFiles(page, 'Attach your CV', {
+    name: 'CV.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('plain text'),
+  });
+  await getText(page, "isn't a PDF").waitFor();
+  await captureScreen(page, 'jobs/apply-invalid');
+  await fillField(page, 'Cover note', TEST_COVER_NOTE);
+  await pickFiles(page, 'Attach your CV', {
+    name: 'Amara Okafor CV.pdf',
+    mimeType: 'application/pdf',
+    buffer: await createPdf({ paragraphs: [TEST_COVER_NOTE] }),
+  });
+  await pressButton(page, /Tap to preview/);
+  await getControl(page, 'img', 'Page 1').waitFor();
+  await captureScreen(page, 'jobs/cv-preview');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'jobs/apply-complete');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'jobs/discard-dialog');
+});
+
+test('job that no longer exists', async ({ members, openApp }) => {
+  const page = await openApp(members.amara);
+  await openScreen(page, 'JobDetail', { jobId: members.amara.id });
+  await captureScreen(page, 'jobs/detail-not-found');
+});
+
+test('application tracker', async ({ members, openApp }) => {
+  const page = await openApp(members.amara);
+  await captureQueryStates(page, 'jobs/tracker', {
+    apiPath: '/applications',
+    open: () => openScreen(page, 'Applications'),
+  });
+  await pressButton(page, /Design Systems Lead/);
+  await captureScreen(page, 'jobs/application');
+});
+
+test('empty application tracker', async ({ members, openApp }) => {
+  const page = await openApp(members.grace);
+  await openScreen(page, 'Applications');
+  await captureScreen(page, 'jobs/tracker-empty');
+});
+
+test('roles and applicants', async ({ members, openApp }) => {
+  const jobId = await getNewestJobId(members.wanjiru);
+  const page = await openApp(members.wanjiru);
+  await captureQueryStates(page, 'hiring/my-roles', {
+    apiPath: '/me/jobs',
+    open: () => openScreen(page, 'MyRoles'),
+  });
+  await pressButton(page, 'Options for Product Designer');
+  await captureScreen(page, 'hiring/role-menu');
+  await pressButton(page, 'Edit role');
+  await getControl(page, 'textbox', 'Job title').waitFor();
+  await captureScreen(page, 'hiring/job-editor');
+  await pressButton(page, 'Back');
+  await captureQueryStates(page, 'hiring/applicants', {
+    apiPath: `/jobs/${jobId}/applications`,
+    open: () => openScreen(page, 'Applicants', { jobId }),
+  });
+  await pressButton(page, /Nakato/);
+  await captureScreen(page, 'hiring/applicant');
+  await openScreen(page, 'CompanyEditor');
+  await captureScreen(page, 'hiring/company-editor');
+});
+
+test('new employer', async ({ members, openApp }) => {
+  const page = await openApp(members.grace);
+  await openScreen(page, 'MyRoles');
+  await captureScreen(page, 'hiring/intro');
+  await pressButton(page, 'Start hiring');
+  await getText(page, 'Post your first role').waitFor();
+  await captureScreen(page, 'hiring/my-roles-empty');
+  await pressButton(page, 'Post a role');
+  await pressButton(page, 'Publish role');
+  await captureScreen(page, 'hiring/job-editor-invalid');
+});
