@@ -69,6 +69,7 @@ for (const platform of ['android', 'ios']) {
     `--platform=${platform}`,
     '--dev=false',
     '--entry-file=index.js',
+    `--assets-dest=${outputDirectory}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);

@@ -10,6 +10,7 @@ import errorHandling from './plugins/errorHandling.js';
 import openApi from './plugins/openApi.js';
 import rateLimits from './plugins/rateLimits.js';
 import realtime from './plugins/realtime.js';
+import socketEvents from './plugins/socketEvents.js';
 import validation from './plugins/validation.js';
 
 const MAX_BODY_BYTES = 512 * 1024;
@@ -43,6 +44,10 @@ export async function buildApp({
     log: app.log,
     // Role name to the function that creates the role's profile record.
     roleInitializers: new Map(),
+    // Report targetType to the table that holds such content; see docs/safety.md.
+    reportTargets: new Map(),
+    // Thread kind to the hooks of the feature that owns such threads; see docs/messaging.md.
+    threadKinds: new Map(),
   });
   // Idempotent functions of the context, which the worker runs every minute.
   app.decorate('periodicTasks', []);
@@ -61,6 +66,7 @@ export async function buildApp({
   await app.register(rateLimits);
   await app.register(openApi);
   await app.register(realtime);
+  await app.register(socketEvents);
   await app.register(autoload, {
     dir: fileURLToPath(new URL('modules', import.meta.url)),
     matchFilter: /index\.js$/,

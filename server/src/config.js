@@ -19,6 +19,12 @@ const configSchema = z.object({
   STUN_URL: z.string().regex(/^stuns?:\S+$/, 'expected stun:host:port'),
   MEDIA_DIRECTORY: z.string().transform(directory => path.resolve(directory)),
   SMS_SENDER_MODULE: z.string().optional(),
+  PAYMENT_GATEWAY_MODULE: z.string().optional(),
+  TURN_URL: z
+    .string()
+    .regex(/^turns?:\S+$/, 'expected turn:host:port')
+    .optional(),
+  TURN_SECRET: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUSTED_PROXIES: z.string().default('loopback'),
@@ -29,6 +35,9 @@ const configSchema = z.object({
   USER_REQUESTS_PER_MINUTE: createIntegerSchema(600, 1),
   IP_REQUESTS_PER_MINUTE: createIntegerSchema(6000, 1),
   REFERRAL_REWARD_COINS: createIntegerSchema(100),
+  ACTIVITY_REWARD_COINS: createIntegerSchema(5),
+  ACTIVITY_WEEKLY_CAP_COINS: createIntegerSchema(50),
+  EXCHANGE_RATE_TTL_DAYS: createIntegerSchema(7, 1),
 });
 
 function parseEnvironment(schema, environment) {
@@ -50,7 +59,12 @@ function parseEnvironment(schema, environment) {
 }
 
 export function loadConfig(environment) {
-  return parseEnvironment(configSchema, environment);
+  return parseEnvironment(
+    configSchema.refine(config => !config.TURN_URL || config.TURN_SECRET, {
+      path: ['TURN_SECRET'],
+    }),
+    environment,
+  );
 }
 
 /** For commands that need only the database. */

@@ -7,6 +7,8 @@ const SHARED_COLORS = {
   onHero: '#FFFFFF',
   heroHighlight: 'rgba(255, 255, 255, 0.16)',
   heroShade: 'rgba(0, 20, 45, 0.3)',
+  // Behind full-screen photos and video.
+  mediaBackground: '#000000',
   badge: '#C62828',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   shadow: 'rgba(0, 0, 0, 0.16)',

@@ -8,12 +8,15 @@ export { Icon, IconCircle } from './content/Icon';
 export { GroupedItem, ListGroup, ListRow } from './content/ListRow';
 export { describeMember, MemberRow } from './content/MemberRow';
 export { Notice } from './content/Notice';
+export { ProgressBar } from './content/ProgressBar';
+export { RemoteImage } from './content/RemoteImage';
 export { Section } from './content/Section';
 export { StepTracker } from './content/StepTracker';
 export { Tag, TagList } from './content/Tag';
 export { Text } from './content/Text';
 export { Button } from './controls/Button';
 export {
+  Chip,
   ChipBar,
   ChipTabs,
   CountryChip,
@@ -26,19 +29,26 @@ export { SegmentedControl } from './controls/SegmentedControl';
 export { SwitchRow } from './controls/SwitchRow';
 export { Touchable } from './controls/Touchable';
 export { ChoiceField } from './forms/ChoiceField';
+export { CoverField } from './forms/CoverField';
+export { TimeField } from './forms/TimeField';
 export { DateField } from './forms/DateField';
 export { DocumentField } from './forms/DocumentField';
+export { FieldFrame } from './forms/FieldFrame';
 export { Form, FormError, SubmitButton } from './forms/Form';
 export { EditorLoader, FormScreen } from './forms/FormScreen';
 export { FormSheet } from './forms/FormSheet';
+export { Input } from './forms/Input';
 export { PhoneField } from './forms/PhoneField';
 export { PhotoField } from './forms/PhotoField';
-export { CountryField } from './forms/SelectField';
+export { CountryField, PickerButton, SelectField } from './forms/SelectField';
 export { SwitchField } from './forms/SwitchField';
 export { TagsField } from './forms/TagsField';
 export { TextField } from './forms/TextField';
 export { useApiForm } from './forms/useApiForm';
 export { useCloseWithToast } from './forms/useCloseWithToast';
+export { useDiscardGuard } from './forms/useDiscardGuard';
+export { useUpload } from './forms/useUpload';
+export { UploadStatus } from './forms/UploadStatus';
 export { ActionBar } from './layout/ActionBar';
 export { DetailScreen } from './layout/DetailScreen';
 export { Column, Row } from './layout/Flex';
@@ -50,10 +60,17 @@ export { TabHeader } from './layout/TabHeader';
 export { ActionSheet } from './overlays/ActionSheet';
 export { useConfirm } from './overlays/OverlayHost';
 export { PickerSheet } from './overlays/PickerSheet';
-export { Sheet, useSheet } from './overlays/Sheet';
+export { Sheet, SheetFrame, useSheet } from './overlays/Sheet';
 export { showErrorToast, showToast } from './overlays/toast';
 export { usePermissionRequest } from './overlays/usePermissionRequest';
 export { EmptyState, NoResults } from './states/EmptyState';
 export { OfflineBanner } from './states/OfflineBanner';
 export { ErrorState, QueryFallback } from './states/QueryFallback';
-export { RowListSkeleton, Skeleton, SkeletonBlock } from './states/Skeleton';
+export {
+  CardListSkeleton,
+  RowListSkeleton,
+  Skeleton,
+  SkeletonBlock,
+} from './states/Skeleton';
+export { Spinner } from './states/Spinner';
+export { usePhotoActions } from './overlays/usePhotoActions';

@@ -7,6 +7,11 @@ import { imagePicker } from './imagePicker';
 import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
+import { fileStorage } from './fileStorage';
+import { CheckoutView } from './CheckoutView';
+import { RichTextEditor } from './RichTextEditor';
+import { AudioPlayer } from './AudioPlayer';
+import { calls } from './calls';
 import { sharing } from './sharing';
 
 /** Call once, before the app is registered: NetInfo and Notifee require it. */
@@ -19,11 +24,24 @@ export function createDeviceAdapters({ apiUrl }) {
     imagePicker,
     permissions,
     sharing,
+    fileStorage,
     CachedImage,
     DatePicker,
     // With Metro's inline requires, a getter defers evaluating a large library until its first use.
     get PdfView() {
       return PdfView;
+    },
+    get calls() {
+      return calls;
+    },
+    get AudioPlayer() {
+      return AudioPlayer;
+    },
+    get RichTextEditor() {
+      return RichTextEditor;
+    },
+    get CheckoutView() {
+      return CheckoutView;
     },
   };
 }

@@ -10,8 +10,14 @@ import {
 } from 'react-native-permissions';
 
 const PERMISSIONS_BY_NAME = Platform.select({
-  android: { camera: PERMISSIONS.ANDROID.CAMERA },
-  ios: { camera: PERMISSIONS.IOS.CAMERA },
+  android: {
+    camera: PERMISSIONS.ANDROID.CAMERA,
+    microphone: PERMISSIONS.ANDROID.RECORD_AUDIO,
+  },
+  ios: {
+    camera: PERMISSIONS.IOS.CAMERA,
+    microphone: PERMISSIONS.IOS.MICROPHONE,
+  },
 });
 
 /** `name` is "notifications" or a key of PERMISSIONS_BY_NAME. Checks and requests resolve with true if granted. */

@@ -2,10 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { JOBS_TAB } from '../screens/Jobs';
 import { ME_TAB } from '../screens/Me';
+import { SHOP_TAB } from '../screens/Shop';
+import { SQUARE_TAB } from '../screens/Square';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
-const TABS = [JOBS_TAB, ME_TAB];
+const TABS = [SQUARE_TAB, JOBS_TAB, SHOP_TAB, ME_TAB].filter(Boolean);
 
 function renderTabBar(props) {
   return <TabBar {...props} />;

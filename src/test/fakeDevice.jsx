@@ -1,5 +1,10 @@
 import { act } from '@testing-library/react-native';
 import { View } from 'react-native';
+import { createFakeCalls } from './fakeCalls';
+import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { FakeRichTextEditor } from './FakeRichTextEditor';
+import { FakeCheckoutView } from './FakeCheckoutView';
+import { createFakeFileStorage } from './fakeFileStorage';
 
 /** Returns fake device adapters, plus `setOnline` and `pressNotification` to drive them. */
 export function createFakeDevice({ isOnline = true } = {}) {
@@ -37,6 +42,11 @@ export function createFakeDevice({ isOnline = true } = {}) {
       openSettings: jest.fn(),
     },
     sharing: { copyText: jest.fn(), shareText: jest.fn() },
+    fileStorage: createFakeFileStorage(),
+    CheckoutView: FakeCheckoutView,
+    RichTextEditor: FakeRichTextEditor,
+    AudioPlayer: FakeAudioPlayer,
+    calls: createFakeCalls(),
     CachedImage: props => <View testID="image" {...props} />,
     DatePicker: props => <View testID="date-picker" {...props} />,
     PdfView: props => <View testID="pdf-view" {...props} />,

@@ -5,6 +5,11 @@ import { documentPicker, imagePicker } from './filePickers';
 import { notifications } from './notifications';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
+import { fileStorage } from './fileStorage';
+import { CheckoutView } from './CheckoutView';
+import { RichTextEditor } from './RichTextEditor';
+import { AudioPlayer } from './AudioPlayer';
+import { calls } from './calls';
 import { sharing } from './sharing';
 
 /** Browser versions of the adapters in src/native. */
@@ -16,6 +21,11 @@ export const browserAdapters = {
   imagePicker,
   permissions,
   sharing,
+  calls,
+  AudioPlayer,
+  RichTextEditor,
+  CheckoutView,
+  fileStorage,
   CachedImage,
   DatePicker,
   PdfView,

@@ -10,6 +10,8 @@ const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   tonal: { background: 'primaryContainer', foreground: 'primary' },
   text: { background: 'transparent', foreground: 'primary' },
+  hero: { background: 'onHero', foreground: 'brand' },
+  heroTonal: { background: 'heroHighlight', foreground: 'onHero' },
   danger: { background: 'errorContainer', foreground: 'error' },
 };
 

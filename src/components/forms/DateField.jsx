@@ -1,13 +1,9 @@
 import dayjs from 'dayjs';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
-import { useTheme } from '../../providers/ThemeProvider';
 import { formatIsoDate, formatLongDate } from '../../utils/dates';
+import { DatePickerButton } from './DatePickerButton';
 import { FieldFrame } from './FieldFrame';
-import { PickerButton } from './SelectField';
 
 // Noon stays on the same calendar date when the JavaScript and system time zone data disagree.
 function parseCalendarDate(isoDate) {
@@ -25,38 +21,24 @@ export function DateField({
   startsOnYear,
 }) {
   const { t } = useTranslation();
-  const { DatePicker } = useDeviceAdapters();
-  const theme = useTheme();
   const { field, fieldState } = useController({ name });
-  const [isOpen, setIsOpen] = useState(false);
-
-  function handleToggle() {
-    Keyboard.dismiss();
-    setIsOpen(!isOpen);
-  }
-
   return (
     <FieldFrame label={label} error={fieldState.error} hint={hint}>
-      <PickerButton
+      <DatePickerButton
         label={label}
         icon="calendar-outline"
         valueText={field.value ? formatLongDate(field.value) : undefined}
         placeholder={t('forms.chooseDate')}
         hasError={fieldState.invalid}
-        onPress={handleToggle}
+        pickerProps={{
+          mode: 'date',
+          value: parseCalendarDate(field.value ?? initialDate),
+          minimumDate: parseCalendarDate(minimumDate),
+          maximumDate: parseCalendarDate(maximumDate),
+          startsOnYear,
+          onChange: date => field.onChange(formatIsoDate(date)),
+        }}
       />
-      {isOpen ? (
-        <DatePicker
-          mode="date"
-          value={parseCalendarDate(field.value ?? initialDate)}
-          minimumDate={parseCalendarDate(minimumDate)}
-          maximumDate={parseCalendarDate(maximumDate)}
-          startsOnYear={startsOnYear}
-          isDark={theme.dark}
-          onChange={date => field.onChange(formatIsoDate(date))}
-          onClose={() => setIsOpen(false)}
-        />
-      ) : null}
     </FieldFrame>
   );
 }

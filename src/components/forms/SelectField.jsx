@@ -36,7 +36,7 @@ export function PickerButton({
 }
 
 /** Picks one of `options` (see PickerSheet). */
-function SelectField({ name, label, hint, placeholder, options }) {
+export function SelectField({ name, label, hint, placeholder, options }) {
   const sheet = useSheet();
   const { field, fieldState } = useController({ name });
   const selectedOption = options.find(option => option.value === field.value);

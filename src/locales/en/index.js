@@ -1,3 +1,19 @@
+import programmes from './programmes.json';
+import assessments from './assessments.json';
+import businesses from './businesses.json';
+import pitches from './pitches.json';
+import call from './call.json';
+import bookings from './bookings.json';
+import mentors from './mentors.json';
+import content from './content.json';
+import rooms from './rooms.json';
+import messages from './messages.json';
+import orders from './orders.json';
+import shop from './shop.json';
+import finance from './finance.json';
+import payments from './payments.json';
+import safety from './safety.json';
+import square from './square.json';
 import auth from './auth.json';
 import common from './common.json';
 import hiring from './hiring.json';
@@ -17,5 +33,21 @@ export const ENGLISH_BUNDLES = [
   me,
   notifications,
   profile,
+  square,
+  safety,
+  payments,
+  finance,
+  shop,
+  orders,
+  messages,
+  rooms,
+  content,
+  mentors,
+  bookings,
+  call,
+  pitches,
+  businesses,
+  assessments,
+  programmes,
   wallet,
 ];

@@ -1,3 +1,14 @@
+import { PROGRAMME_NOTIFICATION_TYPES } from '../Programmes/notificationTypes';
+import { BUSINESS_NOTIFICATION_TYPES } from '../Businesses/notificationTypes';
+import { PITCH_NOTIFICATION_TYPES } from '../IdeaBox/notificationTypes';
+import { BOOKING_NOTIFICATION_TYPES } from '../Bookings/notificationTypes';
+import { CONTENT_NOTIFICATION_TYPES } from '../Content/notificationTypes';
+import { MESSAGE_NOTIFICATION_TYPES } from '../Messages/notificationTypes';
+import { ORDER_NOTIFICATION_TYPES } from '../Orders/notificationTypes';
+import { FINANCE_NOTIFICATION_TYPES } from '../Finance/notificationTypes';
+import { PAYMENT_NOTIFICATION_TYPES } from '../Payments/notificationTypes';
+import { SAFETY_NOTIFICATION_TYPES } from '../Safety/notificationTypes';
+import { SQUARE_NOTIFICATION_TYPES } from '../Square/notificationTypes';
 import { JOB_NOTIFICATION_TYPES } from '../Jobs/notificationTypes';
 import { WALLET_NOTIFICATION_TYPES } from '../Wallet/notificationTypes';
 
@@ -7,5 +18,16 @@ import { WALLET_NOTIFICATION_TYPES } from '../Wallet/notificationTypes';
  */
 export const NOTIFICATION_TYPES = {
   ...JOB_NOTIFICATION_TYPES,
+  ...SQUARE_NOTIFICATION_TYPES,
+  ...SAFETY_NOTIFICATION_TYPES,
+  ...PAYMENT_NOTIFICATION_TYPES,
+  ...FINANCE_NOTIFICATION_TYPES,
+  ...ORDER_NOTIFICATION_TYPES,
+  ...MESSAGE_NOTIFICATION_TYPES,
+  ...CONTENT_NOTIFICATION_TYPES,
+  ...BOOKING_NOTIFICATION_TYPES,
+  ...PITCH_NOTIFICATION_TYPES,
+  ...BUSINESS_NOTIFICATION_TYPES,
+  ...PROGRAMME_NOTIFICATION_TYPES,
   ...WALLET_NOTIFICATION_TYPES,
 };

@@ -1,3 +1,9 @@
 export const HOME_ROUTE = 'Home';
 
-export const TAB_ROUTES = { jobs: 'JobsTab', me: 'MeTab' };
+export const TAB_ROUTES = {
+  square: 'SquareTab',
+  jobs: 'JobsTab',
+  shop: 'ShopTab',
+  community: 'CommunityTab',
+  me: 'MeTab',
+};

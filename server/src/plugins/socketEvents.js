@@ -1,0 +1,47 @@
+import fastifyPlugin from 'fastify-plugin';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { buildErrorResponse } from '../lib/errorResponse.js';
+import { RateLimitError } from '../lib/errors.js';
+import { validateInput } from '../lib/validation.js';
+
+/**
+ * Adds `app.socketEvents`, which maps an event name to `{ schema, handler }`. `handler(socket, payload)` receives
+ * the validated payload, and `socket.data.user` is the sender. The acknowledgement is `{ data }` or `{ error }`.
+ */
+export default fastifyPlugin(async function registerSocketEvents(app) {
+  const { config, io } = app.context;
+  const rateLimiter = new RateLimiterMemory({
+    points: config.USER_REQUESTS_PER_MINUTE,
+    duration: 60,
+  });
+  app.decorate('socketEvents', new Map());
+
+  async function handleEvent(socket, { schema, handler }, payload) {
+    await rateLimiter.consume(socket.data.user.id).catch(() => {
+      throw new RateLimitError(
+        'RATE_LIMITED',
+        `More than ${config.USER_REQUESTS_PER_MINUTE} socket events in one minute`,
+      );
+    });
+    const { value, error } = validateInput(schema, payload);
+    if (error) {
+      throw error;
+    }
+    return handler(socket, value);
+  }
+
+  io.on('connection', socket => {
+    for (const [eventName, definition] of app.socketEvents) {
+      socket.on(eventName, async (...args) => {
+        const response = await handleEvent(socket, definition, args[0]).then(
+          data => ({ data }),
+          error => ({ error: buildErrorResponse(error, app.log).body }),
+        );
+        const acknowledge = args.at(-1);
+        if (typeof acknowledge === 'function') {
+          acknowledge(response);
+        }
+      });
+    }
+  });
+});

@@ -1,0 +1,1 @@
+export const BOOKING_NOTIFICATION_TYPES = {};

@@ -1,0 +1,1 @@
+export const CONTENT_NOTIFICATION_TYPES = {};

@@ -1,0 +1,3 @@
+export const SHOP_SCREENS = {};
+
+export const SHOP_TAB = null;

@@ -1,0 +1,3 @@
+export const SQUARE_SCREENS = {};
+
+export const SQUARE_TAB = null;

@@ -1,0 +1,1 @@
+export const SQUARE_NOTIFICATION_TYPES = {};
