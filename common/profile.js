@@ -47,5 +47,5 @@ export const publicProfileSchema = z.object({
 });
 
 export const profileUpdateSchema = publicProfileSchema
-  .extend(profileSetupSchema.shape)
+  .extend({ ...profileSetupSchema.shape, talentVisible: z.boolean() })
   .partial();

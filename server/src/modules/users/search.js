@@ -1,0 +1,5 @@
+import { buildSearchVector } from '../../lib/search.js';
+
+export function buildUserSearchVector({ name, headline, skills }) {
+  return buildSearchVector([name, headline, ...skills]);
+}
