@@ -14,6 +14,8 @@ module.exports = api => {
   process.env.DANDALI_API_URL = apiUrl;
   return {
     presets: ['module:@react-native/babel-preset'],
+    // Keeps unused Paper components out of release bundles.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
     plugins: [
       [
         'transform-inline-environment-variables',

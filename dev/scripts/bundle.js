@@ -68,6 +68,8 @@ for (const platform of ['android', 'ios']) {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    // Gradle and Xcode do not minify either, because Hermes compiles the bundle.
+    `--minify=${process.argv.includes('--minify')}`,
     '--entry-file=index.js',
     `--assets-dest=${outputDirectory}`,
     `--bundle-output=${bundlePath}`,
