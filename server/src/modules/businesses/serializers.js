@@ -1,0 +1,38 @@
+import { BUSINESS_CATEGORIES } from '@dandali/common/businesses.js';
+import { normalizeLine } from '@dandali/common/text.js';
+import { z } from 'zod';
+import { getImageUrl } from '../media/urls.js';
+
+const EXCERPT_LENGTH = 140;
+
+const businessBaseSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  category: z.enum(BUSINESS_CATEGORIES).nullable(),
+  country: z.string(),
+  city: z.string(),
+  logoUrl: z.string().nullable(),
+});
+
+export const businessSummarySchema = businessBaseSchema.extend({
+  excerpt: z.string(),
+});
+
+export const businessDetailSchema = businessBaseSchema.extend({
+  ownerId: z.string(),
+  description: z.string(),
+  openingHours: z.string(),
+  published: z.boolean(),
+  moderationStatus: z.string(),
+  createdAt: z.date(),
+});
+
+export function serializeBusiness(row) {
+  return {
+    ...row,
+    logoUrl: getImageUrl(row.logoId),
+    excerpt: Array.from(normalizeLine(row.description))
+      .slice(0, EXCERPT_LENGTH)
+      .join(''),
+  };
+}

@@ -1,0 +1,65 @@
+import { fetchPage } from '../../lib/pagination.js';
+import { applySearchFilter, buildSearchVector } from '../../lib/search.js';
+import { resolveOwnMediaId } from '../media/service.js';
+import { buildEditedModerationStatus } from '../visibility/filter.js';
+import { selectVisibleBusinesses } from './queries.js';
+import { serializeBusiness } from './serializers.js';
+
+export async function createDraftBusiness({ clock }, trx, user) {
+  await trx('businesses')
+    .insert({
+      ownerId: user.id,
+      country: user.country,
+      createdAt: clock.getCurrentTime(),
+    })
+    .onConflict('ownerId')
+    .ignore();
+}
+
+/** `filters` holds equality conditions on columns of the businesses table. */
+export function listBusinesses(
+  { db },
+  { viewerId, cursor, pageSize, q: searchText, ...filters },
+) {
+  const query = selectVisibleBusinesses(db, viewerId)
+    .where('businesses.published', true)
+    .modify(applySearchFilter, 'businesses.searchVector', searchText);
+  for (const [column, value] of Object.entries(filters)) {
+    query.where(`businesses.${column}`, value);
+  }
+  return fetchPage(query, {
+    cursor,
+    pageSize,
+    sortColumn: 'businesses.createdAt',
+    idColumn: 'businesses.id',
+    serializeRow: serializeBusiness,
+  });
+}
+
+export async function getOwnBusiness({ db }, { userId }) {
+  return serializeBusiness(
+    await db('businesses').where({ ownerId: userId }).first(),
+  );
+}
+
+export async function updateOwnBusiness(
+  context,
+  { userId, values: { logoUrl, ...values } },
+) {
+  const { db } = context;
+  const { name, category, city, description } = values;
+  const logoId = await resolveOwnMediaId(db, {
+    ownerId: userId,
+    kind: 'image',
+    url: logoUrl,
+  });
+  await db('businesses')
+    .where({ ownerId: userId })
+    .update({
+      ...values,
+      logoId,
+      searchVector: buildSearchVector([name, category, city, description]),
+      moderationStatus: buildEditedModerationStatus(db),
+    });
+  return getOwnBusiness(context, { userId });
+}
