@@ -1,16 +1,25 @@
-import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { LIGHT_COLORS } from '../assets/theme';
 
-const CHANNEL_ID = 'activity';
-
-async function displayNotification({ id, title, body, channelName, payload }) {
-  const channelId = await notifee.createChannel({
-    id: CHANNEL_ID,
+/** Creates the Android channel if it is missing, and returns the notification in Notifee's format. */
+async function prepareNotification(
+  channelId,
+  { id, title, body, channelName, payload },
+) {
+  await notifee.createChannel({
+    id: channelId,
     name: channelName,
     importance: AndroidImportance.HIGH,
+    sound: 'default',
   });
-  await notifee.displayNotification({
+  return {
     id,
     title: escapeNotificationText(title),
     body: escapeNotificationText(body),
@@ -22,7 +31,48 @@ async function displayNotification({ id, title, body, channelName, payload }) {
       color: LIGHT_COLORS.brand,
       pressAction: { id: 'default' },
     },
-  });
+  };
+}
+
+async function displayNotification(notification) {
+  await notifee.displayNotification(
+    await prepareNotification('activity', notification),
+  );
+}
+
+// Notifee drops an exact alarm that the app may not set, which is the default from Android 14.
+async function getAlarmType() {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.ENABLED
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+}
+
+async function scheduleNotification({ timestampMs, ...content }, alarmType) {
+  const notification = await prepareNotification('reminders', content);
+  // Notifee throws for a trigger time in the past.
+  if (timestampMs > Date.now()) {
+    await notifee.createTriggerNotification(
+      { ...notification, ios: { sound: 'default' } },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: timestampMs,
+        alarmManager: { type: alarmType },
+      },
+    );
+  }
+}
+
+async function applySchedule(notifications) {
+  for (const id of await notifee.getTriggerNotificationIds()) {
+    if (!notifications.some(notification => notification.id === id)) {
+      await notifee.cancelTriggerNotification(id);
+    }
+  }
+  const alarmType = await getAlarmType();
+  for (const notification of notifications) {
+    await scheduleNotification(notification, alarmType);
+  }
 }
 
 // Notifee parses the title and body as HTML on Android, and they contain members' text.
@@ -36,6 +86,7 @@ export function createNotifications() {
   let pressListener = null;
   let pendingPayload = null;
   let lastPressedId = null;
+  let scheduleUpdate = Promise.resolve();
 
   function handlePress({ id, data }) {
     // A tap that launches the app on Android is reported both as an event and as the initial notification.
@@ -62,6 +113,14 @@ export function createNotifications() {
   return {
     displayNotification,
     cancelAllNotifications: () => notifee.cancelAllNotifications(),
+
+    /** Schedules each of `notifications` for its `timestampMs`, and cancels all others. Calls apply in order. */
+    replaceScheduledNotifications(notifications) {
+      scheduleUpdate = Promise.allSettled([scheduleUpdate]).then(() =>
+        applySchedule(notifications),
+      );
+      return scheduleUpdate;
+    },
 
     /** Calls `listener` with the payload of each tapped notification, including one that launched the app. */
     subscribeToPresses(listener) {

@@ -1,5 +1,9 @@
 import '../test/nativeMocks';
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  EventType,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { createNotifications } from './notifications';
 
@@ -65,4 +69,48 @@ test('ignores a dismissed notification', async () => {
   await emitBackgroundEvent(EventType.DISMISSED);
 
   expect(await collectPresses(notifications)).toEqual([]);
+});
+
+function buildReminder(overrides) {
+  return {
+    id: 'reminder-1',
+    title: 'Starting soon',
+    body: 'Portfolio night starts at 18:00.',
+    channelName: 'Reminders',
+    payload: {},
+    timestampMs: Date.parse('2999-01-01T17:00:00Z'),
+    ...overrides,
+  };
+}
+
+test('cancels only the scheduled notifications that are no longer listed', async () => {
+  notifee.getTriggerNotificationIds.mockResolvedValueOnce([
+    'reminder-1',
+    'reminder-2',
+  ]);
+
+  await createNotifications().replaceScheduledNotifications([buildReminder()]);
+
+  expect(notifee.cancelTriggerNotification.mock.calls).toEqual([
+    ['reminder-2'],
+  ]);
+});
+
+test('does not schedule a notification for a past time', async () => {
+  await createNotifications().replaceScheduledNotifications([
+    buildReminder({ timestampMs: 1 }),
+  ]);
+
+  expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+});
+
+test('uses an inexact alarm when exact alarms are not permitted', async () => {
+  notifee.getNotificationSettings.mockResolvedValueOnce({
+    android: { alarm: AndroidNotificationSetting.DISABLED },
+  });
+
+  await createNotifications().replaceScheduledNotifications([buildReminder()]);
+
+  const [, trigger] = notifee.createTriggerNotification.mock.calls[0];
+  expect(trigger.alarmManager.type).toBe(AlarmType.SET_AND_ALLOW_WHILE_IDLE);
 });

@@ -4,6 +4,7 @@ import { StatusBar } from 'react-native';
 import { useSession } from '../api/context';
 import { useTheme } from '../providers/ThemeProvider';
 import { PROFILE_SETUP_SCREENS, SIGN_IN_SCREENS } from '../screens/Auth';
+import { ReminderScheduler } from '../screens/Reminders/ReminderScheduler';
 import { navigationRef } from '../utils/navigation';
 import { MemberNavigator } from './MemberNavigator';
 import { ScreenStack } from './ScreenStack';
@@ -27,7 +28,12 @@ function createNavigationTheme({ dark, colors }) {
 function SessionNavigator() {
   const session = useSession();
   if (session?.isProfileComplete) {
-    return <MemberNavigator />;
+    return (
+      <>
+        <MemberNavigator />
+        <ReminderScheduler />
+      </>
+    );
   }
   return (
     <ScreenStack screens={session ? PROFILE_SETUP_SCREENS : SIGN_IN_SCREENS} />

@@ -25,6 +25,7 @@ export function createFakeDevice({ isOnline = true } = {}) {
     notifications: {
       displayNotification: jest.fn(),
       cancelAllNotifications: jest.fn(),
+      replaceScheduledNotifications: jest.fn(),
       subscribeToPresses(listener) {
         notificationPressListener = listener;
         return jest.fn();
