@@ -1,0 +1,46 @@
+import {
+  formatMoney as formatMoneyInLocale,
+  getCurrencyExponent,
+  getIsoCurrencyName,
+} from '@dandali/common/money.js';
+import i18next from 'i18next';
+
+const MIN_ROUNDED_ESTIMATE_MAJOR = 100;
+
+/** Formats `amountMinor` of `currency` in the app's language. */
+export function formatMoney(amountMinor, currency) {
+  return formatMoneyInLocale(amountMinor, currency, i18next.language);
+}
+
+/** Formats a converted amount. A large one is rounded to major units, since its fraction would be false precision. */
+export function formatEstimate(amountMinor, currency) {
+  const minorPerMajor = 10 ** getCurrencyExponent(currency);
+  const amountMajor = Math.round(amountMinor / minorPerMajor);
+  return amountMajor < MIN_ROUNDED_ESTIMATE_MAJOR
+    ? formatMoney(amountMinor, currency)
+    : formatMoney(amountMajor * minorPerMajor, currency);
+}
+
+/** "1 coin", "1,240 coins" */
+export function formatCoins(coins) {
+  return i18next.t('money.coins', { count: coins });
+}
+
+/** `currencyNames` in the locale replaces ISO names that omit the country, such as "Naira". */
+export function getCurrencyName(currency) {
+  return i18next.t(`currencyNames.${currency}`, {
+    defaultValue: getIsoCurrencyName(currency),
+  });
+}
+
+/** Returns picker options for `currencies`, sorted by name. */
+export function listCurrencyOptions(currencies) {
+  const { compare } = new Intl.Collator(i18next.language);
+  return currencies
+    .map(currency => ({
+      value: currency,
+      label: getCurrencyName(currency),
+      detail: currency,
+    }))
+    .sort((first, second) => compare(first.label, second.label));
+}
