@@ -1,4 +1,11 @@
-import { ForbiddenError } from '../../lib/errors.js';
+import {
+  BusinessRuleError,
+  ForbiddenError,
+  NotFoundError,
+} from '../../lib/errors.js';
+import { fetchPage } from '../../lib/pagination.js';
+import { joinAuthor, serializeAuthor } from '../users/authors.js';
+import { findUser } from '../users/queries.js';
 
 /** Rejects new contact between two members if either has blocked the other. */
 export async function assertNotBlocked(db, userId, otherUserId) {
@@ -17,4 +24,39 @@ export async function assertNotBlocked(db, userId, otherUserId) {
       `User ${userId} cannot contact user ${otherUserId}`,
     );
   }
+}
+
+export async function blockUser({ db, clock }, { blockerId, blockedId }) {
+  if (blockerId === blockedId) {
+    throw new BusinessRuleError(
+      'SELF_BLOCK',
+      `blockedId ${blockedId} is the caller's own id`,
+    );
+  }
+  const user = await findUser(db, blockedId);
+  if (!user?.profileCompletedAt) {
+    throw new NotFoundError(`User ${blockedId} not found`);
+  }
+  await db('blocks')
+    .insert({ blockerId, blockedId, createdAt: clock.getCurrentTime() })
+    .onConflict()
+    .ignore();
+  return { isBlocked: true };
+}
+
+export async function unblockUser({ db }, { blockerId, blockedId }) {
+  await db('blocks').where({ blockerId, blockedId }).delete();
+  return { isBlocked: false };
+}
+
+export function listBlockedUsers({ db }, { blockerId, cursor }) {
+  const query = db('blocks')
+    .modify(joinAuthor, 'blocks.blockedId', 'member')
+    .where({ blockerId });
+  return fetchPage(query, {
+    cursor,
+    sortColumn: 'blocks.createdAt',
+    idColumn: 'blocks.blockedId',
+    serializeRow: row => serializeAuthor(row.member),
+  });
 }

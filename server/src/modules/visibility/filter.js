@@ -1,3 +1,12 @@
+import { z } from 'zod';
+
+export const moderationStatusSchema = z.enum([
+  'visible',
+  'approved',
+  'hidden',
+  'removed',
+]);
+
 const VISIBILITY_CONDITION = `(
   :status: <> 'removed' AND (
     :author: = :viewerId OR (

@@ -1,0 +1,141 @@
+import { countRows } from '../../lib/database.js';
+import {
+  BusinessRuleError,
+  NotFoundError,
+  RateLimitError,
+  ValidationError,
+} from '../../lib/errors.js';
+import { DAY_MS, getCutoffTime } from '../../lib/time.js';
+import { sendNotification } from '../notifications/service.js';
+import { applyVisibilityFilter } from './filter.js';
+
+const HIDING_REPORT_COUNT = 3;
+const MAX_DAILY_REPORT_COUNT = 20;
+
+function getReportTarget({ reportTargets }, targetType) {
+  if (!reportTargets.has(targetType)) {
+    throw new ValidationError([{ path: 'targetType', code: 'INVALID_FORMAT' }]);
+  }
+  return { type: targetType, idColumn: 'id', ...reportTargets.get(targetType) };
+}
+
+// An advisory lock: locking users rows would deadlock two members who report each other's profiles.
+function lockReporter(trx, reporterId) {
+  return trx.raw('SELECT pg_advisory_xact_lock(hashtextextended(?, 0))', [
+    `reporter:${reporterId}`,
+  ]);
+}
+
+async function assertReportQuota({ clock }, trx, reporterId) {
+  const reportCount = await countRows(
+    trx('reports')
+      .where({ reporterId })
+      .where('createdAt', '>', getCutoffTime(clock, DAY_MS)),
+  );
+  if (reportCount >= MAX_DAILY_REPORT_COUNT) {
+    throw new RateLimitError(
+      'REPORT_LIMIT_REACHED',
+      `User ${reporterId} reached the limit of ${MAX_DAILY_REPORT_COUNT} reports in 24 hours`,
+      { max: MAX_DAILY_REPORT_COUNT },
+    );
+  }
+}
+
+// The row lock makes concurrent reporters count each other's reports.
+async function lockVisibleRow(trx, { target, targetId, viewerId }) {
+  const { table, idColumn, authorColumn, canView = () => true } = target;
+  const row = await trx(table)
+    .where(idColumn, targetId)
+    .modify(applyVisibilityFilter, { viewerId, table, authorColumn })
+    .forNoKeyUpdate()
+    .first();
+  if (!row || !(await canView(trx, { viewerId, row }))) {
+    throw new NotFoundError(
+      `Report target ${target.type} ${targetId} not found for viewerId ${viewerId}`,
+    );
+  }
+  return row;
+}
+
+async function hideRow(context, trx, { target, targetId }) {
+  const [row] = await trx(target.table)
+    .where(target.idColumn, targetId)
+    .update({ moderationStatus: 'hidden' })
+    .returning('*');
+  await target.onStatusChange?.(context, trx, row);
+  await sendNotification(context, trx, {
+    userId: row[target.authorColumn],
+    type: 'content_hidden',
+    params: { targetType: target.type, targetId },
+  });
+}
+
+/** Files a report, or returns the reporter's open one. The third open report hides the target. */
+export async function createReport(
+  context,
+  { reporterId, targetType, targetId, reason, details },
+) {
+  const target = getReportTarget(context, targetType);
+  const openReportFilter = { targetType, targetId, status: 'open' };
+  return context.db.transaction(async trx => {
+    await lockReporter(trx, reporterId);
+    const existingReport = await trx('reports')
+      .where({ ...openReportFilter, reporterId })
+      .first();
+    if (existingReport) {
+      return { ...existingReport, hasHiddenTarget: false };
+    }
+    await assertReportQuota(context, trx, reporterId);
+    const row = await lockVisibleRow(trx, {
+      target,
+      targetId,
+      viewerId: reporterId,
+    });
+    const authorId = row[target.authorColumn];
+    if (authorId === reporterId) {
+      throw new BusinessRuleError(
+        'SELF_REPORT',
+        `User ${reporterId} is the author of ${targetType} ${targetId}`,
+      );
+    }
+
+    const [report] = await trx('reports')
+      .insert({
+        reporterId,
+        targetType,
+        targetId,
+        authorId,
+        reason,
+        details,
+        createdAt: context.clock.getCurrentTime(),
+      })
+      .returning('*');
+    const reportCount = await countRows(trx('reports').where(openReportFilter));
+    const shouldHide =
+      row.moderationStatus === 'visible' && reportCount >= HIDING_REPORT_COUNT;
+    if (shouldHide) {
+      await hideRow(context, trx, { target, targetId });
+    }
+    return { ...report, hasHiddenTarget: shouldHide };
+  });
+}
+
+/** Returns the text and `moderationStatus` of an item to its author. */
+export async function getOwnContent(context, { userId, targetType, targetId }) {
+  const { table, idColumn, authorColumn, titleColumn, textColumn } =
+    getReportTarget(context, targetType);
+  const row = await context
+    .db(table)
+    .where({ [idColumn]: targetId, [authorColumn]: userId })
+    .first();
+  if (!row) {
+    throw new NotFoundError(
+      `Content ${targetType} ${targetId} not found for userId ${userId}`,
+    );
+  }
+  return {
+    title: row[titleColumn] ?? '',
+    text: row[textColumn] ?? '',
+    moderationStatus: row.moderationStatus,
+  };
+}

@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+import { getAccountStorageKey } from '../../api/accountStorage';
+import { useUserId } from '../../api/context';
+
+const SAVE_DELAY_MS = 500;
+const MAX_SAVE_DELAY_MS = 3000;
+
+/**
+ * Keeps the values of `form` (from `useApiForm`) on the phone, per account and `draftName`, until the form is saved.
+ * A null `draftName` keeps nothing. Use the result in place of `form`: leaving the screen then needs no
+ * confirmation, and it adds `isDraftLoaded`, `isDraftRestored` and `discardDraft()`.
+ */
+export function useDraft(form, draftName) {
+  const userId = useUserId();
+  const storageKey =
+    draftName && getAccountStorageKey(userId, `draft:${draftName}`);
+  const [status, setStatus] = useState(storageKey ? 'loading' : 'empty');
+  const { isSavedRef } = form;
+  const { getValues, reset, subscribe } = form.methods;
+  const [initialJson] = useState(() => JSON.stringify(getValues()));
+
+  const saveDraft = useDebouncedCallback(
+    () =>
+      JSON.stringify(getValues()) !== initialJson && !isSavedRef.current
+        ? AsyncStorage.setItem(storageKey, JSON.stringify(getValues()))
+        : AsyncStorage.removeItem(storageKey),
+    SAVE_DELAY_MS,
+    { maxWait: MAX_SAVE_DELAY_MS },
+  );
+
+  useEffect(() => {
+    if (!storageKey) {
+      return;
+    }
+    AsyncStorage.getItem(storageKey).then(json => {
+      if (json) {
+        reset(
+          { ...getValues(), ...JSON.parse(json) },
+          { keepDefaultValues: true },
+        );
+      }
+      setStatus(json ? 'restored' : 'empty');
+    });
+  }, [storageKey, getValues, reset]);
+
+  const canSave = Boolean(storageKey) && status !== 'loading';
+  useEffect(() => {
+    if (!canSave) {
+      return undefined;
+    }
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback: () => saveDraft(),
+    });
+    return () => {
+      unsubscribe();
+      saveDraft.flush();
+    };
+  }, [canSave, saveDraft, subscribe]);
+
+  async function submitForm() {
+    await form.submitForm();
+    if (storageKey && isSavedRef.current) {
+      await AsyncStorage.removeItem(storageKey);
+    }
+  }
+
+  return {
+    ...form,
+    submitForm,
+    isDirty: form.isDirty && !storageKey,
+    isDraftLoaded: status !== 'loading',
+    isDraftRestored: status === 'restored',
+    discardDraft() {
+      reset();
+      setStatus('empty');
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export const SAFETY_ROUTES = {
+  blockedMembers: 'BlockedMembers',
+  contentReview: 'ContentReview', // { targetType, targetId }
+};
