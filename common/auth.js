@@ -13,7 +13,7 @@ export const REFERRAL_CODE_LENGTH = 7;
 
 const emailFormatSchema = z.email().max(254);
 
-const emailSchema = z
+export const emailSchema = z
   .string()
   .overwrite(normalizeIdentifier)
   .toLowerCase()

@@ -12,8 +12,8 @@ import { IconButton } from './IconButton';
 const SEARCH_DEBOUNCE_MS = 300;
 
 /** Returns the field's `text` and `setText`, and `searchQuery`: the debounced text, or undefined when empty. */
-export function useSearchText() {
-  const [text, setText] = useState('');
+export function useSearchText(initialText = '') {
+  const [text, setText] = useState(initialText);
   const [debouncedText] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
   return { text, setText, searchQuery: (text && debouncedText) || undefined };
 }

@@ -1,6 +1,7 @@
 export const BUSINESS_ROUTES = {
   directory: 'BusinessDirectory', // { q? }
   profile: 'BusinessProfile', // { businessId }
+  myBusiness: 'MyBusiness',
   editor: 'BusinessEditor',
   enquiriesInbox: 'EnquiriesInbox',
   sentEnquiries: 'SentEnquiries',

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, CompanyLogo, Row, Text } from '../../components';
+import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
+import { describeBusiness } from './businessLabels';
+
+export const BusinessCard = memo(function BusinessCard({ business }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card
+      gap={10}
+      onPress={() =>
+        navigation.navigate(BUSINESS_ROUTES.profile, {
+          businessId: business.id,
+        })
+      }
+    >
+      <Row gap={12}>
+        <CompanyLogo name={business.name} url={business.logoUrl} size={52} />
+        <Column flex={1}>
+          <Text variant="heading" numberOfLines={2}>
+            {business.name}
+          </Text>
+          <Text variant="secondary" numberOfLines={2}>
+            {describeBusiness(t, business)}
+          </Text>
+        </Column>
+      </Row>
+      <Text numberOfLines={2}>{business.excerpt}</Text>
+    </Card>
+  );
+});

@@ -1,0 +1,145 @@
+import {
+  BUSINESS_DESCRIPTION_LENGTH,
+  businessSchema,
+} from '@dandali/common/businesses.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOwnBusiness, useUpdateBusiness } from '../../api/businesses';
+import {
+  CompanyLogo,
+  CountryField,
+  EditorLoader,
+  FormScreen,
+  IconCircle,
+  PhotoField,
+  SelectField,
+  showToast,
+  SwitchField,
+  TextField,
+  useApiForm,
+} from '../../components';
+import { listCategoryOptions } from './businessLabels';
+import { SellerGate } from './SellerGate';
+
+const LOGO_SIZE = 88;
+
+function getSaveLabels(t, { wasPublished, isPublished }) {
+  if (!isPublished) {
+    return {
+      submitLabel: t('businesses.editor.saveDraft'),
+      successMessage: t('businesses.editor.draftSaved'),
+    };
+  }
+  if (wasPublished) {
+    return {
+      submitLabel: t('common.save'),
+      successMessage: t('common.changesSaved'),
+    };
+  }
+  return {
+    submitLabel: t('businesses.editor.publish'),
+    successMessage: t('businesses.editor.published'),
+  };
+}
+
+function BusinessForm({ business }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const updateBusiness = useUpdateBusiness();
+  const form = useApiForm({
+    schema: businessSchema,
+    defaultValues: business,
+    onSubmit: updateBusiness.mutateAsync,
+    onSuccess: handleSaved,
+  });
+  const { submitLabel, successMessage } = getSaveLabels(t, {
+    wasPublished: business.published,
+    isPublished: form.methods.watch('published'),
+  });
+
+  function handleSaved() {
+    navigation.goBack();
+    showToast(successMessage);
+  }
+
+  function renderLogo(url) {
+    return url ? (
+      <CompanyLogo name={business.name} url={url} size={LOGO_SIZE} />
+    ) : (
+      <IconCircle name="storefront-plus-outline" size={LOGO_SIZE} />
+    );
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('businesses.editor.title')}
+      submitLabel={submitLabel}
+    >
+      <PhotoField
+        name="logoUrl"
+        addLabel={t('businesses.editor.addLogo')}
+        changeLabel={t('businesses.editor.changeLogo')}
+        renderPreview={renderLogo}
+      />
+      <SwitchField
+        name="published"
+        label={t('businesses.editor.visibility')}
+        hint={t('businesses.editor.visibilityHint')}
+      />
+      <TextField
+        name="name"
+        label={t('businesses.editor.name')}
+        autoCapitalize="words"
+        autoComplete="organization"
+        nextField="description"
+      />
+      <SelectField
+        name="category"
+        label={t('businesses.category')}
+        placeholder={t('businesses.editor.chooseCategory')}
+        options={listCategoryOptions(t)}
+      />
+      <TextField
+        name="description"
+        label={t('businesses.editor.description')}
+        placeholder={t('businesses.editor.descriptionPlaceholder')}
+        length={BUSINESS_DESCRIPTION_LENGTH}
+        multiline
+      />
+      <CountryField />
+      <TextField
+        name="city"
+        label={t('businesses.editor.city')}
+        autoCapitalize="words"
+        isOptional
+        nextField="openingHours"
+      />
+      <TextField
+        name="openingHours"
+        label={t('businesses.openingHours')}
+        placeholder={t('businesses.editor.openingHoursPlaceholder')}
+        isOptional
+      />
+    </FormScreen>
+  );
+}
+
+function OwnBusinessEditor() {
+  const { t } = useTranslation();
+  return (
+    <EditorLoader
+      query={useOwnBusiness()}
+      title={t('businesses.editor.title')}
+      renderEditor={business => <BusinessForm business={business} />}
+    />
+  );
+}
+
+export function BusinessEditorScreen() {
+  return (
+    <SellerGate>
+      <OwnBusinessEditor />
+    </SellerGate>
+  );
+}
