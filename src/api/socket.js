@@ -1,5 +1,7 @@
 import { io } from 'socket.io-client';
+import { AppError } from './errors';
 
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10000;
 const RECONNECTION_DELAY_MS = 2000;
 const MAX_RECONNECTION_DELAY_MS = 30000;
 
@@ -12,6 +14,18 @@ export function createSocket({ apiUrl, sessionStore }) {
     auth: callback =>
       callback({ token: sessionStore.getSession()?.accessToken }),
   });
+}
+
+/** Emits an event and resolves with the `data` of its acknowledgement, or rejects with an AppError. */
+export async function emitRequest(socket, eventName, payload) {
+  const { data, error } = await socket
+    .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+    .emitWithAck(eventName, payload)
+    .catch(({ message }) => ({ error: { code: 'NETWORK_ERROR', message } }));
+  if (error) {
+    throw new AppError(error);
+  }
+  return data;
 }
 
 /**

@@ -30,17 +30,23 @@ export default fastifyPlugin(async function registerSocketEvents(app) {
     return handler(socket, value);
   }
 
+  async function respondToEvent(socket, definition, args) {
+    const response = await handleEvent(socket, definition, args[0]).then(
+      data => ({ data }),
+      error => ({ error: buildErrorResponse(error, app.log).body }),
+    );
+    const acknowledge = args.at(-1);
+    if (typeof acknowledge === 'function') {
+      acknowledge(response);
+    }
+  }
+
   io.on('connection', socket => {
+    // The events of one socket run one at a time, so that `room:leave` cannot overtake `room:join`.
+    let queue = Promise.resolve();
     for (const [eventName, definition] of app.socketEvents) {
-      socket.on(eventName, async (...args) => {
-        const response = await handleEvent(socket, definition, args[0]).then(
-          data => ({ data }),
-          error => ({ error: buildErrorResponse(error, app.log).body }),
-        );
-        const acknowledge = args.at(-1);
-        if (typeof acknowledge === 'function') {
-          acknowledge(response);
-        }
+      socket.on(eventName, (...args) => {
+        queue = queue.then(() => respondToEvent(socket, definition, args));
       });
     }
   });

@@ -1,0 +1,125 @@
+import { NotFoundError } from '../../lib/errors.js';
+import { joinAuthor } from '../users/authors.js';
+import { applyVisibilityFilter } from '../visibility/filter.js';
+
+const EXCERPT_LENGTH = 100;
+
+// The row lock on threads orders concurrent senders, and a failed insert rolls the increment back.
+const NEXT_SEQUENCE_SQL = `
+  UPDATE threads SET last_sequence = last_sequence + 1, last_activity_at = :createdAt
+  WHERE id = :threadId AND kind = :kind
+    AND EXISTS (SELECT FROM thread_members WHERE thread_id = :threadId AND user_id = :authorId)
+  RETURNING last_sequence`;
+const MARK_READ_SQL = `
+  UPDATE thread_members SET last_read_sequence = thread.last_sequence
+  FROM thread WHERE thread_id = :threadId AND user_id = :authorId`;
+const INSERT_MESSAGE_SQL = `
+  INSERT INTO messages (thread_id, sequence, author_id, body, post_id, idempotency_key, created_at)
+  SELECT :threadId, last_sequence, :authorId, :body, :postId, :idempotencyKey, :createdAt FROM thread
+  RETURNING *`;
+const BLOCKED_USER_IDS_SQL = `ARRAY(
+  SELECT blocked_id FROM blocks WHERE blocker_id = :userId
+  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = :userId
+)`;
+
+/** An SQL array of the members who have a block with `userId`, in either direction. */
+export function selectBlockedUserIds(db, userId) {
+  return db.raw(BLOCKED_USER_IDS_SQL, { userId });
+}
+
+export function applyMessageVisibility(query, viewerId) {
+  query.modify(applyVisibilityFilter, {
+    viewerId,
+    table: 'messages',
+    authorColumn: 'authorId',
+  });
+}
+
+export function selectMessages(db) {
+  return db('messages')
+    .select('messages.*')
+    .modify(joinAuthor, 'messages.authorId');
+}
+
+/**
+ * Numbers and inserts a message in one statement, and returns its row with `author` and `blockedUserIds`.
+ * Returns undefined, with nothing written, unless the thread is of `kind` and `authorId` is a member.
+ */
+export function insertMessage(
+  db,
+  { postId = null, idempotencyKey = null, ...values },
+) {
+  const bindings = { ...values, postId, idempotencyKey };
+  return db
+    .with('thread', db.raw(NEXT_SEQUENCE_SQL, bindings))
+    .with('membership', db.raw(MARK_READ_SQL, bindings))
+    .with('message', db.raw(INSERT_MESSAGE_SQL, bindings))
+    .from('message')
+    .modify(joinAuthor, 'message.authorId')
+    .first('message.*', {
+      blockedUserIds: selectBlockedUserIds(db, values.authorId),
+    });
+}
+
+/** Returns the thread with the read state of `userId`, or throws NotFoundError unless they are a member. */
+export async function fetchThread(db, { threadId, userId }) {
+  const thread = await db('threads')
+    .join('threadMembers', 'threadMembers.threadId', 'threads.id')
+    .where({ threadId, userId })
+    .first('id', 'kind', 'lastSequence', 'lastReadSequence', 'isMuted');
+  if (!thread) {
+    throw new NotFoundError(
+      `Thread ${threadId} not found for userId ${userId}`,
+    );
+  }
+  return thread;
+}
+
+/** Returns `{ member, isMuted, isReachable }` for the other member of a private (two-member) thread. */
+export function findRecipient(db, { threadId, userId }) {
+  return db('threadMembers')
+    .where({ threadId })
+    .whereNot({ userId })
+    .modify(joinAuthor, 'threadMembers.userId', 'member')
+    .first('isMuted', {
+      isReachable: db.raw(
+        'member.deleted_at IS NULL AND member.suspended_at IS NULL AND member.id <> ALL(?)',
+        [selectBlockedUserIds(db, userId)],
+      ),
+    });
+}
+
+/**
+ * Selects the input of `serializeThreadSummary` for the thread that `threadColumn` references.
+ * It joins `threads`, and the viewer's row of `threadMembers`; a non-member gets no last message.
+ */
+export function joinThreadSummary(query, { threadColumn, viewerId }) {
+  const { client } = query;
+  const lastMessage = client
+    .queryBuilder()
+    .from('messages')
+    .select('messages.body', 'messages.createdAt')
+    .modify(joinAuthor, 'messages.authorId')
+    .whereRaw('messages.thread_id = thread_members.thread_id')
+    .modify(applyMessageVisibility, viewerId)
+    .orderBy('messages.sequence', 'desc')
+    .limit(1);
+  query
+    .join('threads', 'threads.id', threadColumn)
+    .leftJoin('threadMembers', join =>
+      join
+        .on('threadMembers.threadId', 'threads.id')
+        .andOnVal('threadMembers.userId', viewerId),
+    )
+    .joinRaw('LEFT JOIN LATERAL ? AS last_message ON true', [lastMessage])
+    .select('threadMembers.isMuted', {
+      unreadCount: client.raw(
+        'threads.last_sequence - thread_members.last_read_sequence',
+      ),
+      lastMessageAuthor: 'lastMessage.author',
+      lastMessageCreatedAt: 'lastMessage.createdAt',
+      lastMessageExcerpt: client.raw('left(last_message.body, ?)', [
+        EXCERPT_LENGTH,
+      ]),
+    });
+}

@@ -1,0 +1,115 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useApi, useSocketEvent } from '../context';
+import { useApiMutation } from '../hooks';
+import {
+  getChatKey,
+  getSyncedSequence,
+  mergeChats,
+  mergeIntoCache,
+} from './messageCache';
+
+// A client that is further behind starts again from the latest page, to save data.
+const MAX_CATCH_UP_MESSAGE_COUNT = 1000;
+
+function fetchMessages(client, threadId, params) {
+  return client.get(`/threads/${threadId}/messages`, { params });
+}
+
+/** Drops cached messages before the latest page, which a block or a report may have hidden since. */
+async function fetchLatestChat({ client, queryClient, threadId }) {
+  const page = await fetchMessages(client, threadId);
+  const fetchedSequence = page.thread.lastSequence;
+  // Socket events that arrived during the request may be newer than the page.
+  const cachedChat = queryClient.getQueryData(getChatKey(threadId));
+  return mergeChats(
+    { ...page, fetchedSequence },
+    {
+      items: cachedChat?.items.filter(item => item.sequence > fetchedSequence),
+      thread: { lastSequence: cachedChat?.thread.lastSequence },
+    },
+  );
+}
+
+/** Fetches page after page, retrying with backoff, while `chatQuery` lacks a message up to `lastSequence`. */
+function useCatchUp(threadId, chatQuery) {
+  const { client } = useApi();
+  const queryClient = useQueryClient();
+  const { data: chat, isFetching } = chatQuery;
+  const syncedSequence = chat ? getSyncedSequence(chat) : 0;
+  const missingCount = (chat?.thread.lastSequence ?? 0) - syncedSequence;
+
+  async function fetchMissingMessages() {
+    if (missingCount > MAX_CATCH_UP_MESSAGE_COUNT) {
+      const latestChat = await fetchLatestChat({
+        client,
+        queryClient,
+        threadId,
+      });
+      queryClient.setQueryData(getChatKey(threadId), latestChat);
+    } else {
+      const page = await fetchMessages(client, threadId, {
+        after: syncedSequence,
+      });
+      mergeIntoCache(queryClient, threadId, page);
+    }
+    return null;
+  }
+
+  useQuery({
+    queryKey: ['chatCatchUp', threadId, syncedSequence],
+    queryFn: fetchMissingMessages,
+    enabled: missingCount > 0 && !isFetching,
+    retry: (failureCount, error) => error.statusCode !== 404,
+    staleTime: 0,
+    gcTime: 0,
+    meta: { isTransient: true },
+  });
+}
+
+/** The messages of a thread, which socket events and the catch-up keep complete. */
+export function useChat(threadId) {
+  const { client } = useApi();
+  const queryClient = useQueryClient();
+  const queryKey = getChatKey(threadId);
+  const query = useQuery({
+    queryKey,
+    queryFn: () => fetchLatestChat({ client, queryClient, threadId }),
+    refetchOnMount: 'always',
+    staleTime: Infinity,
+    // Structural sharing matches items by index, so a page of history would give each a new identity.
+    structuralSharing: false,
+  });
+  useCatchUp(threadId, query);
+
+  useSocketEvent('message:new', message => {
+    if (message.threadId === threadId) {
+      mergeIntoCache(queryClient, threadId, { items: [message] });
+    }
+  });
+
+  useSocketEvent('message:moderated', event => {
+    if (query.data?.items.some(item => item.id === event.messageId)) {
+      queryClient.invalidateQueries({ queryKey });
+    }
+  });
+
+  return query;
+}
+
+/** A mutation that adds the page of messages before the given sequence number. */
+export function useLoadEarlierMessages(threadId) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    sendRequest: (client, before) =>
+      fetchMessages(client, threadId, { before }),
+    onSuccess(page, before) {
+      // After a refetch has dropped the history, this page would leave a gap.
+      if (
+        queryClient.getQueryData(getChatKey(threadId))?.items[0].sequence ===
+        before
+      ) {
+        mergeIntoCache(queryClient, threadId, page);
+      }
+    },
+  });
+}

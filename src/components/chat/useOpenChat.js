@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useState, useSyncExternalStore } from 'react';
+import { useDebounce } from 'use-debounce';
+import { useChat } from '../../api/chat/useChat';
+import { useReadPosition } from '../../api/chat/useReadPosition';
+import { useThreadSubscription } from '../../api/chat/useThreadSubscription';
+import { useIsOnline } from '../../providers/DeviceProvider';
+import { hasContent } from '../states/QueryFallback';
+
+// Shorter interruptions of the socket pass without a notice.
+const RECONNECTION_NOTICE_DELAY_MS = 4000;
+
+function useIsOnScreen() {
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+  return useIsFocused() && isInForeground;
+}
+
+/**
+ * Loads a thread, and follows it and marks it as read while it is on screen. `firstUnreadSequence` is fixed
+ * by the first fetch: null before it, and 0 if nothing was unread.
+ */
+export function useOpenChat({ threadId, listKey }) {
+  const query = useChat(threadId);
+  const isOnline = useIsOnline();
+  const isActive = useIsOnScreen() && hasContent(query);
+  const [firstUnreadSequence, setFirstUnreadSequence] = useState(null);
+
+  const isFetched =
+    hasContent(query) && query.isFetchedAfterMount && !query.isFetching;
+  if (isFetched && firstUnreadSequence === null) {
+    const { lastSequence, lastReadSequence } = query.data.thread;
+    setFirstUnreadSequence(
+      lastSequence > lastReadSequence ? lastReadSequence + 1 : 0,
+    );
+  }
+
+  useReadPosition({
+    threadId,
+    listKey,
+    isActive: isActive && firstUnreadSequence !== null,
+  });
+  const isConnected = useThreadSubscription({ threadId, isActive });
+  const isDisconnected = isOnline && !isConnected;
+  const [wasDisconnected] = useDebounce(
+    isDisconnected,
+    RECONNECTION_NOTICE_DELAY_MS,
+  );
+
+  return {
+    query,
+    firstUnreadSequence,
+    isReconnecting: isDisconnected && wasDisconnected,
+  };
+}

@@ -1,0 +1,4 @@
+export const MESSAGE_ROUTES = {
+  list: 'Messages',
+  thread: 'DirectThread', // { threadId }
+};
