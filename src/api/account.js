@@ -4,7 +4,7 @@ import { useApiMutation, useApiQuery } from './hooks';
 import { JOBS_KEY } from './jobs';
 
 export const ACCOUNT_KEY = ['account'];
-const PROFILES_KEY = ['profiles'];
+export const PROFILES_KEY = ['profiles'];
 
 /** The signed-in member. Socket events keep it current, so mounting a screen does not refetch it. */
 export function useAccount() {

@@ -17,7 +17,8 @@ function describeSavedContent(t, savedAt) {
     : t('offline.savedOn', { date: formatLongDate(savedAt) });
 }
 
-export function OfflineBanner({ savedAt, isInline }) {
+/** `message` replaces the usual advice on a screen that works offline. */
+export function OfflineBanner({ savedAt, message, isInline }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (useIsOnline()) {
@@ -37,7 +38,7 @@ export function OfflineBanner({ savedAt, isInline }) {
         <Text variant="secondaryStrong" color="error">
           {t('offline.title')}
         </Text>{' '}
-        {describeSavedContent(t, savedAt)}
+        {message ?? describeSavedContent(t, savedAt)}
       </Text>
     </Row>
   );

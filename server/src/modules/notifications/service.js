@@ -21,6 +21,14 @@ function serializeNotification({ id, type, params, actor, readAt, createdAt }) {
   };
 }
 
+/** Pushes a committed notifications row, with its joined `actor`, to the sockets of its recipient. */
+export function emitNotification(io, row) {
+  io.to(getUserChannel(row.userId)).emit(
+    'notification:new',
+    serializeNotification(row),
+  );
+}
+
 /**
  * Stores a notification for `userId` and emits `notification:new` after `trx` commits.
  * `actorId` is the member who caused it. Their name is joined on read and does not belong in `params`.
@@ -42,11 +50,7 @@ export async function sendNotification(
   const row = await selectNotifications(trx)
     .where('notifications.id', id)
     .first();
-  runAfterCommit(trx, () =>
-    io
-      .to(getUserChannel(userId))
-      .emit('notification:new', serializeNotification(row)),
-  );
+  runAfterCommit(trx, () => emitNotification(io, row));
 }
 
 export function listNotifications({ db }, { userId, cursor }) {

@@ -26,6 +26,16 @@ export async function assertNotBlocked(db, userId, otherUserId) {
   }
 }
 
+/** Returns the ids of the members who have a block with `userId` in either direction. */
+export async function listBlockCounterpartIds(db, userId) {
+  const blocks = await db('blocks')
+    .where({ blockerId: userId })
+    .orWhere({ blockedId: userId });
+  return blocks.map(({ blockerId, blockedId }) =>
+    blockerId === userId ? blockedId : blockerId,
+  );
+}
+
 export async function blockUser({ db, clock }, { blockerId, blockedId }) {
   if (blockerId === blockedId) {
     throw new BusinessRuleError(

@@ -139,3 +139,11 @@ export async function getOwnContent(context, { userId, targetType, targetId }) {
     moderationStatus: row.moderationStatus,
   };
 }
+
+/** Closes the reports on items that their author deletes. `targetIds` is a list or a subquery. */
+export async function dismissOpenReports(trx, targetType, targetIds) {
+  await trx('reports')
+    .where({ targetType, status: 'open' })
+    .whereIn('targetId', targetIds)
+    .update({ status: 'dismissed' });
+}

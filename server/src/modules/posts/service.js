@@ -1,0 +1,141 @@
+import { postSchema } from '@dandali/common/posts.js';
+import { insertIdempotently } from '../../lib/database.js';
+import { BusinessRuleError } from '../../lib/errors.js';
+import { fetchPage } from '../../lib/pagination.js';
+import { validateInput } from '../../lib/validation.js';
+import { getImageUrl, parseMediaId } from '../media/urls.js';
+import { buildEditedModerationStatus } from '../visibility/filter.js';
+import { dismissOpenReports } from '../visibility/reports.js';
+import { rewardActivity } from './activityRewards.js';
+import { announcePost } from './feedEvents.js';
+import { fetchPost, queryVisiblePosts, selectVisiblePosts } from './queries.js';
+import { serializePost } from './serializers.js';
+
+/** Lists the Square, newest first, in one SQL statement. `fetchedAt` is the argument of `feed:watch`. */
+export async function listPosts(
+  { db, clock },
+  { viewerId, cursor, type, authorId },
+) {
+  const fetchedAt = clock.getCurrentTime();
+  const query = selectVisiblePosts(db, viewerId).whereNull('posts.roomId');
+  if (type) {
+    query.where('posts.type', type);
+  }
+  if (authorId) {
+    query.where('posts.authorId', authorId);
+  }
+  const page = await fetchPage(query, {
+    cursor,
+    sortColumn: 'posts.createdAt',
+    idColumn: 'posts.id',
+    serializeRow: row => serializePost(row, viewerId),
+  });
+  return { ...page, fetchedAt };
+}
+
+export async function getPost({ db }, { viewerId, postId }) {
+  return serializePost(
+    await fetchPost(selectVisiblePosts(db, viewerId), postId),
+    viewerId,
+  );
+}
+
+async function buildImageColumns(db, { ownerId, urls }) {
+  if (urls.length === 0) {
+    return { imageIds: [], imageAspectRatio: null };
+  }
+  const imageIds = [...new Set(urls.map(parseMediaId))];
+  const images = await db('media')
+    .select('id', 'width', 'height')
+    .where({ ownerId, kind: 'image' })
+    .whereIn('id', imageIds);
+  if (images.length < imageIds.length) {
+    throw new BusinessRuleError(
+      'MEDIA_INVALID',
+      `images holds a URL that is not an image upload by user ${ownerId}`,
+    );
+  }
+  const { width, height } = images.find(image => image.id === imageIds[0]);
+  return { imageIds, imageAspectRatio: width / height };
+}
+
+export async function createPost(context, { authorId, images, ...values }) {
+  const { db, clock } = context;
+  const imageColumns = await buildImageColumns(db, {
+    ownerId: authorId,
+    urls: images,
+  });
+  const { postId, earnedCoins } = await db.transaction(async trx => {
+    const createdAt = clock.getCurrentTime();
+    const { row: post, isNew } = await insertIdempotently(trx, {
+      table: 'posts',
+      ownerColumn: 'authorId',
+      values: { ...values, ...imageColumns, authorId, createdAt },
+    });
+    if (!isNew) {
+      return { postId: post.id, earnedCoins: 0 };
+    }
+    const coins = await rewardActivity(context, trx, {
+      userId: authorId,
+      time: createdAt,
+    });
+    if (post.roomId) {
+      await context.onRoomPost(context, trx, post);
+    } else {
+      await announcePost(context, trx, post);
+    }
+    return { postId: post.id, earnedCoins: coins };
+  });
+  return {
+    ...(await getPost(context, { viewerId: authorId, postId })),
+    earnedCoins,
+  };
+}
+
+function lockOwnPost(trx, { authorId, postId }) {
+  return fetchPost(
+    queryVisiblePosts(trx, authorId).where({ authorId }).forUpdate(),
+    postId,
+  );
+}
+
+export async function updatePost(context, { authorId, postId, changes }) {
+  await context.db.transaction(async trx => {
+    const post = await lockOwnPost(trx, { authorId, postId });
+    const { value: values, error } = validateInput(postSchema, {
+      ...post,
+      images: post.imageIds.map(getImageUrl),
+      ...changes,
+    });
+    if (error) {
+      throw error;
+    }
+    const imageColumns = await buildImageColumns(trx, {
+      ownerId: authorId,
+      urls: values.images,
+    });
+    await trx('posts')
+      .where({ id: postId })
+      .update({
+        ...imageColumns,
+        type: values.type,
+        body: values.body,
+        moderationStatus: buildEditedModerationStatus(trx),
+        editedAt: context.clock.getCurrentTime(),
+      });
+  });
+  return getPost(context, { viewerId: authorId, postId });
+}
+
+export async function deletePost({ db }, { authorId, postId }) {
+  await db.transaction(async trx => {
+    await lockOwnPost(trx, { authorId, postId });
+    await dismissOpenReports(trx, 'post', [postId]);
+    await dismissOpenReports(
+      trx,
+      'comment',
+      trx('comments').select('id').where({ postId }),
+    );
+    await trx('posts').where({ id: postId }).delete();
+  });
+}
