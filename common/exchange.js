@@ -2,14 +2,21 @@
 // millionths of one major unit per US dollar. All arithmetic is on integers.
 import { z } from 'zod';
 import { COINS_PER_USD } from './coins.js';
-import { getCurrencyExponent, MAX_AMOUNT_MINOR } from './money.js';
+import {
+  currencySchema,
+  getCurrencyExponent,
+  MAX_AMOUNT_MINOR,
+} from './money.js';
 
 export const RATE_EXPONENT = 6;
 export const USD_RATE_MICROS = 10 ** RATE_EXPONENT;
 
 const CENTS_PER_COIN = 100 / COINS_PER_USD;
 
-export const rateMicrosSchema = z.int().min(1).max(MAX_AMOUNT_MINOR);
+export const exchangeRateSchema = z.object({
+  currency: currencySchema.refine(currency => currency !== 'USD'),
+  rateMicros: z.int().min(1).max(MAX_AMOUNT_MINOR),
+});
 
 /** Returns the millionths of one minor unit of `currency` that one US dollar buys. */
 function getMinorRate(currency, rates) {

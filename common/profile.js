@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { mediaUrlSchema } from './media.js';
+import { currencySchema } from './money.js';
 import {
   buildIssueOptions,
   countrySchema,
@@ -47,5 +48,9 @@ export const publicProfileSchema = z.object({
 });
 
 export const profileUpdateSchema = publicProfileSchema
-  .extend({ ...profileSetupSchema.shape, talentVisible: z.boolean() })
+  .extend({
+    ...profileSetupSchema.shape,
+    talentVisible: z.boolean(),
+    currency: currencySchema,
+  })
   .partial();

@@ -2,8 +2,10 @@ import { buildApp } from '@dandali/server/src/app.js';
 import { loadConfig } from '@dandali/server/src/config.js';
 import { connectDatabase } from '@dandali/server/src/lib/database.js';
 import { createMailer } from '@dandali/server/src/lib/mailer.js';
+import { registerCheckoutPage } from './checkout/page.js';
 import { DEVELOPMENT_ENVIRONMENT } from './environment.js';
 import { FakeClock } from './fakes/FakeClock.js';
+import { FakePaymentGateway } from './fakes/FakePaymentGateway.js';
 import { FakeSmsSender } from './fakes/FakeSmsSender.js';
 import { Inbox } from './fakes/Inbox.js';
 import { startSmtpServer } from './fakes/smtpServer.js';
@@ -30,9 +32,11 @@ export async function buildDevelopmentApp({ environment, dependencies } = {}) {
     clock: new FakeClock(),
     mailer: createMailer(config),
     smsSender: new FakeSmsSender(inbox),
+    paymentGateway: new FakePaymentGateway(),
     ...dependencies,
   });
   app.decorate('inbox', inbox);
+  registerCheckoutPage(app);
   app.addHook('onClose', async () => {
     await Promise.all([db.destroy(), smtpServer.close()]);
   });

@@ -7,10 +7,12 @@ import { startWorker } from '@dandali/server/src/worker.js';
 import closeWithGrace from 'close-with-grace';
 import { createServer } from 'vite';
 import { buildDevelopmentApp } from './app.js';
+import { restoreFakePayments } from './checkout/page.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { DEVELOPMENT_ENVIRONMENT, PROJECT_DIRECTORY } from './environment.js';
 import { registerInboxPage } from './inbox/page.js';
 import { createPreviewConfig } from './preview/viteConfig.js';
+import { renewSampleRates } from './sampleRates.js';
 import { seedDatabase } from './seed/index.js';
 
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
@@ -45,6 +47,8 @@ async function main() {
   const app = await buildDevelopmentApp();
   const { config, db } = app.context;
   registerInboxPage(app);
+  await renewSampleRates(app);
+  await restoreFakePayments(app);
   if (!(await db('users').first('id'))) {
     console.log('Seeding the development database…');
     await seedDatabase(app);

@@ -2,7 +2,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildDevelopmentApp } from '../app.js';
+import { renewSampleRates } from '../sampleRates.js';
 import { createTestDatabase } from './databases.js';
+
+// Tests move the clock by months, and the sample rates must outlast that.
+const RATE_EXPIRY_TIME = '2999-01-01T00:00:00Z';
 
 /**
  * Starts the server on a free port with its own database and media directory.
@@ -30,6 +34,8 @@ export async function createTestApp({ environment, dependencies } = {}) {
       rm(mediaDirectory, { recursive: true, force: true }),
     ]);
   });
+  await renewSampleRates(app);
+  await app.context.db('exchangeRates').update({ expiresAt: RATE_EXPIRY_TIME });
   await app.listen({ host: '127.0.0.1', port: 0 });
   app.context.config.PUBLIC_URL = app.listeningOrigin;
   return app;

@@ -22,6 +22,7 @@ export async function buildApp({
   clock,
   mailer,
   smsSender,
+  paymentGateway,
   logStream,
 }) {
   const app = Fastify({
@@ -41,13 +42,19 @@ export async function buildApp({
     clock,
     mailer,
     smsSender,
+    paymentGateway,
+    gatewayCurrencies: (await paymentGateway?.getSupportedCurrencies()) ?? [],
     log: app.log,
     // Role name to the function that creates the role's profile record.
     roleInitializers: new Map(),
+    // Purchase type to the hooks of the feature that sells it; see docs/payments.md.
+    purchaseTypes: new Map(),
     // Report targetType to the table that holds such content; see docs/safety.md.
     reportTargets: new Map(),
     // Thread kind to the hooks of the feature that owns such threads; see docs/messaging.md.
     threadKinds: new Map(),
+    // Reason to the function that returns the other member of a direct thread; see docs/messaging.md.
+    directThreadReasons: new Map(),
   });
   // Idempotent functions of the context, which the worker runs every minute.
   app.decorate('periodicTasks', []);

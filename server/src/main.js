@@ -48,6 +48,7 @@ async function main() {
     clock: systemClock,
     mailer: createMailer(config),
     smsSender: await loadAdapter(config, 'SMS_SENDER_MODULE'),
+    paymentGateway: await loadAdapter(config, 'PAYMENT_GATEWAY_MODULE'),
   });
   const worker = await startWorker(app);
 

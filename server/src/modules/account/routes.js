@@ -17,6 +17,9 @@ const accountSchema = z.object({
   referralCode: z.string(),
   isProfileComplete: z.boolean(),
   coinBalance: z.int(),
+  currency: z.string(),
+  paymentCurrency: z.string().nullable(),
+  exchangeRates: z.record(z.string(), z.int()),
   unreadNotificationCount: z.int(),
   createdAt: z.date(),
 });

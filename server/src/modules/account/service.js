@@ -8,22 +8,34 @@ import { validateInput } from '../../lib/validation.js';
 import { resolveOwnMediaId } from '../media/service.js';
 import { getImageUrl } from '../media/urls.js';
 import { countUnreadNotifications } from '../notifications/service.js';
+import {
+  getMemberCurrency,
+  getPaymentCurrency,
+} from '../payments/currencies.js';
+import { getExchangeRates } from '../payments/rates.js';
 import { rewardReferrer } from '../referrals/service.js';
 import { addUserRole, findUser, lockUser } from '../users/queries.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import { getCoinBalance } from '../wallet/ledger.js';
 
-export async function getAccount({ db }, { userId }) {
-  const [user, coinBalance, unreadNotificationCount] = await Promise.all([
-    findUser(db, userId),
-    getCoinBalance(db, userId),
-    countUnreadNotifications(db, userId),
-  ]);
+export async function getAccount(context, { userId }) {
+  const { db } = context;
+  const [user, coinBalance, unreadNotificationCount, rates] = await Promise.all(
+    [
+      findUser(db, userId),
+      getCoinBalance(db, userId),
+      countUnreadNotifications(db, userId),
+      getExchangeRates(context, db),
+    ],
+  );
   return {
     ...user,
     avatarUrl: getImageUrl(user.avatarId),
     isProfileComplete: user.profileCompletedAt !== null,
     coinBalance,
+    currency: getMemberCurrency(user),
+    paymentCurrency: getPaymentCurrency(context, { user, rates }),
+    exchangeRates: rates,
     unreadNotificationCount,
   };
 }

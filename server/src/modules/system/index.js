@@ -4,6 +4,7 @@ import { noContentResponse } from '../../lib/schemas.js';
 
 const clientConfigSchema = z.object({
   isPhoneSignInAvailable: z.boolean(),
+  isCardPaymentAvailable: z.boolean(),
   referralRewardCoins: z.int(),
 });
 
@@ -19,9 +20,10 @@ async function checkHealth({ db }) {
   return { status: 'ok' };
 }
 
-async function getClientConfig({ config, smsSender }) {
+async function getClientConfig({ config, smsSender, paymentGateway }) {
   return {
     isPhoneSignInAvailable: Boolean(smsSender),
+    isCardPaymentAvailable: Boolean(paymentGateway),
     referralRewardCoins: config.REFERRAL_REWARD_COINS,
   };
 }

@@ -1,0 +1,88 @@
+import { ConflictError, NotFoundError } from '../../lib/errors.js';
+import { fetchPage } from '../../lib/pagination.js';
+import { sendNotification } from '../notifications/service.js';
+import { schedulePayout } from '../payments/payouts.js';
+import { cancelPurchase } from '../payments/purchases.js';
+import {
+  emitPurchaseChange,
+  lockPurchaseWithTarget,
+} from '../payments/queries.js';
+import { joinAuthor, serializeAuthor } from '../users/authors.js';
+import { assertNoConflictOfInterest, logStaffAction } from '../users/staff.js';
+
+export function listOpenDisputes({ db }, { cursor }) {
+  const query = db('disputes')
+    .join('purchases', 'purchases.id', 'disputes.id')
+    .select(
+      'disputes.*',
+      'type',
+      'title',
+      'priceMinor',
+      'priceCurrency',
+      'paidAt',
+    )
+    .modify(joinAuthor, 'purchases.buyerId', 'buyer')
+    .modify(joinAuthor, 'purchases.payeeId', 'payee')
+    .where('disputes.status', 'open');
+  return fetchPage(query, {
+    cursor,
+    sortColumn: 'disputes.createdAt',
+    idColumn: 'disputes.id',
+    direction: 'asc',
+    serializeRow: row => ({
+      ...row,
+      price: { amountMinor: row.priceMinor, currency: row.priceCurrency },
+      buyer: serializeAuthor(row.buyer),
+      payee: serializeAuthor(row.payee),
+    }),
+  });
+}
+
+/** Ends a dispute with the `outcome` 'refunded' (to the buyer) or 'released' (to the payee). */
+export function resolveDispute(
+  context,
+  { staffId, purchaseId, outcome, note },
+) {
+  return context.db.transaction(async trx => {
+    if (!(await trx('disputes').where({ id: purchaseId }).first('id'))) {
+      throw new NotFoundError(`Dispute ${purchaseId} not found`);
+    }
+    const { hooks, target, purchase } = await lockPurchaseWithTarget(
+      context,
+      trx,
+      purchaseId,
+    );
+    const partyIds = [purchase.buyerId, purchase.payeeId];
+    assertNoConflictOfInterest(staffId, partyIds);
+    const rowCount = await trx('disputes')
+      .where({ id: purchaseId, status: 'open' })
+      .update({ status: outcome, note });
+    if (rowCount === 0) {
+      throw new ConflictError(
+        'INVALID_TRANSITION',
+        `Dispute ${purchaseId} is already resolved`,
+      );
+    }
+
+    await hooks.onDisputeResolved?.(context, trx, target, outcome);
+    if (outcome === 'refunded') {
+      await cancelPurchase(context, trx, purchaseId);
+    } else {
+      await schedulePayout(context, trx, { purchaseId });
+    }
+    await logStaffAction(context, trx, {
+      actorId: staffId,
+      action: `dispute_${outcome}`,
+      targetId: purchaseId,
+      reason: note,
+    });
+    for (const userId of partyIds) {
+      await sendNotification(context, trx, {
+        userId,
+        type: `dispute_${outcome}`,
+        params: { purchaseId },
+      });
+    }
+    emitPurchaseChange(context, trx, purchase);
+  });
+}

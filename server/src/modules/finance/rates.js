@@ -1,0 +1,61 @@
+import { addMilliseconds, DAY_MS } from '../../lib/time.js';
+import { notifyStaff } from '../notifications/staff.js';
+import { saveExchangeRates } from '../payments/rates.js';
+import { logStaffAction } from '../users/staff.js';
+
+const MAX_REMINDER_LEAD_DAYS = 2;
+
+/** Returns the instant up to which an expiry counts as due for renewal. */
+export function getRenewalCutoffTime({ clock, config }) {
+  const leadDays = Math.min(
+    MAX_REMINDER_LEAD_DAYS,
+    config.EXCHANGE_RATE_TTL_DAYS / 2,
+  );
+  return addMilliseconds(clock.getCurrentTime(), leadDays * DAY_MS);
+}
+
+function getRateStatus(context, { expiresAt }) {
+  if (expiresAt <= context.clock.getCurrentTime()) {
+    return 'expired';
+  }
+  return expiresAt <= getRenewalCutoffTime(context) ? 'expiring' : 'current';
+}
+
+/** Returns every rate in one page, those that expire first at the top. ISO 4217 bounds the row count. */
+export async function listExchangeRates(context) {
+  const rows = await context
+    .db('exchangeRates')
+    .orderBy(['expiresAt', 'currency']);
+  return {
+    items: rows.map(row => ({ ...row, status: getRateStatus(context, row) })),
+    nextCursor: null,
+  };
+}
+
+export function updateExchangeRate(context, { staffId, currency, rateMicros }) {
+  return context.db.transaction(async trx => {
+    const previousRate = await trx('exchangeRates').where({ currency }).first();
+    await saveExchangeRates(context, trx, { [currency]: rateMicros });
+    await logStaffAction(context, trx, {
+      actorId: staffId,
+      action: 'exchange_rate_updated',
+      targetId: currency,
+      reason: `rateMicros from ${previousRate?.rateMicros ?? 'none'} to ${rateMicros}`,
+    });
+  });
+}
+
+export function remindStaffOfExpiringRates(context) {
+  return context.db.transaction(async trx => {
+    const count = await trx('exchangeRates')
+      .where({ remindedAt: null })
+      .where('expiresAt', '<=', getRenewalCutoffTime(context))
+      .update({ remindedAt: context.clock.getCurrentTime() });
+    if (count > 0) {
+      await notifyStaff(context, trx, {
+        type: 'rates_expiring',
+        params: { count },
+      });
+    }
+  });
+}

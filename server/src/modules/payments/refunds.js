@@ -1,0 +1,84 @@
+import { sendNotification } from '../notifications/service.js';
+import { notifyStaff } from '../notifications/staff.js';
+import { callGateway } from './gateway.js';
+import { emitPurchaseChange, findPurchase } from './queries.js';
+import { processDueRows } from './retries.js';
+
+export const MAX_REFUND_ATTEMPT_COUNT = 5;
+
+/** Records that a payment must be returned. `processRefunds` calls the gateway after the commit. */
+export async function requestRefund({ clock }, trx, paymentId) {
+  const createdAt = clock.getCurrentTime();
+  await trx('refunds').insert({
+    id: paymentId,
+    createdAt,
+    nextAttemptAt: createdAt,
+  });
+}
+
+/** Marks a refund as confirmed and notifies the buyer, once. */
+export async function completeRefund(context, trx, refundId) {
+  const rowCount = await trx('refunds')
+    .where({ id: refundId })
+    .whereNot({ status: 'succeeded' })
+    .update({ status: 'succeeded' });
+  if (rowCount === 0) {
+    return;
+  }
+  const { purchaseId, amountMinor, currency } = await trx('payments')
+    .where({ id: refundId })
+    .first();
+  const purchase = await findPurchase(trx, purchaseId);
+  await sendNotification(context, trx, {
+    userId: purchase.buyerId,
+    type: 'refund_completed',
+    params: { purchaseId, amountMinor, currency },
+  });
+  emitPurchaseChange(context, trx, purchase);
+}
+
+async function escalateRefundIfExhausted(context, trx, refundId) {
+  const rowCount = await trx('refunds')
+    .where({ id: refundId, status: 'pending' })
+    .where('attemptCount', '>=', MAX_REFUND_ATTEMPT_COUNT)
+    .update({ status: 'failed' });
+  if (rowCount > 0) {
+    await notifyStaff(context, trx, { type: 'refund_failed' });
+  }
+}
+
+/** Returns the refund's status at the gateway, submitting it if no earlier attempt took effect. */
+async function submitRefund(context, { id, attemptCount }) {
+  // The reply to an earlier createRefund may have been lost.
+  const existingRefund = await callGateway(context, 'getRefund', id);
+  if (existingRefund && existingRefund.status !== 'failed') {
+    return existingRefund.status;
+  }
+  if (attemptCount >= MAX_REFUND_ATTEMPT_COUNT) {
+    return 'failed';
+  }
+  await context.db('refunds').where({ id }).increment('attemptCount');
+  return (await callGateway(context, 'createRefund', id)).status;
+}
+
+async function processRefund(context, refund) {
+  const status = await submitRefund(context, refund);
+  if (status === 'succeeded') {
+    await context.db.transaction(trx =>
+      completeRefund(context, trx, refund.id),
+    );
+  } else if (status === 'failed') {
+    await context.db.transaction(trx =>
+      escalateRefundIfExhausted(context, trx, refund.id),
+    );
+  }
+}
+
+/** Submits or checks every due refund that matches `conditions`. */
+export function processRefunds(context, conditions) {
+  return processDueRows(context, {
+    table: 'refunds',
+    conditions,
+    processRow: refund => processRefund(context, refund),
+  });
+}
