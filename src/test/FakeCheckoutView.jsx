@@ -1,1 +1,5 @@
-export const FakeCheckoutView = null;
+import { View } from 'react-native';
+
+export function FakeCheckoutView(props) {
+  return <View testID="checkout-view" {...props} />;
+}

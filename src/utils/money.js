@@ -6,6 +6,7 @@ import {
 import i18next from 'i18next';
 
 const MIN_ROUNDED_ESTIMATE_MAJOR = 100;
+const REFERENCE_LENGTH = 8;
 
 /** Formats `amountMinor` of `currency` in the app's language. */
 export function formatMoney(amountMinor, currency) {
@@ -43,4 +44,9 @@ export function listCurrencyOptions(currencies) {
       detail: currency,
     }))
     .sort((first, second) => compare(first.label, second.label));
+}
+
+/** The end of `id`, which a member can read out to support. */
+export function formatReference(id) {
+  return id.slice(-REFERENCE_LENGTH).toUpperCase();
 }

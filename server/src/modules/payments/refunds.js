@@ -25,14 +25,12 @@ export async function completeRefund(context, trx, refundId) {
   if (rowCount === 0) {
     return;
   }
-  const { purchaseId, amountMinor, currency } = await trx('payments')
-    .where({ id: refundId })
-    .first();
+  const { purchaseId } = await trx('payments').where({ id: refundId }).first();
   const purchase = await findPurchase(trx, purchaseId);
   await sendNotification(context, trx, {
     userId: purchase.buyerId,
     type: 'refund_completed',
-    params: { purchaseId, amountMinor, currency },
+    params: { purchaseId },
   });
   emitPurchaseChange(context, trx, purchase);
 }

@@ -1,0 +1,85 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { nanoid } from 'nanoid/non-secure';
+import { useSocketEvent } from './context';
+import { updateCachedItem, useApiMutation, useApiQuery } from './hooks';
+
+export const PURCHASES_KEY = ['purchases'];
+
+export function usePurchase(purchaseId) {
+  return useApiQuery({
+    queryKey: [...PURCHASES_KEY, purchaseId],
+    path: `/purchases/${purchaseId}`,
+    staleTime: 0,
+  });
+}
+
+/** Refetches the purchase, and the order or booking that shares its id, when the server reports a change. */
+export function usePurchaseUpdates(purchaseId) {
+  const queryClient = useQueryClient();
+
+  function invalidateDetails() {
+    queryClient.invalidateQueries({
+      predicate: query => query.state.data?.id === purchaseId,
+    });
+  }
+
+  useSocketEvent('purchase:changed', event => {
+    if (event.purchaseId === purchaseId) {
+      invalidateDetails();
+    }
+  });
+  // Approving a mobile money payment over USSD drops the data connection, and events are not replayed.
+  useSocketEvent('connect', invalidateDetails);
+}
+
+function usePurchaseCacheUpdate() {
+  const queryClient = useQueryClient();
+  return purchase =>
+    updateCachedItem(queryClient, {
+      queryKey: PURCHASES_KEY,
+      itemId: purchase.id,
+      changes: purchase,
+    });
+}
+
+/** Each press is a new attempt with its own key; the server resumes an attempt that is still pending. */
+export function useStartPayment(purchaseId) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    sendRequest: client =>
+      client.post(`/purchases/${purchaseId}/payments`, {
+        idempotencyKey: nanoid(),
+      }),
+    onSuccess: () =>
+      updateCachedItem(queryClient, {
+        queryKey: PURCHASES_KEY,
+        itemId: purchaseId,
+        changes: { paymentStatus: 'pending' },
+      }),
+    invalidatedKeys: [PURCHASES_KEY],
+  });
+}
+
+export function useVerifyPurchase(purchaseId) {
+  return useApiMutation({
+    sendRequest: client => client.post(`/purchases/${purchaseId}/verify`, {}),
+    onSuccess: usePurchaseCacheUpdate(),
+  });
+}
+
+export function useOpenDispute(purchaseId, invalidatedKeys) {
+  return useApiMutation({
+    sendRequest: (client, values) =>
+      client.post(`/purchases/${purchaseId}/dispute`, values),
+    onSuccess: usePurchaseCacheUpdate(),
+    invalidatedKeys,
+  });
+}
+
+export function useRespondToDispute(purchaseId) {
+  return useApiMutation({
+    sendRequest: (client, values) =>
+      client.put(`/purchases/${purchaseId}/dispute/response`, values),
+    onSuccess: usePurchaseCacheUpdate(),
+  });
+}

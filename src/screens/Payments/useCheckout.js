@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { translateError } from '../../api/errors';
+import { useStartPayment, useVerifyPurchase } from '../../api/purchases';
+
+/** Opens and closes the hosted checkout of a purchase. `payment` is set while it is open. */
+export function useCheckout(purchaseId) {
+  const [payment, setPayment] = useState(null);
+  const [error, setError] = useState(null);
+  const startPayment = useStartPayment(purchaseId);
+  const verifyPurchase = useVerifyPurchase(purchaseId);
+
+  function openCheckout() {
+    setError(null);
+    startPayment.mutate(undefined, {
+      onSuccess: setPayment,
+      onError: setError,
+    });
+  }
+
+  function verifyPayment() {
+    setError(null);
+    verifyPurchase.mutate(undefined, { onError: setError });
+  }
+
+  // Leaving the page says nothing about the outcome, so the server asks the gateway.
+  function closeCheckout() {
+    setPayment(null);
+    verifyPayment();
+  }
+
+  return {
+    payment,
+    errorMessage: error && translateError(error),
+    isOpening: startPayment.isPending,
+    isVerifying: verifyPurchase.isPending,
+    openCheckout,
+    closeCheckout,
+    verifyPayment,
+  };
+}
