@@ -28,7 +28,6 @@ export default fastifyPlugin(async function registerRealtime(app) {
     adapter: createAdapter(pool, { errorHandler: logAdapterError }),
   });
   app.context.io = io;
-  app.context.directThreadReasons ??= new Map();
   // The adapter releases its LISTEN client on close only after it has acquired it.
   await pool.query('SELECT 1');
 

@@ -46,3 +46,10 @@ export function mergeIntoCache(queryClient, threadId, page) {
 export function updateCachedThread(queryClient, threadId, changes) {
   mergeIntoCache(queryClient, threadId, { thread: changes });
 }
+
+export function replaceCachedMessage(queryClient, message) {
+  const chat = queryClient.getQueryData(getChatKey(message.threadId));
+  if (chat?.items.some(item => item.id === message.id)) {
+    mergeIntoCache(queryClient, message.threadId, { items: [message] });
+  }
+}

@@ -6,6 +6,7 @@ import {
   getSyncedSequence,
   mergeChats,
   mergeIntoCache,
+  replaceCachedMessage,
 } from './messageCache';
 
 // A client that is further behind starts again from the latest page, to save data.
@@ -66,19 +67,32 @@ function useCatchUp(threadId, chatQuery) {
   });
 }
 
+/** Returns a function that replaces one cached message with its current version. */
+export function useReloadMessage() {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    sendRequest: (client, { threadId, sequence }) =>
+      fetchMessages(client, threadId, {
+        after: sequence - 1,
+        before: sequence + 1,
+      }),
+    onSuccess: page => replaceCachedMessage(queryClient, page.items[0]),
+  }).mutate;
+}
+
 /** The messages of a thread, which socket events and the catch-up keep complete. */
 export function useChat(threadId) {
   const { client } = useApi();
   const queryClient = useQueryClient();
-  const queryKey = getChatKey(threadId);
   const query = useQuery({
-    queryKey,
+    queryKey: getChatKey(threadId),
     queryFn: () => fetchLatestChat({ client, queryClient, threadId }),
     refetchOnMount: 'always',
     staleTime: Infinity,
     // Structural sharing matches items by index, so a page of history would give each a new identity.
     structuralSharing: false,
   });
+  const reloadMessage = useReloadMessage();
   useCatchUp(threadId, query);
 
   useSocketEvent('message:new', message => {
@@ -87,9 +101,10 @@ export function useChat(threadId) {
     }
   });
 
-  useSocketEvent('message:moderated', event => {
-    if (query.data?.items.some(item => item.id === event.messageId)) {
-      queryClient.invalidateQueries({ queryKey });
+  useSocketEvent('message:moderated', ({ messageId }) => {
+    const message = query.data?.items.find(item => item.id === messageId);
+    if (message) {
+      reloadMessage(message);
     }
   });
 

@@ -44,10 +44,14 @@ function useMessageMenu() {
   const menu = useContentMenu();
   const { open } = menu;
   const openMenu = useCallback(
-    ({ id, body, author = { id: userId } }) => {
+    ({ id, body, post, author = { id: userId } }) => {
       function handleCopy() {
         sharing.copyText(body);
         showToast(t('chat.copied'));
+      }
+      if (post) {
+        open({ targetType: 'post', targetId: post.id, author });
+        return;
       }
       open({
         targetType: 'message',

@@ -12,6 +12,7 @@ import { Button } from '../controls/Button';
 import { Touchable } from '../controls/Touchable';
 import { Column, Row } from '../layout/Flex';
 import { MessageBubble, PlaceholderBubble } from './MessageBubble';
+import { RoomPostCard } from './RoomPostCard';
 
 const AVATAR_SIZE = 30;
 
@@ -67,6 +68,9 @@ function SendFailure({ entry, outboxActions }) {
 function MessageContent({ message, ...bubbleProps }) {
   if (message.isPlaceholder) {
     return <PlaceholderBubble />;
+  }
+  if (message.post) {
+    return <RoomPostCard message={message} {...bubbleProps} />;
   }
   return <MessageBubble message={message} {...bubbleProps} />;
 }

@@ -12,10 +12,10 @@ const CATCH_UP_PAGE_SIZE = 100;
 
 /** Sequence numbers have no gaps, so a page is an inclusive range of them. */
 function getSequenceRange({ lastSequence, before = Infinity, after }) {
-  if (after !== undefined) {
-    return [after + 1, Math.min(after + CATCH_UP_PAGE_SIZE, lastSequence)];
-  }
   const endSequence = Math.min(before - 1, lastSequence);
+  if (after !== undefined) {
+    return [after + 1, Math.min(after + CATCH_UP_PAGE_SIZE, endSequence)];
+  }
   return [endSequence - HISTORY_PAGE_SIZE + 1, endSequence];
 }
 

@@ -52,6 +52,33 @@ export async function appendMessage(context, trx, values) {
   return insertPrivateMessage(context, trx, destination, values);
 }
 
+/** Adds a message that stands for the preview `post`. Returns false unless the author has joined the room. */
+export async function appendPostMessage(
+  context,
+  trx,
+  { threadId, authorId, post },
+) {
+  const row = await insertMessage(trx, {
+    threadId,
+    authorId,
+    kind: 'room',
+    body: '',
+    postId: post.id,
+    createdAt: context.clock.getCurrentTime(),
+  });
+  if (!row) {
+    return false;
+  }
+  runAfterCommit(trx, () =>
+    broadcastRoomMessage(
+      context,
+      serializeMessage(row, post),
+      row.blockedUserIds,
+    ),
+  );
+  return true;
+}
+
 async function sendPrivateMessage(context, values) {
   const { db, threadKinds } = context;
   const { threadId, authorId } = values;

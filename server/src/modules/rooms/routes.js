@@ -1,0 +1,78 @@
+import { roomSchema } from '@dandali/common/rooms.js';
+import { z } from 'zod';
+import { createPageSchema } from '../../lib/pagination.js';
+import { idParamsSchema } from '../../lib/schemas.js';
+import { threadSummaryShape } from '../messaging/serializers.js';
+import {
+  createRoom,
+  getRoom,
+  joinRoom,
+  leaveRoom,
+  listRooms,
+  updateRoom,
+} from './service.js';
+
+const roomResponseSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  topic: z.string(),
+  icon: z.string(),
+  memberCount: z.int(),
+  isMember: z.boolean(),
+  ...threadSummaryShape,
+});
+const roomRouteSchema = {
+  params: idParamsSchema,
+  response: { 200: roomResponseSchema },
+};
+
+export function registerRoomRoutes(app) {
+  const { context } = app;
+
+  app.get(
+    '/rooms',
+    { schema: { response: { 200: createPageSchema(roomResponseSchema) } } },
+    request => listRooms(context, { viewerId: request.user.id }),
+  );
+
+  app.get('/rooms/:id', { schema: roomRouteSchema }, request =>
+    getRoom(context, { viewerId: request.user.id, roomId: request.params.id }),
+  );
+
+  app.put('/rooms/:id/membership', { schema: roomRouteSchema }, request =>
+    joinRoom(context, { userId: request.user.id, roomId: request.params.id }),
+  );
+
+  app.delete('/rooms/:id/membership', { schema: roomRouteSchema }, request =>
+    leaveRoom(context, { userId: request.user.id, roomId: request.params.id }),
+  );
+
+  app.post(
+    '/rooms',
+    {
+      config: { role: 'moderator' },
+      schema: { body: roomSchema, response: { 201: roomResponseSchema } },
+    },
+    async (request, reply) => {
+      const room = await createRoom(context, {
+        staffId: request.user.id,
+        values: request.body,
+      });
+      return reply.code(201).send(room);
+    },
+  );
+
+  app.put(
+    '/rooms/:id',
+    {
+      config: { role: 'moderator' },
+      schema: { ...roomRouteSchema, body: roomSchema },
+    },
+    request =>
+      updateRoom(context, {
+        staffId: request.user.id,
+        roomId: request.params.id,
+        values: request.body,
+      }),
+  );
+}
