@@ -1,0 +1,71 @@
+import { SHOP_KINDS } from '@dandali/common/listings.js';
+import { NotFoundError } from '../../lib/errors.js';
+import { selectVisibleBusinesses } from '../businesses/queries.js';
+import { applyVisibilityFilter } from '../visibility/filter.js';
+
+/** The input of `serializeListing`. */
+export const LISTING_COLUMNS = [
+  'id',
+  'sellerId',
+  'businessId',
+  'kind',
+  'title',
+  'category',
+  'imageIds',
+  'priceMinor',
+  'priceUnit',
+  'currency',
+  'stock',
+  'country',
+  'city',
+  'offersDelivery',
+  'deliveryFeeMinor',
+  'offersPickup',
+  'status',
+  'moderationStatus',
+  'createdAt',
+].map(column => `listings.${column}`);
+
+/**
+ * The listings that `viewerId` may open, including sold ones and their own hidden ones. It selects no columns.
+ * A service or property is only as visible as its business.
+ */
+export function selectVisibleListings(db, viewerId) {
+  const visibleBusiness = selectVisibleBusinesses(db, viewerId).where(
+    'businesses.id',
+    db.ref('listings.businessId'),
+  );
+  return db('listings')
+    .whereNull('listings.deletedAt')
+    .where(condition =>
+      condition
+        .whereNot('listings.status', 'hidden')
+        .orWhere('listings.sellerId', viewerId),
+    )
+    .where(condition =>
+      condition
+        .whereIn('listings.kind', SHOP_KINDS)
+        .orWhereExists(visibleBusiness),
+    )
+    .modify(applyVisibilityFilter, {
+      viewerId,
+      table: 'listings',
+      authorColumn: 'sellerId',
+    });
+}
+
+/** The visible listings that are on offer. It selects no columns. */
+export function selectPublicListings(db, viewerId) {
+  return selectVisibleListings(db, viewerId).where('listings.status', 'active');
+}
+
+/** Returns the row of `query` with id `listingId`, or throws NotFoundError. */
+export async function fetchListing(query, listingId) {
+  const listing = await query
+    .where('listings.id', listingId)
+    .first(LISTING_COLUMNS);
+  if (!listing) {
+    throw new NotFoundError(`Listing ${listingId} not found`);
+  }
+  return listing;
+}

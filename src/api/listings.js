@@ -1,0 +1,55 @@
+import {
+  useApiMutation,
+  useApiQuery,
+  useIdempotencyKey,
+  usePagedQuery,
+} from './hooks';
+
+export const LISTINGS_KEY = ['listings'];
+
+export function useListings(filters) {
+  return usePagedQuery({
+    queryKey: [...LISTINGS_KEY, 'list'],
+    path: '/listings',
+    params: filters,
+  });
+}
+
+export function useListing(listingId) {
+  return useApiQuery({
+    queryKey: [...LISTINGS_KEY, 'detail', listingId],
+    path: `/listings/${listingId}`,
+  });
+}
+
+export function useOwnListings(status) {
+  return usePagedQuery({
+    queryKey: [...LISTINGS_KEY, 'own'],
+    path: '/me/listings',
+    params: { status },
+  });
+}
+
+export function useCreateListing() {
+  const idempotencyKey = useIdempotencyKey();
+  return useApiMutation({
+    sendRequest: (client, values) =>
+      client.post('/listings', { ...values, idempotencyKey }),
+    invalidatedKeys: [LISTINGS_KEY],
+  });
+}
+
+export function useUpdateListing(listingId) {
+  return useApiMutation({
+    sendRequest: (client, changes) =>
+      client.patch(`/listings/${listingId}`, changes),
+    invalidatedKeys: [LISTINGS_KEY],
+  });
+}
+
+export function useDeleteListing(listingId) {
+  return useApiMutation({
+    sendRequest: client => client.delete(`/listings/${listingId}`),
+    invalidatedKeys: [LISTINGS_KEY],
+  });
+}
