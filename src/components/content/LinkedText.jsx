@@ -6,7 +6,7 @@ import { getFoldIndex, splitTextSegments } from '../../utils/textSegments';
 import { showErrorToast } from '../overlays/toast';
 import { Text } from './Text';
 
-function openLink(href) {
+export function openLink(href) {
   Linking.openURL(href).catch(() =>
     showErrorToast({ code: 'LINK_UNSUPPORTED' }),
   );

@@ -30,27 +30,31 @@ export function emitNotification(io, row) {
 }
 
 /**
- * Stores a notification for `userId` and emits `notification:new` after `trx` commits.
+ * Stores a notification for each of `userIds` and emits `notification:new` after `trx` commits.
  * `actorId` is the member who caused it. Their name is joined on read and does not belong in `params`.
  */
-export async function sendNotification(
+export async function sendNotifications(
   { clock, io },
   trx,
-  { userId, actorId, type, params = {} },
+  { userIds, actorId, type, params = {} },
 ) {
-  const [{ id }] = await trx('notifications')
-    .insert({
-      userId,
-      actorId,
-      type,
-      params,
-      createdAt: clock.getCurrentTime(),
-    })
+  const createdAt = clock.getCurrentTime();
+  const insertedRows = await trx
+    .batchInsert(
+      'notifications',
+      userIds.map(userId => ({ userId, actorId, type, params, createdAt })),
+    )
+    .transacting(trx)
     .returning('id');
-  const row = await selectNotifications(trx)
-    .where('notifications.id', id)
-    .first();
-  runAfterCommit(trx, () => emitNotification(io, row));
+  const rows = await selectNotifications(trx).whereRaw(
+    'notifications.id = ANY(?)',
+    [insertedRows.map(row => row.id)],
+  );
+  runAfterCommit(trx, () => rows.forEach(row => emitNotification(io, row)));
+}
+
+export function sendNotification(context, trx, { userId, ...values }) {
+  return sendNotifications(context, trx, { userIds: [userId], ...values });
 }
 
 export function listNotifications({ db }, { userId, cursor }) {
