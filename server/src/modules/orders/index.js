@@ -1,0 +1,29 @@
+import { registerCartRoutes } from './cartRoutes.js';
+import { applyDisputeOutcome, confirmOrder } from './lifecycle.js';
+import { hasHiddenListing, lockOrder } from './queries.js';
+import { registerOrderRoutes } from './routes.js';
+import { getOrderCounterpartyId } from './service.js';
+import {
+  cancelUnpaidOrders,
+  completeShippedOrders,
+  refundUnshippedOrders,
+} from './tasks.js';
+
+export default async function registerOrdersModule(app) {
+  registerCartRoutes(app);
+  registerOrderRoutes(app);
+  app.periodicTasks.push(
+    cancelUnpaidOrders,
+    refundUnshippedOrders,
+    completeShippedOrders,
+  );
+  app.context.directThreadReasons.set('order', getOrderCounterpartyId);
+  app.context.purchaseTypes.set('order', {
+    lockTarget: lockOrder,
+    confirm: confirmOrder,
+    isItemHidden: hasHiddenListing,
+    // Before shipping, the buyer cancels instead.
+    canDispute: (context, order) => order.status === 'shipped',
+    onDisputeResolved: applyDisputeOutcome,
+  });
+}
