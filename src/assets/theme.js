@@ -9,6 +9,8 @@ const SHARED_COLORS = {
   heroShade: 'rgba(0, 20, 45, 0.3)',
   // Behind full-screen photos and video.
   mediaBackground: '#000000',
+  // Behind white controls and text on top of video.
+  mediaOverlay: 'rgba(8, 14, 22, 0.7)',
   badge: '#C62828',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   shadow: 'rgba(0, 0, 0, 0.16)',

@@ -16,3 +16,17 @@ export function formatFileSize(byteCount) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+function padDigits(value) {
+  return String(value).padStart(2, '0');
+}
+
+/** "4:05" or "1:04:05" */
+export function formatDuration(totalSeconds) {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = padDigits(Math.floor(totalSeconds) % 60);
+  return hours > 0
+    ? `${hours}:${padDigits(minutes)}:${seconds}`
+    : `${minutes}:${seconds}`;
+}

@@ -7,6 +7,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_MARGIN } from '../../assets/theme';
 import { ActionBar } from '../layout/ActionBar';
+import { Row } from '../layout/Flex';
 import { Header } from '../layout/Header';
 import { Screen, ScrollContent } from '../layout/Screen';
 import { hasContent, QueryFallback } from '../states/QueryFallback';
@@ -17,13 +18,17 @@ import { useDiscardGuard } from './useDiscardGuard';
 // Leaves room below the focused input for its error message.
 const FOCUSED_INPUT_MARGIN = 36;
 
-/** A screen of fields with a submit button that stays above the keyboard. `footer` goes above the button. */
+/**
+ * A screen of fields with a submit button that stays above the keyboard.
+ * `footer` goes above the button, and `summary` beside it.
+ */
 export function FormScreen({
   form,
   title,
   header = <Header title={title} />,
   submitLabel,
   footer,
+  summary,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -37,7 +42,10 @@ export function FormScreen({
       >
         <FormError message={form.errorMessage ?? form.validationSummary} />
         {footer}
-        <SubmitButton label={submitLabel} />
+        <Row>
+          {summary}
+          <SubmitButton label={submitLabel} flex={summary ? undefined : 1} />
+        </Row>
       </ActionBar>
     </KeyboardStickyView>
   );

@@ -1,0 +1,12 @@
+export const MENTOR_ROUTES = {
+  list: 'Mentors',
+  detail: 'Mentor', // { mentorId }
+  setup: 'MentorSetup',
+};
+
+export const BOOKING_ROUTES = {
+  create: 'BookSession', // { mentorId }
+  list: 'Bookings',
+  detail: 'Booking', // { bookingId }
+  call: 'Call', // { bookingId }
+};
