@@ -21,6 +21,7 @@ export const BUSINESS_CATEGORIES = [
   'health',
   'other',
 ];
+export const BUSINESS_LISTING_KINDS = ['service', 'property', 'product'];
 export const BUSINESS_DESCRIPTION_LENGTH = { max: 2000 };
 
 /** A draft needs only a name and a country. Publishing also requires a category and a description. */

@@ -39,3 +39,11 @@ export const enquirySchema = z.discriminatedUnion('contactPreference', [
       ...buildIssueOptions('PHONE_INVALID'),
     }),
 ]);
+
+/** A message from the owner answers an enquiry, and one from its sender reopens it if it is closed. */
+export function getStatusAfterMessage(status, { isFromOwner }) {
+  if (isFromOwner) {
+    return 'answered';
+  }
+  return status === 'closed' ? 'open' : status;
+}

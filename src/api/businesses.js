@@ -1,10 +1,13 @@
 import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { LISTINGS_KEY } from './listings';
 
 const BUSINESSES_KEY = ['businesses'];
+// A profile holds listings, so it is invalidated with them.
+const PROFILES_KEY = [...LISTINGS_KEY, 'business'];
 
 export function useBusinesses(filters) {
   return usePagedQuery({
-    queryKey: [...BUSINESSES_KEY, 'list'],
+    queryKey: BUSINESSES_KEY,
     path: '/businesses',
     params: filters,
   });
@@ -12,14 +15,14 @@ export function useBusinesses(filters) {
 
 export function useBusiness(businessId) {
   return useApiQuery({
-    queryKey: [...BUSINESSES_KEY, 'detail', businessId],
+    queryKey: [...PROFILES_KEY, businessId],
     path: `/businesses/${businessId}`,
   });
 }
 
 export function useOwnBusiness() {
   return useApiQuery({
-    queryKey: [...BUSINESSES_KEY, 'own'],
+    queryKey: [...PROFILES_KEY, 'own'],
     path: '/me/business',
   });
 }
@@ -27,6 +30,6 @@ export function useOwnBusiness() {
 export function useUpdateBusiness() {
   return useApiMutation({
     sendRequest: (client, values) => client.put('/me/business', values),
-    invalidatedKeys: [BUSINESSES_KEY],
+    invalidatedKeys: [BUSINESSES_KEY, LISTINGS_KEY],
   });
 }

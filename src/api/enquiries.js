@@ -1,4 +1,8 @@
+import { getStatusAfterMessage } from '@dandali/common/enquiries.js';
+import { useQueryClient } from '@tanstack/react-query';
+import { useSocketEvent } from './context';
 import {
+  updateCachedItem,
   useApiMutation,
   useApiQuery,
   useIdempotencyKey,
@@ -6,10 +10,11 @@ import {
 } from './hooks';
 
 export const ENQUIRIES_KEY = ['enquiries'];
+export const ENQUIRY_LISTS_KEY = [...ENQUIRIES_KEY, 'list'];
 
 export function useReceivedEnquiries(status) {
   return usePagedQuery({
-    queryKey: [...ENQUIRIES_KEY, 'received'],
+    queryKey: [...ENQUIRY_LISTS_KEY, 'received'],
     path: '/me/business/enquiries',
     params: { status },
   });
@@ -17,16 +22,35 @@ export function useReceivedEnquiries(status) {
 
 export function useSentEnquiries() {
   return usePagedQuery({
-    queryKey: [...ENQUIRIES_KEY, 'sent'],
+    queryKey: [...ENQUIRY_LISTS_KEY, 'sent'],
     path: '/me/enquiries',
   });
 }
 
+/** Follows the messages of the enquiry, which change its status. */
 export function useEnquiry(enquiryId) {
-  return useApiQuery({
-    queryKey: [...ENQUIRIES_KEY, 'detail', enquiryId],
+  const queryClient = useQueryClient();
+  const queryKey = [...ENQUIRIES_KEY, 'detail', enquiryId];
+  const query = useApiQuery({
+    queryKey,
     path: `/enquiries/${enquiryId}`,
+    staleTime: 0,
   });
+  const enquiry = query.data;
+
+  useSocketEvent('message:new', ({ threadId, author }) => {
+    if (threadId === enquiry?.threadId) {
+      const status = getStatusAfterMessage(enquiry.status, {
+        isFromOwner: author.id === enquiry.owner.id,
+      });
+      updateCachedItem(queryClient, {
+        queryKey,
+        itemId: enquiryId,
+        changes: { status },
+      });
+    }
+  });
+  return query;
 }
 
 export function useCreateEnquiry(businessId) {

@@ -1,17 +1,12 @@
 import { BUSINESS_CATEGORIES } from '@dandali/common/businesses.js';
-import { getCountryName } from '../../utils/countries';
 import { joinDetails } from '../../utils/format';
+import { formatLocation } from '../Shop/listingLabels';
 
 export function listCategoryOptions(t) {
   return BUSINESS_CATEGORIES.map(value => ({
     value,
     label: t(`businesses.categories.${value}`),
   }));
-}
-
-/** "Abeokuta, Nigeria" */
-export function formatLocation({ city, country }) {
-  return [city, getCountryName(country)].filter(Boolean).join(', ');
 }
 
 /** "Fashion and beauty · Abeokuta, Nigeria" */

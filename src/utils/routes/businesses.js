@@ -1,6 +1,7 @@
 export const BUSINESS_ROUTES = {
   directory: 'BusinessDirectory', // { q? }
   profile: 'BusinessProfile', // { businessId }
+  listings: 'BusinessListings', // { businessId, businessName, kind }
   myBusiness: 'MyBusiness',
   editor: 'BusinessEditor',
   enquiriesInbox: 'EnquiriesInbox',

@@ -4,7 +4,9 @@ import {
   buildBusiness,
   createTestBusiness,
 } from '@dandali/dev/testing/fixtures/businesses.js';
+import { createTestListing } from '@dandali/dev/testing/fixtures/listings.js';
 import { uploadTestImage } from '@dandali/dev/testing/fixtures/media.js';
+import { createTestReports } from '@dandali/dev/testing/fixtures/safety.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
@@ -109,4 +111,47 @@ test('combines the category and country filters', async () => {
   await createTestBusiness(app, { ...filters, country: 'UG' });
 
   assert.deepEqual(getItemIds(await searchBusinesses(filters)), [business.id]);
+});
+
+test('hides the profile of a draft from other members', async () => {
+  const { business } = await createTestBusiness(app, { published: false });
+
+  const response = await viewer.client.get(`/businesses/${business.id}`);
+
+  assertApiError(response, 404, 'NOT_FOUND');
+});
+
+test('hides a business after three reports', async () => {
+  const { business } = await createTestBusiness(app, { country: 'BJ' });
+
+  await createTestReports(app, {
+    targetType: 'business',
+    targetId: business.id,
+  });
+
+  assert.deepEqual(getItemIds(await searchBusinesses({ country: 'BJ' })), []);
+});
+
+test('groups the listings of a profile by kind, four to a section', async () => {
+  const { business, owner } = await createTestBusiness(app);
+  await createTestListing(app, { seller: owner, kind: 'service' });
+  for (let index = 0; index < 5; index += 1) {
+    await createTestListing(app, { seller: owner, kind: 'product' });
+  }
+
+  const response = await viewer.client.get(`/businesses/${business.id}`);
+
+  assert.deepEqual(
+    response
+      .json()
+      .sections.map(({ kind, listings, hasMore }) => [
+        kind,
+        listings.length,
+        hasMore,
+      ]),
+    [
+      ['service', 1, false],
+      ['product', 4, true],
+    ],
+  );
 });

@@ -4,4 +4,11 @@ import { createDraftBusiness } from './service.js';
 export default async function registerBusinessesModule(app) {
   registerBusinessRoutes(app);
   app.context.roleInitializers.set('seller', createDraftBusiness);
+  app.context.reportTargets.set('business', {
+    table: 'businesses',
+    authorColumn: 'ownerId',
+    titleColumn: 'name',
+    textColumn: 'description',
+    canView: (db, { row }) => row.published,
+  });
 }

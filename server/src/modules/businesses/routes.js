@@ -5,12 +5,14 @@ import {
 import { countrySchema, searchSchema } from '@dandali/common/schemas.js';
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
-import { businessDetailSchema, businessSummarySchema } from './serializers.js';
+import { idParamsSchema } from '../../lib/schemas.js';
 import {
-  getOwnBusiness,
-  listBusinesses,
-  updateOwnBusiness,
-} from './service.js';
+  businessProfileSchema,
+  getBusinessProfile,
+  getOwnBusinessProfile,
+} from './profile.js';
+import { businessSummarySchema } from './serializers.js';
+import { listBusinesses, updateOwnBusiness } from './service.js';
 
 const businessQuerySchema = pageQuerySchema
   .extend({
@@ -23,7 +25,7 @@ const businessQuerySchema = pageQuerySchema
 export function registerBusinessRoutes(app) {
   const { context } = app;
   const config = { role: 'seller' };
-  const response = { 200: businessDetailSchema };
+  const response = { 200: businessProfileSchema };
 
   app.get(
     '/businesses',
@@ -37,17 +39,27 @@ export function registerBusinessRoutes(app) {
       listBusinesses(context, { viewerId: request.user.id, ...request.query }),
   );
 
+  app.get(
+    '/businesses/:id',
+    { schema: { params: idParamsSchema, response } },
+    request =>
+      getBusinessProfile(context, {
+        viewerId: request.user.id,
+        businessId: request.params.id,
+      }),
+  );
+
   app.get('/me/business', { config, schema: { response } }, request =>
-    getOwnBusiness(context, { userId: request.user.id }),
+    getOwnBusinessProfile(context, { userId: request.user.id }),
   );
 
   app.put(
     '/me/business',
     { config, schema: { body: businessSchema, response } },
-    request =>
-      updateOwnBusiness(context, {
-        userId: request.user.id,
-        values: request.body,
-      }),
+    async request => {
+      const userId = request.user.id;
+      await updateOwnBusiness(context, { userId, values: request.body });
+      return getOwnBusinessProfile(context, { userId });
+    },
   );
 }

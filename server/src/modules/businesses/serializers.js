@@ -2,6 +2,7 @@ import { BUSINESS_CATEGORIES } from '@dandali/common/businesses.js';
 import { normalizeLine } from '@dandali/common/text.js';
 import { z } from 'zod';
 import { getImageUrl } from '../media/urls.js';
+import { moderationStatusSchema } from '../visibility/filter.js';
 
 const EXCERPT_LENGTH = 140;
 
@@ -23,7 +24,7 @@ export const businessDetailSchema = businessBaseSchema.extend({
   description: z.string(),
   openingHours: z.string(),
   published: z.boolean(),
-  moderationStatus: z.string(),
+  moderationStatus: moderationStatusSchema,
   createdAt: z.date(),
 });
 

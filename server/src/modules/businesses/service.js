@@ -36,17 +36,10 @@ export function listBusinesses(
   });
 }
 
-export async function getOwnBusiness({ db }, { userId }) {
-  return serializeBusiness(
-    await db('businesses').where({ ownerId: userId }).first(),
-  );
-}
-
 export async function updateOwnBusiness(
-  context,
+  { db },
   { userId, values: { logoUrl, ...values } },
 ) {
-  const { db } = context;
   const { name, category, city, description } = values;
   const logoId = await resolveOwnMediaId(db, {
     ownerId: userId,
@@ -61,5 +54,4 @@ export async function updateOwnBusiness(
       searchVector: buildSearchVector([name, category, city, description]),
       moderationStatus: buildEditedModerationStatus(db),
     });
-  return getOwnBusiness(context, { userId });
 }
