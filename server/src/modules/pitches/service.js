@@ -1,0 +1,83 @@
+import { getUtcDate } from '@dandali/common/deadlines.js';
+import { fetchPage } from '../../lib/pagination.js';
+import { applySearchFilter } from '../../lib/search.js';
+import { joinAuthor, serializeAuthor } from '../users/authors.js';
+import {
+  fetchPitch,
+  selectOwnPitches,
+  selectVisiblePitches,
+  sumSucceededBackings,
+} from './queries.js';
+import { serializePitch } from './serializers.js';
+import { fetchUpdatePage } from './updates.js';
+
+const EMBEDDED_UPDATE_COUNT = 3;
+
+const ORDERS_BY_VIEW = {
+  newest: { sortColumn: 'pitches.publishedAt' },
+  nearGoal: { sortColumn: 'pitches.progressPermille', sortType: 'integer' },
+  endingSoon: {
+    sortColumn: 'pitches.deadline',
+    sortType: 'date',
+    direction: 'asc',
+  },
+  funded: { sortColumn: 'pitches.publishedAt' },
+};
+
+/** Only the 'funded' view includes pitches whose deadline has passed. */
+function applyViewFilter(query, view, currentTime) {
+  if (view === 'funded') {
+    query.where('pitches.status', 'funded');
+    return;
+  }
+  query
+    .whereIn(
+      'pitches.status',
+      view === 'nearGoal' ? ['live'] : ['live', 'funded'],
+    )
+    .whereNull('pitches.settledAt')
+    .where('pitches.deadline', '>=', getUtcDate(currentTime));
+}
+
+export function listPitches(
+  { db, clock },
+  { viewerId, view = 'newest', q: searchText, cursor, pageSize },
+) {
+  const query = selectVisiblePitches(db, viewerId)
+    .modify(applyViewFilter, view, clock.getCurrentTime())
+    .modify(applySearchFilter, 'pitches.searchVector', searchText);
+  return fetchPage(query, {
+    ...ORDERS_BY_VIEW[view],
+    idColumn: 'pitches.id',
+    cursor,
+    pageSize,
+    serializeRow: serializePitch,
+  });
+}
+
+export function listOwnPitches({ db }, { userId, cursor }) {
+  return fetchPage(selectOwnPitches(db, userId), {
+    cursor,
+    sortColumn: 'pitches.createdAt',
+    idColumn: 'pitches.id',
+    serializeRow: serializePitch,
+  });
+}
+
+export async function getPitch({ db }, { viewerId, pitchId }) {
+  const query = selectVisiblePitches(db, viewerId)
+    .select('pitches.summary')
+    .modify(joinAuthor, 'pitches.founderId', 'founder');
+  const [pitch, viewerTotal, updatePage] = await Promise.all([
+    fetchPitch(query, pitchId),
+    sumSucceededBackings(db, { pitchId, backerId: viewerId }),
+    fetchUpdatePage(db, { viewerId, pitchId, pageSize: EMBEDDED_UPDATE_COUNT }),
+  ]);
+  return {
+    ...serializePitch(pitch),
+    founder: serializeAuthor(pitch.founder),
+    viewerBackedMinor: viewerTotal.amountMinor,
+    updates: updatePage.items,
+    hasMoreUpdates: updatePage.nextCursor !== null,
+  };
+}

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { useReceivedBackings } from '../../api/pitches';
+import {
+  Button,
+  Column,
+  EmptyState,
+  GroupedItem,
+  Header,
+  MemberRow,
+  PagedList,
+  RowListSkeleton,
+  Screen,
+  Text,
+} from '../../components';
+import { useDeviceAdapters } from '../../providers/DeviceProvider';
+import { formatElapsedTime } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
+import { FundingCard } from './FundingCard';
+import { formatShareMessage } from './pitchLabels';
+import { BackingStatusTag } from './StatusTags';
+
+function BackerRow({ backing }) {
+  const amount = (
+    <Column gap={2} align="flex-end">
+      <Text variant="bodyStrong">
+        {formatMoney(backing.amountMinor, backing.currency)}
+      </Text>
+      {backing.status === 'refunded' ? (
+        <BackingStatusTag status={backing.status} />
+      ) : null}
+    </Column>
+  );
+  return (
+    <MemberRow
+      member={backing.backer}
+      subtitle={formatElapsedTime(backing.createdAt)}
+      trailing={amount}
+      hasChevron={false}
+    />
+  );
+}
+
+export function PitchBackersScreen({ route }) {
+  const { t } = useTranslation();
+  const { sharing } = useDeviceAdapters();
+  const query = useReceivedBackings(route.params.pitchId);
+  const pitch = query.firstPage?.pitch;
+  const listHeader = pitch && (
+    <>
+      <FundingCard pitch={pitch} />
+      <Text variant="secondary">{t('pitches.backers.privacy')}</Text>
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="account-heart-outline"
+      title={t('pitches.backers.emptyTitle')}
+      message={t('pitches.backers.emptyMessage')}
+      action={
+        <Button
+          icon="share-variant-outline"
+          label={t('pitches.backers.share')}
+          onPress={() => sharing.shareText(formatShareMessage(t, pitch))}
+        />
+      }
+    />
+  );
+  return (
+    <Screen
+      header={
+        <Header title={t('pitches.backers.title')} subtitle={pitch?.title} />
+      }
+      query={query}
+    >
+      <PagedList
+        query={query}
+        header={listHeader}
+        gap={0}
+        renderItem={(backing, position) => (
+          <GroupedItem {...position}>
+            <BackerRow backing={backing} />
+          </GroupedItem>
+        )}
+        skeleton={<RowListSkeleton />}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
+}
