@@ -1,6 +1,7 @@
 import { clearAccountStorage } from './accountStorage';
 import { useApi } from './context';
 import { useApiMutation, useApiQuery } from './hooks';
+import { usePostQueue } from './postQueue';
 import { getDeviceId } from './sessionStore';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
@@ -27,6 +28,7 @@ export function useVerifyCode() {
 
 export function useSignOut() {
   const { sessionStore } = useApi();
+  const postQueue = usePostQueue();
   return useApiMutation({
     async sendRequest(client) {
       const { userId } = sessionStore.getSession();
@@ -36,6 +38,7 @@ export function useSignOut() {
       ]);
       await sessionStore.setSession(null);
       await clearAccountStorage(userId);
+      await postQueue?.photoStore.deleteAllPhotos();
     },
   });
 }

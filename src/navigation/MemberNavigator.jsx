@@ -1,5 +1,7 @@
+import { PostQueueProvider } from '../providers/PostQueueProvider';
 import { useRealtimeConnection } from '../providers/useRealtimeConnection';
 import { useLiveNotifications } from '../screens/Notifications/useLiveNotifications';
+import { usePostSender } from '../screens/Square/usePostSender';
 import { MEMBER_SCREENS } from './memberScreens';
 import { ScreenStack } from './ScreenStack';
 
@@ -7,14 +9,15 @@ import { ScreenStack } from './ScreenStack';
 function SessionSubscriptions() {
   useRealtimeConnection();
   useLiveNotifications();
+  usePostSender();
   return null;
 }
 
 export function MemberNavigator() {
   return (
-    <>
+    <PostQueueProvider>
       <ScreenStack screens={MEMBER_SCREENS} />
       <SessionSubscriptions />
-    </>
+    </PostQueueProvider>
   );
 }

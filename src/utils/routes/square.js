@@ -1,7 +1,6 @@
 export const SQUARE_ROUTES = {
   post: 'Post', // { postId, shouldFocusInput? }
-  composer: 'Composer', // { type?, roomId?, roomName?, shouldPickPhotos? }
+  composer: 'Composer', // { type?, roomId?, roomName?, shouldPickPhotos? } or { queuedPostId }
   postEditor: 'PostEditor', // { postId }
-  queuedPostEditor: 'QueuedPostEditor', // { queuedPostId }
   memberPosts: 'MemberPosts', // { userId?, name?, type? }
 };

@@ -1,0 +1,72 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useApi } from './context';
+import { updateCachedItem, useApiMutation, usePagedQuery } from './hooks';
+import {
+  adjustCommentCount,
+  cachePost,
+  prependCachedItem,
+  removeCachedItem,
+} from './postCache';
+import { ignoreNotFound } from './posts';
+
+export const COMMENTS_KEY = ['comments'];
+
+/** Lists the comments of a post. The first page also refreshes the result of `useCachedPost`. */
+export function useComments(postId) {
+  const { client } = useApi();
+  const queryClient = useQueryClient();
+  return usePagedQuery({
+    queryKey: [...COMMENTS_KEY, postId],
+    async queryFn({ pageParam: cursor, signal }) {
+      const { post, ...page } = await client.get(`/posts/${postId}/comments`, {
+        params: { cursor },
+        signal,
+      });
+      if (post) {
+        cachePost(queryClient, post);
+      }
+      return page;
+    },
+  });
+}
+
+export function useCreateComment(postId) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    sendRequest: (client, values) =>
+      client.post(`/posts/${postId}/comments`, values),
+    onSuccess(newItem) {
+      prependCachedItem(queryClient, {
+        queryKey: [...COMMENTS_KEY, postId],
+        newItem,
+      });
+      adjustCommentCount(queryClient, postId, 1);
+    },
+  });
+}
+
+export function useUpdateComment(commentId) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    sendRequest: (client, values) =>
+      client.patch(`/comments/${commentId}`, values),
+    onSuccess: changes =>
+      updateCachedItem(queryClient, {
+        queryKey: COMMENTS_KEY,
+        itemId: commentId,
+        changes,
+      }),
+  });
+}
+
+export function useDeleteComment() {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    sendRequest: (client, comment) =>
+      client.delete(`/comments/${comment.id}`).catch(ignoreNotFound),
+    onSuccess(response, { id: itemId, postId }) {
+      removeCachedItem(queryClient, { queryKey: COMMENTS_KEY, itemId });
+      adjustCommentCount(queryClient, postId, -1);
+    },
+  });
+}

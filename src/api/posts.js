@@ -1,0 +1,149 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { PROFILES_KEY } from './account';
+import { useApi } from './context';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import {
+  cachePost,
+  findListedPost,
+  POST_DETAIL_KEY,
+  POST_LIST_KEY,
+  prependCachedItem,
+  removeCachedItem,
+  updateCachedPost,
+} from './postCache';
+
+/** The Square. It is not refetched while the member reads; `useHasNewPosts` reports when it is outdated. */
+export function useFeed(type) {
+  const hasFailed = query => query.state.status === 'error';
+  return usePagedQuery({
+    queryKey: POST_LIST_KEY,
+    path: '/posts',
+    params: { type },
+    refetchOnWindowFocus: hasFailed,
+    refetchOnReconnect: hasFailed,
+    meta: { isPinned: !type },
+  });
+}
+
+/** Returns true once another member has posted to the feed of `type` after `fetchedAt`. */
+export function useHasNewPosts({ type, fetchedAt }) {
+  const { socket } = useApi();
+  const [outdatedFetchTime, setOutdatedFetchTime] = useState(null);
+
+  useEffect(() => {
+    if (!fetchedAt) {
+      return undefined;
+    }
+    function watchFeed() {
+      socket.emit('feed:watch', { type, fetchedAt }, ({ data }) => {
+        if (data?.hasNewPosts) {
+          setOutdatedFetchTime(fetchedAt);
+        }
+      });
+    }
+    function handleNewPost(post) {
+      if (!type || post.type === type) {
+        setOutdatedFetchTime(fetchedAt);
+      }
+    }
+    if (socket.connected) {
+      watchFeed();
+    }
+    socket.on('connect', watchFeed).on('feed:new', handleNewPost);
+    return () =>
+      socket.off('connect', watchFeed).off('feed:new', handleNewPost);
+  }, [socket, type, fetchedAt]);
+
+  return outdatedFetchTime === fetchedAt;
+}
+
+export function useMemberPosts({ authorId, type }) {
+  return usePagedQuery({
+    queryKey: POST_LIST_KEY,
+    path: '/posts',
+    params: { authorId, type },
+  });
+}
+
+function usePostQuery(postId, options) {
+  return useApiQuery({
+    queryKey: [...POST_DETAIL_KEY, postId],
+    path: `/posts/${postId}`,
+    ...options,
+  });
+}
+
+export function useEditablePost(postId) {
+  return usePostQuery(postId, { staleTime: 0 });
+}
+
+/** Returns a post without a request: first from a cached list, then as `useComments` fetches it. */
+export function useCachedPost(postId) {
+  const queryClient = useQueryClient();
+  return usePostQuery(postId, {
+    enabled: false,
+    initialData: () => findListedPost(queryClient, postId),
+  }).data;
+}
+
+/** Shows the member's newly created `post` in the lists to which it belongs. */
+export function addCreatedPost(queryClient, post) {
+  if (post.roomId) {
+    return;
+  }
+  prependCachedItem(queryClient, {
+    queryKey: POST_LIST_KEY,
+    newItem: post,
+    matchesParams: ({ type = post.type, authorId = post.authorId }) =>
+      type === post.type && authorId === post.authorId,
+  });
+  queryClient.invalidateQueries({ queryKey: [...PROFILES_KEY, post.authorId] });
+}
+
+export function useUpdatePost(postId) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    sendRequest: (client, values) => client.patch(`/posts/${postId}`, values),
+    onSuccess: post => cachePost(queryClient, post),
+    invalidatedKeys: [PROFILES_KEY],
+  });
+}
+
+export function useDeletePost() {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    sendRequest: (client, postId) =>
+      client.delete(`/posts/${postId}`).catch(ignoreNotFound),
+    onSuccess: (response, itemId) =>
+      removeCachedItem(queryClient, { queryKey: POST_LIST_KEY, itemId }),
+    invalidatedKeys: [PROFILES_KEY],
+  });
+}
+
+/** A deletion that gets a 404 has already succeeded, on another phone or with a lost reply. */
+export function ignoreNotFound(error) {
+  if (error.code !== 'NOT_FOUND') {
+    throw error;
+  }
+}
+
+/** The mutation takes the post as it is displayed, and inverts its `isLiked` at once. */
+export function useToggleLike() {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    sendRequest: (client, { id, isLiked }) =>
+      isLiked
+        ? client.delete(`/posts/${id}/like`)
+        : client.put(`/posts/${id}/like`, {}),
+    // Requests of one scope are sent in order, so the last tap decides.
+    scope: { id: 'likes' },
+    onMutate: ({ id, isLiked, likeCount }) =>
+      updateCachedPost(queryClient, id, {
+        isLiked: !isLiked,
+        likeCount: likeCount + (isLiked ? -1 : 1),
+      }),
+    onError: (error, { id, isLiked, likeCount }) =>
+      updateCachedPost(queryClient, id, { isLiked, likeCount }),
+  });
+}

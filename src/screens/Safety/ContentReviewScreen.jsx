@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { useContentReview } from '../../api/safety';
+import {
+  Card,
+  DetailScreen,
+  Header,
+  IconCircle,
+  ListGroup,
+  ListRow,
+  Row,
+  Section,
+  Text,
+} from '../../components';
+import { AUTH_ROUTES } from '../../utils/routes/auth';
+
+const VISIBLE_OUTCOME = {
+  name: 'visible',
+  icon: 'check-circle-outline',
+  tone: 'success',
+};
+const OUTCOMES_BY_STATUS = {
+  visible: VISIBLE_OUTCOME,
+  approved: VISIBLE_OUTCOME,
+  hidden: { name: 'hidden', icon: 'eye-off-outline', tone: 'warning' },
+  removed: { name: 'removed', icon: 'close-circle-outline', tone: 'error' },
+};
+
+/** Shows an author which of their items was reported and what became of it. */
+export function ContentReviewScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useContentReview(route.params);
+
+  function renderContent({ title, text, moderationStatus }) {
+    const { name, icon, tone } = OUTCOMES_BY_STATUS[moderationStatus];
+    return (
+      <>
+        <Card>
+          <Row gap={12}>
+            <IconCircle name={icon} tone={tone} size={48} />
+            <Text variant="header" role="heading">
+              {t(`safety.review.${name}.title`)}
+            </Text>
+          </Row>
+          <Text color="textSecondary">
+            {t(`safety.review.${name}.message`)}
+          </Text>
+        </Card>
+        {title || text ? (
+          <Section title={t('safety.review.content')}>
+            <Card gap={4}>
+              {title ? <Text variant="bodyStrong">{title}</Text> : null}
+              <Text selectable numberOfLines={12}>
+                {text}
+              </Text>
+            </Card>
+          </Section>
+        ) : null}
+        <ListGroup>
+          <ListRow
+            icon="file-document-outline"
+            title={t('safety.review.terms')}
+            onPress={() =>
+              navigation.navigate(AUTH_ROUTES.legal, { documentName: 'terms' })
+            }
+          />
+        </ListGroup>
+      </>
+    );
+  }
+
+  return (
+    <DetailScreen
+      query={query}
+      header={<Header title={t('safety.review.title')} />}
+      renderContent={renderContent}
+    />
+  );
+}

@@ -1,0 +1,117 @@
+import {
+  createPostSchema,
+  POST_BODY_LENGTH,
+  POST_TYPES,
+} from '@dandali/common/posts.js';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+import {
+  ActionBar,
+  Form,
+  FormError,
+  Header,
+  ScrollContent,
+  SegmentedControl,
+  SubmitButton,
+  TextField,
+} from '../../components';
+import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
+import { PhotoStrip } from './PhotoStrip';
+import { PhotoToolbar } from './PhotoToolbar';
+
+export const postFormSchema = createPostSchema(
+  z.object({ fileName: z.string(), url: z.string() }).partial(),
+);
+
+function PostButton(props) {
+  const isEmpty = useWatch({
+    compute: ({ body, images }) => body.trim() === '' && images.length === 0,
+  });
+  return (
+    <SubmitButton
+      isCompact
+      isDisabled={isEmpty}
+      style={styles.postButton}
+      {...props}
+    />
+  );
+}
+
+/** The screen for writing or editing a post. `form` uses `postFormSchema`, and `submitProps` go to SubmitButton. */
+export function PostForm({
+  form,
+  title,
+  subtitle,
+  submitProps,
+  notice,
+  offlineMessage,
+  shouldPickPhotos,
+}) {
+  const { t } = useTranslation();
+  const { control } = form.methods;
+  const { field: typeField } = useController({ control, name: 'type' });
+  const { field: imagesField } = useController({ control, name: 'images' });
+  const photos = imagesField.value;
+
+  const footer = (
+    <ActionBar>
+      <FormError message={form.errorMessage} />
+      <PhotoToolbar
+        form={form}
+        photoCount={photos.length}
+        shouldPickPhotos={shouldPickPhotos}
+      />
+    </ActionBar>
+  );
+  return (
+    <Form form={form}>
+      <KeyboardAvoidingScreen
+        header={
+          <Header
+            title={title}
+            subtitle={subtitle}
+            actions={<PostButton {...submitProps} />}
+          />
+        }
+        footer={footer}
+        offlineMessage={offlineMessage}
+      >
+        <ScrollContent>
+          {notice}
+          <SegmentedControl
+            options={POST_TYPES.map(value => ({
+              value,
+              label: t(`posts.types.${value}`),
+            }))}
+            value={typeField.value}
+            onChange={typeField.onChange}
+          />
+          <TextField
+            name="body"
+            aria-label={t('composer.bodyLabel')}
+            placeholder={t(`composer.placeholders.${typeField.value}`)}
+            length={POST_BODY_LENGTH}
+            multiline
+            autoFocus={!shouldPickPhotos}
+            style={styles.input}
+          />
+          <PhotoStrip
+            photos={photos}
+            onRemove={removedPhoto =>
+              imagesField.onChange(
+                photos.filter(photo => photo !== removedPhoto),
+              )
+            }
+          />
+        </ScrollContent>
+      </KeyboardAvoidingScreen>
+    </Form>
+  );
+}
+
+const styles = StyleSheet.create({
+  postButton: { marginVertical: 6, marginRight: 10, paddingHorizontal: 20 },
+  input: { flex: 1, minHeight: 180, fontSize: 16, lineHeight: 23 },
+});

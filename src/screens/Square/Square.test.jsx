@@ -1,0 +1,180 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  fillField,
+  openScreen,
+  pressButton,
+  pressControl,
+} from '../../test/actions';
+import { createFakeDevice } from '../../test/fakeDevice';
+import { dropNextResponse, failNextRequest } from '../../test/network';
+import { renderApp, renderAppForNewUser } from '../../test/renderApp';
+import { setUpTestServer } from '../../test/testServer';
+import { SAFETY_ROUTES } from '../../utils/routes/safety';
+
+const server = setUpTestServer();
+const MENU_LABEL = 'Options for Post by Fuseina Issah';
+
+beforeEach(() => server.callFixture('deleteAllPosts'));
+
+async function openFeedAsReader() {
+  const { post } = await server.callFixture('createTestPost');
+  await renderAppForNewUser(server);
+  await screen.findByText(post.body);
+  return post;
+}
+
+async function openMenuAsAuthor() {
+  const { author } = await server.callFixture('createTestPost');
+  await renderApp(server, { user: author });
+  await pressButton(MENU_LABEL);
+}
+
+async function sendComment(body) {
+  await pressButton('Comment');
+  await fillField('Add a comment', body);
+  await pressButton('Send');
+}
+
+async function blockAuthor() {
+  await pressButton(MENU_LABEL);
+  await pressButton('Block Fuseina Issah');
+  await pressButton('Block');
+  await screen.findByText('The Square is quiet');
+}
+
+test('the empty state leads to a first post, which appears in the feed', async () => {
+  await renderAppForNewUser(server);
+
+  await pressButton('Write the first post');
+  await fillField('Your post', 'Hello from Kano');
+  await pressButton('Post');
+
+  await screen.findByRole('button', { name: 'Like' });
+  await waitFor(() =>
+    expect(screen.getAllByText('Hello from Kano')).toHaveLength(1),
+  );
+});
+
+test("the prompt loads another member's new post", async () => {
+  await openFeedAsReader();
+  await server.callFixture('createTestPost', { body: 'Fresh from the loom' });
+
+  await pressButton('New posts');
+
+  expect(await screen.findByText('Fresh from the loom')).toBeOnTheScreen();
+});
+
+test('a like re-renders only its own row', async () => {
+  const author = await server.callFixture('createTestUser');
+  const { url } = await server.callFixture('uploadTestImage', author);
+  await server.callFixture('createTestPost');
+  await server.callFixture('createTestPost', { author, images: [url] });
+  const device = { ...createFakeDevice(), CachedImage: jest.fn(() => null) };
+  await renderApp(server, { user: author, device });
+  await waitFor(() =>
+    expect(screen.getAllByRole('button', { name: 'Like' })).toHaveLength(2),
+  );
+  device.CachedImage.mockClear();
+
+  await pressButton('Like');
+
+  await screen.findByRole('button', { name: 'Like, 1 like', selected: true });
+  expect(device.CachedImage).not.toHaveBeenCalled();
+});
+
+test('a failed like is rolled back', async () => {
+  await openFeedAsReader();
+  failNextRequest('PUT', /like$/);
+
+  await pressButton('Like');
+
+  await screen.findByText(/We couldn't reach Dandali/);
+  expect(
+    await screen.findByRole('button', { name: 'Like' }),
+  ).not.toBeSelected();
+});
+
+test('resending a comment after a lost reply stores it once', async () => {
+  const post = await openFeedAsReader();
+  dropNextResponse('POST', /comments$/);
+  await sendComment('Well done');
+  await screen.findByText(/We couldn't reach Dandali/);
+
+  await pressButton('Send');
+
+  expect(await screen.findByText('Well done')).toBeOnTheScreen();
+  const viewer = await server.callFixture('createTestUser');
+  const { commentCount } = await server.callFixture(
+    'callApi',
+    viewer,
+    'GET',
+    `/posts/${post.id}`,
+  );
+  expect(commentCount).toBe(1);
+});
+
+test('a commenter edits their comment', async () => {
+  await openFeedAsReader();
+  await sendComment('Wel done');
+
+  await pressButton('Options for Comment by Amina Bello');
+  await pressButton('Edit comment');
+  await fillField('Your comment', 'Well done');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Well done')).toBeOnTheScreen();
+});
+
+test('a commenter deletes their comment', async () => {
+  await openFeedAsReader();
+  await sendComment('Well done');
+
+  await pressButton('Options for Comment by Amina Bello');
+  await pressButton('Delete comment');
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/No comments yet/)).toBeOnTheScreen();
+});
+
+test('an edit shows in the feed', async () => {
+  await openMenuAsAuthor();
+
+  await pressButton('Edit post');
+  await fillField('Your post', 'Fifty baskets');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Fifty baskets')).toBeOnTheScreen();
+});
+
+test('a deleted post leaves the feed', async () => {
+  await openMenuAsAuthor();
+
+  await pressButton('Delete post');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('The Square is quiet')).toBeOnTheScreen();
+});
+
+test('a report is sent with its reason and confirmed', async () => {
+  await openFeedAsReader();
+
+  await pressButton(MENU_LABEL);
+  await pressButton('Report');
+  await pressControl('radio', 'Scam or fraud');
+  await pressButton('Send report');
+
+  expect(await screen.findByText(/Our team will review it/)).toBeOnTheScreen();
+});
+
+test('a blocked member returns to the feed after unblocking', async () => {
+  const post = await openFeedAsReader();
+  await blockAuthor();
+
+  await openScreen(SAFETY_ROUTES.blockedMembers);
+  await pressButton('Unblock Fuseina Issah');
+  await pressButton('Unblock');
+  await screen.findByText("You haven't blocked anyone");
+  await pressButton('Back');
+
+  expect(await screen.findByText(post.body)).toBeOnTheScreen();
+});
