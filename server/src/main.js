@@ -1,30 +1,13 @@
-import { pathToFileURL } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { buildApp } from './app.js';
 import { loadConfig } from './config.js';
+import { loadAdapter } from './lib/adapters.js';
 import { runCommand } from './lib/command.js';
 import { connectDatabase } from './lib/database.js';
 import { StartupError } from './lib/errors.js';
 import { createMailer } from './lib/mailer.js';
 import { systemClock } from './lib/time.js';
 import { startWorker } from './worker.js';
-
-/** Returns the default export of the module that `config[variableName]` names, or null if it is unset. */
-async function loadAdapter(config, variableName) {
-  const modulePath = config[variableName];
-  if (!modulePath) {
-    return null;
-  }
-  const adapterModule = await import(pathToFileURL(modulePath)).catch(error => {
-    throw new StartupError(`Cannot load ${variableName}: ${error.message}`);
-  });
-  if (!adapterModule.default) {
-    throw new StartupError(
-      `${variableName} (${modulePath}) has no default export`,
-    );
-  }
-  return adapterModule.default;
-}
 
 async function assertMigrated(db) {
   const [, pendingMigrations] = await db.migrate.list();

@@ -13,6 +13,7 @@ import {
   recordManualRefund,
   retryRefund,
 } from './refunds.js';
+import { financeSummarySchema, getFinanceSummary } from './summary.js';
 
 const config = { role: STAFF_ROLE };
 
@@ -41,6 +42,14 @@ const rateItemSchema = z.object({
   updatedAt: z.date(),
   expiresAt: z.date(),
 });
+
+export function registerSummaryRoute(app) {
+  app.get(
+    '/staff/finance',
+    { config, schema: { response: { 200: financeSummarySchema } } },
+    () => getFinanceSummary(app.context),
+  );
+}
 
 export function registerDisputeRoutes(app) {
   app.get(

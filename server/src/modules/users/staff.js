@@ -1,6 +1,17 @@
 import { ForbiddenError } from '../../lib/errors.js';
+import { addUserRole } from './queries.js';
 
 export const STAFF_ROLE = 'moderator';
+
+export function grantStaffRole(db, userId) {
+  return addUserRole(db, { userId, role: STAFF_ROLE });
+}
+
+export function revokeStaffRole(db, userId) {
+  return db('users')
+    .where({ id: userId })
+    .update({ roles: db.raw('array_remove(roles, ?)', [STAFF_ROLE]) });
+}
 
 /** Appends to the audit log, in the transaction of the action itself. */
 export async function logStaffAction(

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { authorSchema } from '../users/authors.js';
-import { getWallet } from './service.js';
+import { getWallet, listUnreleasedEarnings } from './service.js';
+
+const purchaseLinkSchema = z.object({
+  type: z.string(),
+  sourceId: z.string(),
+  title: z.string().nullable(),
+});
 
 const ledgerEntrySchema = z.object({
   id: z.string(),
@@ -9,13 +15,25 @@ const ledgerEntrySchema = z.object({
   reason: z.string(),
   refId: z.string(),
   counterparty: authorSchema.nullable(),
+  purchase: purchaseLinkSchema.nullable(),
   createdAt: z.date(),
 });
 
 const walletSchema = createPageSchema(ledgerEntrySchema).extend({
   balance: z.int(),
+  unreleasedCoins: z.int(),
   referralCode: z.string(),
   referralRewardCoins: z.int(),
+  activityRewardCoins: z.int(),
+  activityWeeklyCapCoins: z.int(),
+});
+
+const earningSchema = purchaseLinkSchema.extend({
+  id: z.string(),
+  counterparty: authorSchema,
+  payoutCoins: z.int(),
+  payoutDueAt: z.date().nullable(),
+  isDisputed: z.boolean(),
 });
 
 export function registerWalletRoutes(app) {
@@ -26,5 +44,20 @@ export function registerWalletRoutes(app) {
     },
     request =>
       getWallet(app.context, { userId: request.user.id, ...request.query }),
+  );
+
+  app.get(
+    '/wallet/earnings',
+    {
+      schema: {
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(earningSchema) },
+      },
+    },
+    request =>
+      listUnreleasedEarnings(app.context, {
+        userId: request.user.id,
+        ...request.query,
+      }),
   );
 }

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
-import { createSharedTestApp } from '@dandali/dev/testing/serverTest.js';
+import {
+  createSharedTestApp,
+  getItemIds,
+} from '@dandali/dev/testing/serverTest.js';
+import {
+  createPaidStubPurchase,
+  createStubPurchase,
+  scheduleStubPayout,
+} from '@dandali/dev/testing/stubPurchases.js';
 
 const app = await createSharedTestApp();
 
@@ -19,6 +27,38 @@ test('names the referee in a referral entry', async () => {
     [entry.reason, entry.delta, entry.counterparty.name],
     ['referral', 100, 'Tunde Bakare'],
   );
+});
+
+test('counts a paid purchase as unreleased earnings, outside the balance', async () => {
+  const { payee } = await createPaidStubPurchase(app);
+
+  const { balance, unreleasedCoins } = (
+    await payee.client.get('/wallet')
+  ).json();
+
+  assert.deepEqual([balance, unreleasedCoins], [0, 2000]);
+});
+
+test('lists only paid purchases as unreleased earnings', async () => {
+  const { id, payee } = await createPaidStubPurchase(app);
+  await createStubPurchase(app, { payee });
+
+  assert.deepEqual(getItemIds(await payee.client.get('/wallet/earnings')), [
+    id,
+  ]);
+});
+
+test('links a sale entry to its source', async () => {
+  const { id, payee } = await createPaidStubPurchase(app);
+  await scheduleStubPayout(app, id);
+
+  const [entry] = (await payee.client.get('/wallet')).json().items;
+
+  assert.deepEqual(entry.purchase, {
+    type: 'order',
+    sourceId: id,
+    title: 'Bolga market basket',
+  });
 });
 
 test('rejects an update of a ledger entry', async () => {
