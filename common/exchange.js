@@ -7,6 +7,7 @@ import {
   getCurrencyExponent,
   MAX_AMOUNT_MINOR,
 } from './money.js';
+import { buildIssueOptions } from './schemas.js';
 
 export const RATE_EXPONENT = 6;
 export const USD_RATE_MICROS = 10 ** RATE_EXPONENT;
@@ -14,7 +15,10 @@ export const USD_RATE_MICROS = 10 ** RATE_EXPONENT;
 const CENTS_PER_COIN = 100 / COINS_PER_USD;
 
 export const exchangeRateSchema = z.object({
-  currency: currencySchema.refine(currency => currency !== 'USD'),
+  currency: currencySchema.refine(
+    currency => currency !== 'USD',
+    buildIssueOptions('BASE_CURRENCY'),
+  ),
   rateMicros: z.int().min(1).max(MAX_AMOUNT_MINOR),
 });
 

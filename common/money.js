@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { normalizeIdentifier } from './text.js';
 
 export const MAX_AMOUNT_MINOR = 10 ** 13;
+const MAX_CURRENCY_EXPONENT = 3;
 
 // ISO 4217 also lists accounting units, metals and test codes, in which nobody sets a price.
 const NON_TENDER_PATTERN =
@@ -153,7 +154,10 @@ export function parseAmount(text, currency, locale) {
   );
 }
 
-/** The inverse of `parseDecimal` for a non-negative `value`. It omits a fraction of zero. */
+/**
+ * The inverse of `parseDecimal` for a non-negative `value`. It omits a fraction of zero. An amount keeps its
+ * trailing zeros ("12.40"); a number with more decimals than any currency, such as a rate, drops them.
+ */
 export function formatDecimal(value, exponent, locale) {
   const { decimalSeparator, groupSeparator } = getNumberFormat(locale);
   const digits = String(value).padStart(exponent + 1, '0');
@@ -161,7 +165,11 @@ export function formatDecimal(value, exponent, locale) {
   const integerText = digits
     .slice(0, integerLength)
     .replace(/\B(?=(\d{3})+$)/g, groupSeparator);
-  const fractionText = digits.slice(integerLength);
+  const fractionDigits = digits.slice(integerLength);
+  const fractionText =
+    exponent > MAX_CURRENCY_EXPONENT
+      ? fractionDigits.replace(/0+$/, '')
+      : fractionDigits;
   return Number(fractionText) === 0
     ? integerText
     : integerText + decimalSeparator + fractionText;

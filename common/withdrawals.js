@@ -34,15 +34,22 @@ export const withdrawalSchema = z.object({
   accountName: createLineSchema({ min: 2, max: 120 }),
 });
 
-/** The server reports the minimum as a business rule; the form reports it at the field. */
-export const withdrawalFormSchema = withdrawalSchema.extend({
-  coins: withdrawalSchema.shape.coins.refine(
-    coins => coins >= MIN_WITHDRAWAL_COINS,
-    buildIssueOptions('WITHDRAWAL_BELOW_MINIMUM', {
-      min: MIN_WITHDRAWAL_COINS,
-    }),
-  ),
-});
+/** The server reports the minimum and the balance as business rules; the form reports them at the field. */
+export function createWithdrawalFormSchema(balance) {
+  return withdrawalSchema.extend({
+    coins: withdrawalSchema.shape.coins
+      .refine(
+        coins => coins >= MIN_WITHDRAWAL_COINS,
+        buildIssueOptions('WITHDRAWAL_BELOW_MINIMUM', {
+          min: MIN_WITHDRAWAL_COINS,
+        }),
+      )
+      .refine(
+        coins => coins <= balance,
+        buildIssueOptions('INSUFFICIENT_COINS', { balance }),
+      ),
+  });
+}
 
 /** `note` is the bank reference of a paid withdrawal, or the reason for a rejection. */
 export const withdrawalDecisionSchema = z.discriminatedUnion('status', [

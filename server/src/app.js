@@ -53,6 +53,8 @@ export async function buildApp({
     reportTargets: new Map(),
     // Thread kind to the hooks of the feature that owns such threads; see docs/messaging.md.
     threadKinds: new Map(),
+    // Reminder type to the function that lists a member's upcoming reminders of that type.
+    reminderSources: new Map(),
     // Reason to the function that returns the other member of a direct thread; see docs/messaging.md.
     directThreadReasons: new Map(),
   });

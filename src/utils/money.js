@@ -1,4 +1,6 @@
+import { RATE_EXPONENT } from '@dandali/common/exchange.js';
 import {
+  formatDecimal,
   formatMoney as formatMoneyInLocale,
   getCurrencyExponent,
   getIsoCurrencyName,
@@ -20,6 +22,10 @@ export function formatEstimate(amountMinor, currency) {
   return amountMajor < MIN_ROUNDED_ESTIMATE_MAJOR
     ? formatMoney(amountMinor, currency)
     : formatMoney(amountMajor * minorPerMajor, currency);
+}
+
+export function formatRate(rateMicros) {
+  return formatDecimal(rateMicros, RATE_EXPONENT, i18next.language);
 }
 
 /** "1 coin", "1,240 coins" */

@@ -9,8 +9,8 @@ import { formatEstimate, formatMoney } from '../../utils/money';
 /** Returns a function from a number of coins to "Worth $12.40 · about ₦19,220". */
 export function useCoinValueFormatter() {
   const { t } = useTranslation();
-  const { currency, rates } = usePricing();
-  return function formatCoinValue(coins) {
+  const { currency: ownCurrency, rates } = usePricing();
+  return function formatCoinValue(coins, currency = ownCurrency) {
     const value = convertCoinsToMoney(coins);
     const dollars = formatMoney(value.amountMinor, value.currency);
     if (coins === 0 || currency === value.currency || !rates[currency]) {

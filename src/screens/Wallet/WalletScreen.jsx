@@ -1,83 +1,67 @@
-import { COINS_PER_USD } from '@dandali/common/coins.js';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useWallet } from '../../api/wallet';
 import {
-  CoinIcon,
-  Column,
+  Button,
   EmptyState,
   GroupedItem,
   Header,
-  Hero,
-  ListRow,
   PagedList,
-  Row,
   RowListSkeleton,
   Screen,
   Section,
   SkeletonBlock,
-  Text,
 } from '../../components';
-import { formatDay } from '../../utils/dates';
-import { formatNumber } from '../../utils/format';
+import { WALLET_ROUTES } from '../../utils/routes/wallet';
+import { BalanceHero } from './BalanceHero';
+import { CoinHelpButton } from './CoinHelpButton';
+import { LedgerEntryRow } from './LedgerEntryRow';
 import { ReferralCard } from './ReferralCard';
 
 function WalletSummary({ wallet }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const withdrawalsLink = (
+    <Button
+      variant="text"
+      isCompact
+      label={t('withdrawals.title')}
+      onPress={() => navigation.navigate(WALLET_ROUTES.withdrawals)}
+      style={styles.sectionLink}
+    />
+  );
   return (
     <>
-      <Hero>
-        <Column gap={4}>
-          <Text color="onHero">{t('wallet.balance')}</Text>
-          <Row gap={12}>
-            <CoinIcon size={32} />
-            <Text variant="display" color="onHero">
-              {formatNumber(wallet.balance)}
-            </Text>
-          </Row>
-          <Text color="onHero">
-            {t('wallet.worth', { dollars: wallet.balance / COINS_PER_USD })}
-          </Text>
-        </Column>
-      </Hero>
+      <BalanceHero
+        balance={wallet.balance}
+        unreleasedCoins={wallet.unreleasedCoins}
+      />
       <ReferralCard
         referralCode={wallet.referralCode}
         rewardCoins={wallet.referralRewardCoins}
       />
-      <Section title={t('wallet.activity')} />
+      <Section title={t('wallet.activity')} action={withdrawalsLink} />
     </>
-  );
-}
-
-function LedgerEntryRow({ entry }) {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      icon="account-plus-outline"
-      tone="success"
-      title={t(`wallet.reasons.${entry.reason}`, {
-        name: entry.counterparty?.name,
-      })}
-      subtitle={formatDay(entry.createdAt)}
-      trailing={
-        <Text variant="heading" color="success">
-          +{formatNumber(entry.delta)}
-        </Text>
-      }
-    />
   );
 }
 
 export function WalletScreen() {
   const { t } = useTranslation();
   const query = useWallet();
+  const wallet = query.firstPage;
+  const header = (
+    <Header
+      title={t('wallet.title')}
+      actions={wallet ? <CoinHelpButton wallet={wallet} /> : null}
+    />
+  );
   return (
-    <Screen header={<Header title={t('wallet.title')} />} query={query}>
+    <Screen header={header} query={query}>
       <PagedList
         query={query}
         gap={0}
-        header={
-          query.firstPage ? <WalletSummary wallet={query.firstPage} /> : null
-        }
+        header={wallet ? <WalletSummary wallet={wallet} /> : null}
         renderItem={(entry, position) => (
           <GroupedItem {...position}>
             <LedgerEntryRow entry={entry} />
@@ -85,7 +69,7 @@ export function WalletScreen() {
         )}
         skeleton={
           <RowListSkeleton>
-            <SkeletonBlock height={128} />
+            <SkeletonBlock height={186} />
             <SkeletonBlock height={128} />
           </RowListSkeleton>
         }
@@ -100,3 +84,7 @@ export function WalletScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sectionLink: { marginVertical: -10, marginRight: -12 },
+});

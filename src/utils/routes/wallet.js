@@ -1,1 +1,7 @@
-export const WALLET_ROUTES = { wallet: 'Wallet' };
+export const WALLET_ROUTES = {
+  wallet: 'Wallet',
+  earnings: 'UnreleasedEarnings',
+  withdraw: 'Withdraw',
+  withdrawals: 'Withdrawals',
+  withdrawal: 'Withdrawal', // { withdrawalId }
+};

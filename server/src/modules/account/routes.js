@@ -14,6 +14,7 @@ const accountSchema = z.object({
   bio: z.string(),
   skills: z.array(z.string()),
   roles: z.array(z.string()),
+  talentVisible: z.boolean(),
   referralCode: z.string(),
   isProfileComplete: z.boolean(),
   coinBalance: z.int(),

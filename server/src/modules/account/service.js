@@ -15,6 +15,7 @@ import {
 import { getExchangeRates } from '../payments/rates.js';
 import { rewardReferrer } from '../referrals/service.js';
 import { addUserRole, findUser, lockUser } from '../users/queries.js';
+import { buildUserSearchVector } from '../users/search.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import { getCoinBalance } from '../wallet/ledger.js';
 
@@ -75,6 +76,7 @@ export async function updateProfile(
       .update({
         ...changes,
         avatarId,
+        searchVector: buildUserSearchVector({ ...user, ...changes }),
         moderationStatus: buildEditedModerationStatus(trx),
       });
     if (!user.profileCompletedAt) {

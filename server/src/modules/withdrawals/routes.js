@@ -76,7 +76,11 @@ export function registerMemberRoutes(app) {
     {
       schema: {
         querystring: pageQuerySchema,
-        response: { 200: createPageSchema(withdrawalReplySchema) },
+        response: {
+          200: createPageSchema(withdrawalReplySchema).extend({
+            balance: z.int(),
+          }),
+        },
       },
     },
     request =>

@@ -3,7 +3,7 @@ import { insertIdempotently } from '../../lib/database.js';
 import { BusinessRuleError, NotFoundError } from '../../lib/errors.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { notifyStaff } from '../notifications/staff.js';
-import { debitCoins } from '../wallet/ledger.js';
+import { debitCoins, getCoinBalance } from '../wallet/ledger.js';
 
 export function createWithdrawal(context, { userId, values }) {
   const { coins } = values;
@@ -38,13 +38,18 @@ export function createWithdrawal(context, { userId, values }) {
   });
 }
 
-export function listOwnWithdrawals({ db }, { userId, cursor }) {
-  return fetchPage(db('withdrawals').select('*').where({ userId }), {
-    cursor,
-    sortColumn: 'createdAt',
-    idColumn: 'id',
-    serializeRow: row => row,
-  });
+/** The page also carries the balance, so that one request fills the Withdraw form. */
+export async function listOwnWithdrawals({ db }, { userId, cursor }) {
+  const page = await fetchPage(
+    db('withdrawals').select('*').where({ userId }),
+    {
+      cursor,
+      sortColumn: 'createdAt',
+      idColumn: 'id',
+      serializeRow: row => row,
+    },
+  );
+  return { ...page, balance: await getCoinBalance(db, userId) };
 }
 
 export async function getOwnWithdrawal({ db }, { userId, withdrawalId }) {

@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { useUserId } from '../../api/context';
+import { useOpenDisputes, useResolveDispute } from '../../api/finance';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Header,
+  Notice,
+  PagedList,
+  Row,
+  Screen,
+} from '../../components';
+import { DisputeStatement } from '../../components/money/DisputeStatement';
+import { formatMoney } from '../../utils/money';
+import { CaseHeading } from './CaseHeading';
+import { NoteSheet } from './NoteSheet';
+import { useItemSheet } from './useItemSheet';
+
+function OpenDisputeCard({ dispute, onDecide }) {
+  const { t } = useTranslation();
+  const userId = useUserId();
+  const { price, buyer, payee, reason, response } = dispute;
+  return (
+    <Card>
+      <CaseHeading item={dispute} money={price} />
+      <DisputeStatement
+        label={t('finance.disputes.buyer', { name: buyer.name })}
+        text={reason}
+      />
+      <DisputeStatement
+        label={t('finance.disputes.payee', {
+          name: payee.name,
+          context: dispute.type,
+        })}
+        text={response ?? t('finance.disputes.noResponse')}
+      />
+      {[buyer.id, payee.id].includes(userId) ? (
+        <Notice tone="warning" message={t('errors.CONFLICT_OF_INTEREST')} />
+      ) : (
+        <Row>
+          {['refunded', 'released'].map(outcome => (
+            <Button
+              key={outcome}
+              variant="tonal"
+              isCompact
+              flex={1}
+              label={t(`finance.disputes.${outcome}.action`)}
+              requiresNetwork
+              onPress={() => onDecide({ ...dispute, outcome })}
+            />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+function ResolutionSheet({
+  sheet,
+  dispute: { id, outcome, price, buyer, payee },
+}) {
+  const { t } = useTranslation();
+  const resolveDispute = useResolveDispute();
+  return (
+    <NoteSheet
+      sheet={sheet}
+      title={t(`finance.disputes.${outcome}.title`)}
+      consequence={t(`finance.disputes.${outcome}.consequence`, {
+        amount: formatMoney(price.amountMinor, price.currency),
+        buyerName: buyer.name,
+        payeeName: payee.name,
+      })}
+      label={t('finance.reason')}
+      isMultiline
+      submitLabel={t('finance.disputes.submit')}
+      successMessage={t('finance.disputes.done')}
+      onSubmit={note => resolveDispute.mutateAsync({ id, outcome, note })}
+    />
+  );
+}
+
+export function DisputesScreen() {
+  const { t } = useTranslation();
+  const query = useOpenDisputes();
+  const { sheet, item, openSheet } = useItemSheet();
+  return (
+    <Screen
+      header={<Header title={t('finance.disputes.title')} />}
+      query={query}
+    >
+      <PagedList
+        query={query}
+        renderItem={dispute => (
+          <OpenDisputeCard dispute={dispute} onDecide={openSheet} />
+        )}
+        emptyState={
+          <EmptyState
+            icon="scale-balance"
+            title={t('finance.disputes.emptyTitle')}
+            message={t('finance.disputes.emptyMessage')}
+          />
+        }
+      />
+      {item ? (
+        <ResolutionSheet
+          key={item.id + item.outcome}
+          sheet={sheet}
+          dispute={item}
+        />
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,134 @@
+import { useTranslation } from 'react-i18next';
+import {
+  useFailedRefunds,
+  useRecordManualRefund,
+  useRetryRefund,
+} from '../../api/finance';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Header,
+  IconButton,
+  PagedList,
+  Row,
+  Screen,
+  showErrorToast,
+  showToast,
+  Text,
+} from '../../components';
+import { useDeviceAdapters } from '../../providers/DeviceProvider';
+import { joinDetails } from '../../utils/format';
+import { formatMoney } from '../../utils/money';
+import { CaseHeading } from './CaseHeading';
+import { NoteSheet } from './NoteSheet';
+import { useItemSheet } from './useItemSheet';
+
+function FailedRefundCard({ refund, onRecord }) {
+  const { t } = useTranslation();
+  const { sharing } = useDeviceAdapters();
+  const retryRefund = useRetryRefund();
+
+  function handleCopy() {
+    sharing.copyText(refund.id);
+    showToast(t('finance.copied'));
+  }
+
+  function handleRetry() {
+    retryRefund.mutate(refund.id, {
+      onSuccess: () => showToast(t('finance.refunds.retried')),
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <Card>
+      <CaseHeading item={refund} money={refund} />
+      <Column>
+        <Text variant="secondary">{t('finance.refunds.owedTo')}</Text>
+        <Text variant="label">{refund.buyer.name}</Text>
+      </Column>
+      <Row>
+        <Column flex={1}>
+          <Text variant="secondary">
+            {t('finance.refunds.providerReference')}
+          </Text>
+          <Text variant="secondary" color="text">
+            {refund.id}
+          </Text>
+        </Column>
+        <IconButton
+          icon="content-copy"
+          label={t('finance.refunds.copyReference')}
+          onPress={handleCopy}
+        />
+      </Row>
+      <Row>
+        <Button
+          variant="tonal"
+          isCompact
+          flex={1}
+          label={t('finance.refunds.record')}
+          requiresNetwork
+          onPress={() => onRecord(refund)}
+        />
+        <Button
+          isCompact
+          icon="refresh"
+          label={t('common.retry')}
+          requiresNetwork
+          isLoading={
+            retryRefund.isPending && retryRefund.variables === refund.id
+          }
+          onPress={handleRetry}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function FailedRefundsScreen() {
+  const { t } = useTranslation();
+  const query = useFailedRefunds();
+  const recordManualRefund = useRecordManualRefund();
+  const { sheet, item, openSheet } = useItemSheet();
+  return (
+    <Screen
+      header={<Header title={t('finance.refunds.title')} />}
+      query={query}
+    >
+      <PagedList
+        query={query}
+        renderItem={refund => (
+          <FailedRefundCard refund={refund} onRecord={openSheet} />
+        )}
+        emptyState={
+          <EmptyState
+            icon="cash-check"
+            title={t('finance.refunds.emptyTitle')}
+            message={t('finance.refunds.emptyMessage')}
+          />
+        }
+      />
+      {item ? (
+        <NoteSheet
+          key={item.id}
+          sheet={sheet}
+          title={t('finance.refunds.record')}
+          subtitle={joinDetails(
+            formatMoney(item.amountMinor, item.currency),
+            item.buyer.name,
+          )}
+          consequence={t('finance.refunds.consequence')}
+          label={t('finance.refunds.reference')}
+          submitLabel={t('finance.refunds.submit')}
+          successMessage={t('finance.refunds.recorded')}
+          onSubmit={note =>
+            recordManualRefund.mutateAsync({ id: item.id, note })
+          }
+        />
+      ) : null}
+    </Screen>
+  );
+}
