@@ -12,8 +12,8 @@ export const DEVELOPMENT_ENVIRONMENT = {
   PORT: port,
   PUBLIC_URL: `http://localhost:${port}`,
   MAIL_FROM: 'Dandali <hello@dandali.example>',
-  // Calls on loopback need no STUN server; nothing listens at this address.
-  STUN_URL: 'stun:127.0.0.1:3478',
+  // Calls on loopback need no STUN server.
+  STUN_URL: 'none',
   MEDIA_DIRECTORY: path.join(PROJECT_DIRECTORY, '.data/media'),
   LOG_LEVEL: 'warn',
   ...process.env,

@@ -16,7 +16,11 @@ const configSchema = z.object({
     .transform(url => url.replace(/\/+$/, '')),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
-  STUN_URL: z.string().regex(/^stuns?:\S+$/, 'expected stun:host:port'),
+  // "none" limits calls to peers on one network, unless TURN_URL is set.
+  STUN_URL: z
+    .string()
+    .regex(/^(stuns?:\S+|none)$/, 'expected stun:host:port')
+    .transform(url => (url === 'none' ? null : url)),
   MEDIA_DIRECTORY: z.string().transform(directory => path.resolve(directory)),
   SMS_SENDER_MODULE: z.string().optional(),
   PAYMENT_GATEWAY_MODULE: z.string().optional(),

@@ -1,0 +1,98 @@
+import {
+  JOIN_GRACE_MINUTES,
+  PAYMENT_HOLD_MINUTES,
+} from '@dandali/common/bookings.js';
+import { getCutoffTime, MINUTE_MS } from '../../lib/time.js';
+import { cancelPurchase } from '../payments/purchases.js';
+import { lockBooking } from './queries.js';
+import {
+  notifyParticipants,
+  releaseHold,
+  scheduleMentorPayout,
+  updateBookingStatus,
+} from './status.js';
+
+const REFUNDED_REASONS = ['mentor_absent', 'connection_failed'];
+
+/** `userIds`, if given, restricts the task to the holds in which those members take part. */
+export async function expireUnpaidBookings(context, { userIds } = {}) {
+  const { db, clock } = context;
+  const query = db('bookings')
+    .select('id')
+    .where({ status: 'pending_payment' })
+    .where(
+      'createdAt',
+      '<=',
+      getCutoffTime(clock, PAYMENT_HOLD_MINUTES * MINUTE_MS),
+    );
+  if (userIds) {
+    query.where(own =>
+      own.whereIn('mentorId', userIds).orWhereIn('menteeId', userIds),
+    );
+  }
+  for (const { id } of await query) {
+    await db.transaction(async trx => {
+      const booking = await lockBooking(trx, id);
+      if (booking.status === 'pending_payment') {
+        await releaseHold(context, trx, booking);
+        await cancelPurchase(context, trx, id);
+      }
+    });
+  }
+}
+
+/** `attendees` are the participant rows of the members who joined the call. */
+function getSessionOutcome(booking, attendees) {
+  const attendeeIds = attendees.map(attendee => attendee.userId);
+  if (!attendeeIds.includes(booking.mentorId)) {
+    return { status: 'no_show', statusReason: 'mentor_absent' };
+  }
+  if (!attendeeIds.includes(booking.menteeId)) {
+    return { status: 'no_show', statusReason: 'mentee_absent' };
+  }
+  if (attendees.some(attendee => attendee.connectedAt)) {
+    return { status: 'completed', statusReason: null };
+  }
+  return { status: 'cancelled', statusReason: 'connection_failed' };
+}
+
+async function finalizeBooking(context, trx, booking) {
+  const attendees = await trx('bookingParticipants')
+    .where({ bookingId: booking.id })
+    .whereNotNull('joinedAt');
+  const outcome = getSessionOutcome(booking, attendees);
+  await updateBookingStatus(context, trx, booking, outcome);
+  if (REFUNDED_REASONS.includes(outcome.statusReason)) {
+    await cancelPurchase(context, trx, booking.id);
+  } else {
+    await scheduleMentorPayout(context, trx, booking);
+  }
+  if (outcome.status === 'completed') {
+    await trx('mentorProfiles')
+      .where({ id: booking.mentorId })
+      .increment('sessionCount');
+  } else {
+    await notifyParticipants(context, trx, booking, { type: 'booking_missed' });
+  }
+}
+
+export async function finalizeEndedBookings(context) {
+  const { db, clock } = context;
+  const endedBookings = await db('bookings')
+    .select('id', 'mentorId')
+    .where({ status: 'confirmed' })
+    .where('endAt', '<=', getCutoffTime(clock, JOIN_GRACE_MINUTES * MINUTE_MS));
+  for (const { id, mentorId } of endedBookings) {
+    await db.transaction(async trx => {
+      // A removal by staff also locks the profile before its bookings, so the two cannot deadlock.
+      await trx('mentorProfiles')
+        .select('id')
+        .where({ id: mentorId })
+        .forNoKeyUpdate();
+      const booking = await lockBooking(trx, id);
+      if (booking.status === 'confirmed') {
+        await finalizeBooking(context, trx, booking);
+      }
+    });
+  }
+}
