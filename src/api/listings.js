@@ -39,17 +39,17 @@ export function useCreateListing() {
   });
 }
 
-export function useUpdateListing(listingId) {
+export function useUpdateListing() {
   return useApiMutation({
-    sendRequest: (client, changes) =>
+    sendRequest: (client, { listingId, changes }) =>
       client.patch(`/listings/${listingId}`, changes),
     invalidatedKeys: [LISTINGS_KEY],
   });
 }
 
-export function useDeleteListing(listingId) {
+export function useDeleteListing() {
   return useApiMutation({
-    sendRequest: client => client.delete(`/listings/${listingId}`),
+    sendRequest: (client, listingId) => client.delete(`/listings/${listingId}`),
     invalidatedKeys: [LISTINGS_KEY],
   });
 }

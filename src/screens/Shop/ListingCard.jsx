@@ -8,7 +8,11 @@ import { joinDetails } from '../../utils/format';
 import { formatEstimate } from '../../utils/money';
 import { SHOP_ROUTES } from '../../utils/routes/shop';
 import { ListingImage } from './ListingImage';
-import { formatListingPrice, formatLocation } from './listingLabels';
+import {
+  formatListingPrice,
+  formatLocation,
+  getPriceColor,
+} from './listingLabels';
 
 /** "Lagos, Nigeria", or "≈ £19.60 · Nigeria" for a price in another currency than the member's. */
 function useCaption(listing) {
@@ -33,7 +37,6 @@ export function ListingCard({ listing, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const caption = useCaption(listing);
-  const isFree = listing.kind === 'declutter' && listing.priceMinor === 0;
 
   // A push, so that Back returns from a related listing to the previous one.
   function handlePress() {
@@ -52,7 +55,7 @@ export function ListingCard({ listing, style }) {
       />
       <Column gap={1} style={styles.details}>
         <Text numberOfLines={1}>{listing.title}</Text>
-        <Text variant="heading" color={isFree ? 'success' : 'text'}>
+        <Text variant="heading" color={getPriceColor(listing)}>
           {formatListingPrice(t, listing)}
         </Text>
         <Text variant="secondary" numberOfLines={1}>

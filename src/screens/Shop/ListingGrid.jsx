@@ -11,6 +11,7 @@ import {
 import { ListingCard } from './ListingCard';
 
 const CELL_MARGIN = CARD_GAP / 2;
+export const GRID_PADDING = PAGE_MARGIN - CELL_MARGIN;
 const PLACEHOLDER_ROW_INDEXES = [0, 1, 2];
 
 function CardPlaceholder() {
@@ -44,7 +45,7 @@ export function ListingGrid(props) {
   return (
     <PagedList
       numColumns={2}
-      horizontalPadding={PAGE_MARGIN - CELL_MARGIN}
+      horizontalPadding={GRID_PADDING}
       skeleton={<GridSkeleton />}
       renderItem={listing => (
         <ListingCard listing={listing} style={styles.cell} />

@@ -1,3 +1,4 @@
+import { LISTING_CATEGORIES } from '@dandali/common/listings.js';
 import { getCountryName } from '../../utils/countries';
 import { formatMoney } from '../../utils/money';
 
@@ -6,6 +7,11 @@ export const KIND_ICONS = {
   declutter: 'recycle',
   service: 'hammer-wrench',
   property: 'home-city-outline',
+};
+
+export const FULFILMENT_ICONS = {
+  delivery: 'truck-outline',
+  pickup: 'handshake-outline',
 };
 
 /** "₦38,500", "₦900,000 a year", "Free" or "Price on request". */
@@ -24,4 +30,22 @@ export function formatListingPrice(
 /** "Bolgatanga, Ghana" */
 export function formatLocation({ city, country }) {
   return [city, getCountryName(country)].filter(Boolean).join(', ');
+}
+
+export function getPriceColor({ kind, priceMinor }) {
+  return kind === 'declutter' && priceMinor === 0 ? 'success' : 'text';
+}
+
+/** Formats an amount, or "Free" for zero. */
+export function formatCost(t, amountMinor, currency) {
+  return amountMinor === 0
+    ? t('shop.free')
+    : formatMoney(amountMinor, currency);
+}
+
+export function listCategoryOptions(t) {
+  return LISTING_CATEGORIES.map(value => ({
+    value,
+    label: t(`shop.categories.${value}`),
+  }));
 }

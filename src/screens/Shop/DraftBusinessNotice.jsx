@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice } from '../../components';
+import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
+
+/** Tells a seller that nobody else sees their services and property until their business is published. */
+export function DraftBusinessNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Notice
+      tone="warning"
+      icon="storefront-outline"
+      message={t('selling.draftBusiness.message')}
+      action={
+        <Button
+          variant="text"
+          isCompact
+          label={t('selling.draftBusiness.action')}
+          onPress={() => navigation.navigate(BUSINESS_ROUTES.editor)}
+        />
+      }
+    />
+  );
+}
