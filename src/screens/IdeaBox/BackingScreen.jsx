@@ -3,17 +3,20 @@ import { PITCHES_KEY, useBacking } from '../../api/pitches';
 import {
   ActionBar,
   Button,
-  Card,
+  Column,
   DetailScreen,
   Header,
+  Hero,
   Notice,
+  Text,
 } from '../../components';
 import { PurchaseSummary } from '../../components/money/PurchaseSummary';
+import { formatMoney } from '../../utils/money';
 import { PAYMENT_ROUTES } from '../../utils/routes/payments';
-import { BackingAmount, UnavailablePitchNotice } from './BackingSummary';
 import { FundingNotice } from './FundingNotice';
 import { PitchCard } from './PitchCard';
 import { PitchListSkeleton } from './PitchSkeletons';
+import { UnavailablePitchNotice } from './UnavailablePitchNotice';
 
 function BackingDetails({ backing }) {
   const { t } = useTranslation();
@@ -21,10 +24,15 @@ function BackingDetails({ backing }) {
   const isActive = status === 'pending' || status === 'succeeded';
   return (
     <>
+      <Hero>
+        <Column>
+          <Text color="onHero">{t('backings.towardsGoal')}</Text>
+          <Text variant="display" color="onHero">
+            {formatMoney(backing.amountMinor, backing.currency)}
+          </Text>
+        </Column>
+      </Hero>
       {pitch ? <PitchCard pitch={pitch} /> : <UnavailablePitchNotice />}
-      <Card>
-        <BackingAmount backing={backing} />
-      </Card>
       {status === 'pending' ? (
         <Notice
           tone="warning"

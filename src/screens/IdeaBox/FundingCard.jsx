@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { usePricing } from '../../api/pricing';
 import { Card, Column, Icon, Row, Text } from '../../components';
-import { PriceEstimate } from '../../components/money/PriceEstimate';
-import { formatMoney } from '../../utils/money';
+import { formatEstimate, formatMoney } from '../../utils/money';
 import { GoalBar } from './GoalBar';
 import {
   formatTimeLeft,
@@ -19,28 +19,38 @@ function Figure({ icon, label }) {
   );
 }
 
+/** "raised of $5,000", followed by an estimate if the member has another currency. */
+function useGoalText({ goalMinor, currency }) {
+  const { t } = useTranslation();
+  const estimate = usePricing().estimatePrice({
+    amountMinor: goalMinor,
+    currency,
+  });
+  const goal = formatMoney(goalMinor, currency);
+  if (!estimate || estimate.currency === currency) {
+    return t('pitches.raisedOfGoal', { goal });
+  }
+  return t('pitches.raisedOfGoalWithEstimate', {
+    goal,
+    estimate: formatEstimate(estimate.amountMinor, estimate.currency),
+  });
+}
+
 export function FundingCard({ pitch }) {
   const { t } = useTranslation();
   const { currency, status } = pitch;
-  const reachedMinor = getReachedMinor(pitch);
+  const goalText = useGoalText(pitch);
   const isClosed = status === 'closed';
   return (
     <Card>
       <Column>
         <Row justify="space-between">
           <Text variant="title" color={isClosed ? 'textSecondary' : 'success'}>
-            {formatMoney(reachedMinor, currency)}
+            {formatMoney(getReachedMinor(pitch), currency)}
           </Text>
           <PitchStatusTag status={status} />
         </Row>
-        <Row justify="space-between" canWrap>
-          <Text variant="secondary">
-            {t('pitches.raisedOfGoal', {
-              goal: formatMoney(pitch.goalMinor, currency),
-            })}
-          </Text>
-          <PriceEstimate amountMinor={reachedMinor} currency={currency} />
-        </Row>
+        <Text variant="secondary">{goalText}</Text>
       </Column>
       <GoalBar pitch={pitch} />
       <Row justify="space-between" canWrap>

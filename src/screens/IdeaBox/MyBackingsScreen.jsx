@@ -5,15 +5,35 @@ import { useOwnBackings } from '../../api/pitches';
 import {
   Button,
   Card,
+  Column,
   EmptyState,
   Header,
   PagedList,
+  Row,
   Screen,
+  Text,
 } from '../../components';
+import { formatDay } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
 import { PITCH_ROUTES } from '../../utils/routes/pitches';
-import { BackingAmount, UnavailablePitchNotice } from './BackingSummary';
 import { PitchSummary } from './PitchCard';
 import { PitchListSkeleton } from './PitchSkeletons';
+import { BackingStatusTag } from './StatusTags';
+import { UnavailablePitchNotice } from './UnavailablePitchNotice';
+
+function BackingAmount({ backing }) {
+  const { t } = useTranslation();
+  const amount = formatMoney(backing.amountMinor, backing.currency);
+  return (
+    <Row>
+      <Column flex={1}>
+        <Text variant="bodyStrong">{t('backings.amount', { amount })}</Text>
+        <Text variant="secondary">{formatDay(backing.createdAt)}</Text>
+      </Column>
+      <BackingStatusTag status={backing.status} />
+    </Row>
+  );
+}
 
 function BackingCard({ backing }) {
   const navigation = useNavigation();
