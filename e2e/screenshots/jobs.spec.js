@@ -16,7 +16,7 @@ import {
 } from '../support/capture.js';
 import { test } from '../support/test.js';
 
-test.use({ seedNames: 'jobs' });
+test.use({ seedNames: 'jobs assessments programmes' });
 
 async function getNewestJobId(user) {
   return (await user.client.get('/jobs')).json().items[0].id;
@@ -92,6 +92,18 @@ test('application tracker', async ({ members, openApp }) => {
   await captureScreen(page, 'jobs/application');
 });
 
+test('rejected application and badge suggestion', async ({
+  members,
+  openApp,
+}) => {
+  const page = await openApp(members.marie);
+  await openScreen(page, 'Applications');
+  await pressButton(page, /Product Designer/);
+  await captureScreen(page, 'jobs/application-rejected');
+  await pressButton(page, 'View the job');
+  await captureScreen(page, 'jobs/detail-badge-suggestion');
+});
+
 test('empty application tracker', async ({ members, openApp }) => {
   const page = await openApp(members.grace);
   await openScreen(page, 'Applications');
@@ -117,6 +129,19 @@ test('roles and applicants', async ({ members, openApp }) => {
   });
   await pressButton(page, /Nakato/);
   await captureScreen(page, 'hiring/applicant');
+  await pressButton(page, /Add a private note/);
+  await fillField(
+    page,
+    'Your note',
+    'Strong field research. Ask how she would test in Swahili.',
+  );
+  await captureScreen(page, 'hiring/private-note');
+  await pressButton(page, 'Save note');
+  await getControl(page, 'button', 'Save note').waitFor({ state: 'hidden' });
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Select');
+  await getControl(page, 'checkbox', /Kwame/).click();
+  await captureScreen(page, 'hiring/applicants-selection');
   await openScreen(page, 'CompanyEditor');
   await captureScreen(page, 'hiring/company-editor');
 });

@@ -44,6 +44,8 @@ export function up(db) {
         CHECK (status IN ('submitted', 'viewed', 'shortlisted', 'rejected', 'hired', 'withdrawn')),
       -- Maps each status that the application has reached to its ISO 8601 timestamp.
       status_dates jsonb NOT NULL,
+      private_note text NOT NULL DEFAULT '',
+      moderation_status moderation_status,
       created_at timestamptz(3) NOT NULL,
       updated_at timestamptz(3) NOT NULL,
       UNIQUE (user_id, job_id)

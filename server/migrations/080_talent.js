@@ -3,8 +3,6 @@ export function up(db) {
     ALTER TABLE users
       ADD talent_visible boolean NOT NULL DEFAULT false,
       ADD search_vector tsvector NOT NULL DEFAULT '';
-    CREATE INDEX ON users (created_at, id) WHERE talent_visible;
-    CREATE INDEX ON users (country, created_at, id) WHERE talent_visible;
     CREATE INDEX ON users USING gin (search_vector);
   `);
 }

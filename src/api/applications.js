@@ -1,25 +1,16 @@
-import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
-import { JOBS_KEY } from './jobs';
+import { useApiMutation } from './hooks';
+import { JOBS_KEY, OWN_JOBS_KEY } from './jobs';
 
-export const APPLICATIONS_KEY = ['applications'];
+const APPLICATIONS_KEY = ['applications'];
 /** Jobs carry the viewer's application status and the applicant counts. */
 export const APPLICATION_DEPENDENT_KEYS = [APPLICATIONS_KEY, JOBS_KEY];
 
-export function useApplications(group) {
-  return usePagedQuery({
-    queryKey: [...APPLICATIONS_KEY, 'own'],
-    path: '/applications',
-    params: { group },
-    meta: { isPinned: true },
-  });
-}
-
-export function useApplication(applicationId) {
-  return useApiQuery({
-    queryKey: [...APPLICATIONS_KEY, 'detail', applicationId],
-    path: `/applications/${applicationId}`,
-  });
-}
+export const JOB_APPLICATION_RESOURCE = {
+  queryKey: APPLICATIONS_KEY,
+  path: '/applications',
+  parentPath: '/jobs',
+  ownParentsKey: OWN_JOBS_KEY,
+};
 
 export function useCreateApplication(jobId) {
   return useApiMutation({

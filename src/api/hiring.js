@@ -1,14 +1,18 @@
-import { APPLICATION_DEPENDENT_KEYS, APPLICATIONS_KEY } from './applications';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useApiMutation,
   useApiQuery,
   useIdempotencyKey,
   usePagedQuery,
 } from './hooks';
-import { JOBS_KEY } from './jobs';
+import { JOBS_KEY, OWN_JOBS_KEY } from './jobs';
 
 export function useOwnJobs() {
-  return usePagedQuery({ queryKey: [...JOBS_KEY, 'own'], path: '/me/jobs' });
+  return usePagedQuery({
+    queryKey: OWN_JOBS_KEY,
+    path: '/me/jobs',
+    subscribed: useIsFocused(),
+  });
 }
 
 export function useCompany() {
@@ -41,19 +45,10 @@ export function useUpdateJob(jobId) {
   });
 }
 
-export function useApplicants(jobId, status) {
+export function useTalentSearch(filters) {
   return usePagedQuery({
-    queryKey: [...APPLICATIONS_KEY, 'job', jobId],
-    path: `/jobs/${jobId}/applications`,
-    params: { status },
-  });
-}
-
-export function useSetApplicationStatus(applicationId) {
-  return useApiMutation({
-    sendRequest: (client, status) =>
-      client.patch(`/applications/${applicationId}`, { status }),
-    scope: { id: applicationId },
-    invalidatedKeys: APPLICATION_DEPENDENT_KEYS,
+    queryKey: ['talent'],
+    path: '/talent',
+    params: filters,
   });
 }

@@ -7,6 +7,8 @@ import {
 } from './hooks';
 
 export const JOBS_KEY = ['jobs'];
+export const JOB_DETAILS_KEY = [...JOBS_KEY, 'detail'];
+export const OWN_JOBS_KEY = [...JOBS_KEY, 'own'];
 const JOB_LIST_KEY = [...JOBS_KEY, 'list'];
 
 export function useJobs(filters) {
@@ -21,7 +23,7 @@ export function useJobs(filters) {
 
 export function useJob(jobId) {
   return useApiQuery({
-    queryKey: [...JOBS_KEY, 'detail', jobId],
+    queryKey: [...JOB_DETAILS_KEY, jobId],
     path: `/jobs/${jobId}`,
     enabled: Boolean(jobId),
   });

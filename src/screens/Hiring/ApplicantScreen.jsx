@@ -1,61 +1,34 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useApplication } from '../../api/applications';
-import { useSetApplicationStatus } from '../../api/hiring';
-import {
-  DetailScreen,
-  Header,
-  ListGroup,
-  ListRow,
-  MemberRow,
-} from '../../components';
+import { useDecideApplication } from '../../api/applicants';
 import { useIsOnline } from '../../providers/DeviceProvider';
-import { formatLongDate } from '../../utils/dates';
+import { ApplicantReview } from '../Applicants/ApplicantReview';
+import { JOB_WORKFLOW } from '../Applicants/workflows';
 import { ApplicationContent } from '../Jobs/ApplicationContent';
-import { ApplicationStatusTag } from '../Jobs/ApplicationStatusTag';
-import { DecisionBar } from './DecisionBar';
 
-function useMarkViewed(application) {
-  const { mutate: setStatus } = useSetApplicationStatus(application.id);
+/** Shows the cover note and CV, and marks a submitted application as viewed. */
+function ViewedSubmission({ application }) {
+  const { mutate: setStatus } = useDecideApplication(
+    JOB_WORKFLOW.resource,
+    application.id,
+  );
   const shouldMarkViewed = useIsOnline() && application.status === 'submitted';
   useEffect(() => {
     if (shouldMarkViewed) {
       setStatus('viewed');
     }
-  }, [application.id, shouldMarkViewed, setStatus]);
-}
-
-function ApplicantDetails({ application }) {
-  const { t } = useTranslation();
-  useMarkViewed(application);
-  return (
-    <>
-      <ListGroup>
-        <MemberRow member={application.applicant} avatarSize={60} />
-        <ListRow
-          title={application.job.title}
-          subtitle={t('hiring.appliedOn', {
-            date: formatLongDate(application.createdAt),
-          })}
-          trailing={<ApplicationStatusTag status={application.status} />}
-        />
-      </ListGroup>
-      <ApplicationContent application={application} />
-    </>
-  );
+  }, [shouldMarkViewed, setStatus]);
+  return <ApplicationContent application={application} />;
 }
 
 export function ApplicantScreen({ route }) {
-  const { t } = useTranslation();
-  const query = useApplication(route.params.applicationId);
   return (
-    <DetailScreen
-      query={query}
-      header={<Header title={t('hiring.applicant')} />}
-      renderContent={application => (
-        <ApplicantDetails application={application} />
+    <ApplicantReview
+      workflow={JOB_WORKFLOW}
+      applicationId={route.params.applicationId}
+      applicationIds={route.params.applicationIds}
+      renderSubmission={application => (
+        <ViewedSubmission application={application} />
       )}
-      renderFooter={application => <DecisionBar application={application} />}
     />
   );
 }

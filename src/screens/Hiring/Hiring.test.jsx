@@ -1,5 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, openScreen, pressButton } from '../../test/actions';
+import {
+  fillField,
+  openScreen,
+  pressButton,
+  pressControl,
+} from '../../test/actions';
 import { dropNextResponse } from '../../test/network';
 import { renderApp, renderAppForNewUser } from '../../test/renderApp';
 import { setUpTestServer } from '../../test/testServer';
@@ -31,6 +36,54 @@ async function shortlistWhileApplicantIsOnline() {
   await screen.findByLabelText('Notifications, 1 unread');
   return device;
 }
+
+/** Opens a list in which Tunde Bakare is above Amina Bello. */
+async function openTwoApplicants() {
+  const { job, employer } = await server.callFixture('createTestApplication');
+  const user = await server.callFixture('createTestUser', {
+    name: 'Tunde Bakare',
+  });
+  await server.callFixture('applyToTestJob', user, job);
+  await renderApp(server, { user: employer });
+  await openScreen(HIRING_ROUTES.applicants, { jobId: job.id });
+}
+
+test('rejects all selected applicants after confirmation', async () => {
+  await openTwoApplicants();
+  await pressButton('Select');
+  await pressButton('Select all');
+
+  await pressButton('Reject');
+  await pressButton('Yes, reject');
+
+  expect(await screen.findByLabelText('Not selected 2')).toBeOnTheScreen();
+});
+
+test('moves to the next applicant after the current one has left the filtered status', async () => {
+  await openTwoApplicants();
+  await pressControl('tab', 'Submitted 2');
+  await pressButton('Tunde Bakare');
+  await screen.findByText('Viewed');
+
+  await pressButton('Next applicant');
+
+  expect(
+    await screen.findByLabelText('Options for Amina Bello'),
+  ).toBeOnTheScreen();
+});
+
+test('marks an applicant in the list after a private note is saved', async () => {
+  await openTwoApplicants();
+  await pressButton('Tunde Bakare');
+  await pressButton('Add a private note');
+  await fillField('Your note', 'Ask about Swahili.');
+
+  await pressButton('Save note');
+  await screen.findByText('Ask about Swahili.');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Note')).toBeOnTheScreen();
+});
 
 test('lets a member become an employer and publish a role', async () => {
   await renderAppForNewUser(server);

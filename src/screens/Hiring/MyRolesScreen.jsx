@@ -7,13 +7,14 @@ import {
   CompanyLogo,
   EmptyState,
   Header,
+  IconCircle,
   ListGroup,
   ListRow,
   PagedList,
-  RoleGate,
   Screen,
 } from '../../components';
 import { HIRING_ROUTES } from '../../utils/routes/jobs';
+import { EmployerGate } from './EmployerGate';
 import { OwnJobCard } from './OwnJobCard';
 
 function OwnJobList() {
@@ -21,13 +22,19 @@ function OwnJobList() {
   const navigation = useNavigation();
   const query = useOwnJobs();
   const company = query.firstPage?.company;
-  const companyRow = company && (
+  const links = company && (
     <ListGroup>
       <ListRow
         leading={<CompanyLogo name={company.name} url={company.logoUrl} />}
         title={company.name}
         subtitle={t('hiring.company.edit')}
         onPress={() => navigation.navigate(HIRING_ROUTES.companyEditor)}
+      />
+      <ListRow
+        leading={<IconCircle name="account-search-outline" size={46} />}
+        title={t('talent.open')}
+        subtitle={t('talent.openHint')}
+        onPress={() => navigation.navigate(HIRING_ROUTES.talentSearch)}
       />
     </ListGroup>
   );
@@ -49,7 +56,7 @@ function OwnJobList() {
     >
       <PagedList
         query={query}
-        header={companyRow}
+        header={links}
         renderItem={job => <OwnJobCard job={job} />}
         emptyState={
           <EmptyState
@@ -64,16 +71,9 @@ function OwnJobList() {
 }
 
 export function MyRolesScreen() {
-  const { t } = useTranslation();
   return (
-    <RoleGate
-      roleName="employer"
-      icon="account-search-outline"
-      title={t('hiring.intro.title')}
-      message={t('hiring.intro.message')}
-      actionLabel={t('hiring.intro.action')}
-    >
+    <EmployerGate>
       <OwnJobList />
-    </RoleGate>
+    </EmployerGate>
   );
 }

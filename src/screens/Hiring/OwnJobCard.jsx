@@ -1,24 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useUpdateJob } from '../../api/hiring';
-import {
-  ActionSheet,
-  Card,
-  Column,
-  Icon,
-  IconButton,
-  Row,
-  showErrorToast,
-  Tag,
-  Text,
-  useConfirm,
-  useSheet,
-} from '../../components';
+import { showErrorToast, Tag, useConfirm } from '../../components';
 import { getCountryName } from '../../utils/countries';
 import { formatElapsedTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { HIRING_ROUTES, JOB_ROUTES } from '../../utils/routes/jobs';
+import { PostingCard } from '../Applicants/PostingCard';
 
 function useOwnJobActions(job) {
   const { t } = useTranslation();
@@ -76,62 +64,26 @@ function useOwnJobActions(job) {
 export function OwnJobCard({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sheet = useSheet();
   const actions = useOwnJobActions(job);
   const location = job.remote ? t('jobs.remote') : getCountryName(job.country);
   return (
-    <View>
-      <Card
-        onPress={() =>
-          navigation.navigate(HIRING_ROUTES.applicants, { jobId: job.id })
-        }
-      >
-        <Column style={styles.heading}>
-          <Text variant="heading" numberOfLines={2}>
-            {job.title}
-          </Text>
-          <Text variant="secondary">
-            {joinDetails(
-              t(`jobs.types.${job.type}`),
-              location,
-              formatElapsedTime(job.createdAt),
-            )}
-          </Text>
-        </Column>
-        <Row>
-          <Row flex={1} canWrap>
-            <Icon name="account-multiple-outline" size={20} color="primary" />
-            <Text variant="bodyStrong" color="primary">
-              {t('jobs.applicantCount', { count: job.applicantCount })}
-            </Text>
-            {job.newApplicantCount > 0 ? (
-              <Tag
-                tone="warning"
-                label={t('hiring.newApplicants', {
-                  count: job.newApplicantCount,
-                })}
-              />
-            ) : null}
-          </Row>
-          <Tag
-            tone={job.status === 'open' ? 'success' : 'neutral'}
-            label={t(`jobs.statuses.${job.status}`)}
-          />
-        </Row>
-      </Card>
-      <IconButton
-        icon="dots-vertical"
-        color="textSecondary"
-        label={t('common.optionsFor', { name: job.title })}
-        onPress={sheet.open}
-        style={styles.menuButton}
-      />
-      <ActionSheet sheet={sheet} title={job.title} actions={actions} />
-    </View>
+    <PostingCard
+      posting={job}
+      subtitle={joinDetails(
+        t(`jobs.types.${job.type}`),
+        location,
+        formatElapsedTime(job.createdAt),
+      )}
+      statusTag={
+        <Tag
+          tone={job.status === 'open' ? 'success' : 'neutral'}
+          label={t(`jobs.statuses.${job.status}`)}
+        />
+      }
+      actions={actions}
+      onPress={() =>
+        navigation.navigate(HIRING_ROUTES.applicants, { jobId: job.id })
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingRight: 32 },
-  menuButton: { position: 'absolute', top: 6, right: 2 },
-});

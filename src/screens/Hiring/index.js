@@ -4,6 +4,7 @@ import { ApplicantsScreen } from './ApplicantsScreen';
 import { CompanyEditorScreen } from './CompanyEditorScreen';
 import { JobEditorScreen } from './JobEditorScreen';
 import { MyRolesScreen } from './MyRolesScreen';
+import { TalentSearchScreen } from './TalentSearchScreen';
 
 export const HIRING_SCREENS = {
   [HIRING_ROUTES.myRoles]: () => MyRolesScreen,
@@ -11,4 +12,5 @@ export const HIRING_SCREENS = {
   [HIRING_ROUTES.companyEditor]: () => CompanyEditorScreen,
   [HIRING_ROUTES.applicants]: () => ApplicantsScreen,
   [HIRING_ROUTES.applicant]: () => ApplicantScreen,
+  [HIRING_ROUTES.talentSearch]: () => TalentSearchScreen,
 };

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Card, DocumentRow, ListGroup, Text } from '../../components';
+import { DocumentRow, ListGroup } from '../../components';
+import { TextCard } from '../Applicants/TextCard';
 
 /** What the applicant sent: the cover note and the CV. */
 export function ApplicationContent({ application }) {
   const { t } = useTranslation();
   return (
     <>
-      <Card gap={6}>
-        <Text variant="heading" role="heading">
-          {t('applications.coverNote')}
-        </Text>
-        <Text selectable>{application.coverNote}</Text>
-      </Card>
+      <TextCard
+        title={t('applications.coverNote')}
+        text={application.coverNote}
+      />
       {application.cvUrl ? (
         <ListGroup>
           <DocumentRow

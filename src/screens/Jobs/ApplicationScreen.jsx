@@ -1,11 +1,11 @@
 import { APPLICATION_TRANSITIONS } from '@dandali/common/applications.js';
 import { canTransition } from '@dandali/common/transitions.js';
 import { useTranslation } from 'react-i18next';
-import { useApplication, useWithdrawApplication } from '../../api/applications';
+import { useApplication } from '../../api/applicants';
+import { useWithdrawApplication } from '../../api/applications';
 import {
   ActionBar,
   Button,
-  Card,
   DetailScreen,
   Header,
   ListGroup,
@@ -14,9 +14,12 @@ import {
   showErrorToast,
   useConfirm,
 } from '../../components';
+import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { JOB_ROUTES } from '../../utils/routes/jobs';
+import { ApplicationCard } from '../Applicants/ApplicationCard';
+import { NextSteps } from '../Applicants/NextSteps';
+import { JOB_WORKFLOW } from '../Applicants/workflows';
 import { ApplicationContent } from './ApplicationContent';
-import { ApplicationSummary } from './ApplicationSummary';
 
 function WithdrawBar({ application }) {
   const { t } = useTranslation();
@@ -62,19 +65,24 @@ function renderFooter(application) {
 
 export function ApplicationScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useApplication(route.params.applicationId);
+  const query = useApplication(
+    JOB_WORKFLOW.resource,
+    route.params.applicationId,
+  );
 
   function renderContent(application) {
     return (
       <>
-        <Card gap={14}>
-          <ApplicationSummary application={application} />
-        </Card>
+        <ModerationNotice moderationStatus={application.moderationStatus} />
+        <ApplicationCard workflow={JOB_WORKFLOW} application={application} />
         <Notice
           message={t(`applications.explanations.${application.status}`, {
             company: application.job.company.name,
           })}
         />
+        {application.status === 'rejected' ? (
+          <NextSteps application={application} />
+        ) : null}
         <ApplicationContent application={application} />
         <ListGroup>
           <ListRow

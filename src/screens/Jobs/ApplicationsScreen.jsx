@@ -1,62 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApplications } from '../../api/applications';
+import { StyleSheet, View } from 'react-native';
+import { useOwnApplications } from '../../api/applicants';
+import { PAGE_MARGIN } from '../../assets/theme';
 import {
   Button,
-  Card,
   ChipTabs,
   EmptyState,
   Header,
   PagedList,
   Screen,
+  SegmentedControl,
 } from '../../components';
 import { openTab } from '../../utils/navigation';
-import { JOB_ROUTES } from '../../utils/routes/jobs';
+import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
 import { TAB_ROUTES } from '../../utils/routes/tabs';
-import { ApplicationSummary } from './ApplicationSummary';
+import { ApplicationCard } from '../Applicants/ApplicationCard';
+import { JOB_WORKFLOW, PROGRAMME_WORKFLOW } from '../Applicants/workflows';
 
 const GROUPS = ['all', 'active', 'closed'];
+const WORKFLOWS_BY_KIND = { job: JOB_WORKFLOW, programme: PROGRAMME_WORKFLOW };
 
-export function ApplicationsScreen({ navigation }) {
+function NoApplications({ kind, group }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const action =
+    kind === 'job' ? (
+      <Button
+        label={t('jobs.browse')}
+        onPress={() => openTab(TAB_ROUTES.jobs)}
+      />
+    ) : (
+      <Button
+        label={t('programmes.browse')}
+        onPress={() => navigation.navigate(PROGRAMME_ROUTES.list)}
+      />
+    );
+  return (
+    <EmptyState
+      icon="clipboard-check-outline"
+      title={t(`applications.emptyTitles.${group}`)}
+      message={t(`applications.emptyMessages.${kind}`)}
+      action={action}
+    />
+  );
+}
+
+export function ApplicationsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [group, setGroup] = useState('all');
-  const query = useApplications(group);
-  const options = GROUPS.map(value => ({
+  const kind = route.params?.kind ?? 'job';
+  const workflow = WORKFLOWS_BY_KIND[kind];
+  const query = useOwnApplications(workflow.resource, group);
+  const kindOptions = Object.keys(WORKFLOWS_BY_KIND).map(value => ({
+    value,
+    label: t(`applications.kinds.${value}`),
+  }));
+  const groupOptions = GROUPS.map(value => ({
     value,
     label: t(`applications.groups.${value}`),
     count: query.firstPage?.counts[value],
   }));
   return (
     <Screen header={<Header title={t('applications.title')} />} query={query}>
-      <ChipTabs options={options} value={group} onChange={setGroup} />
+      <View style={styles.toolbar}>
+        <SegmentedControl
+          options={kindOptions}
+          value={kind}
+          onChange={value => navigation.setParams({ kind: value })}
+        />
+      </View>
+      <ChipTabs options={groupOptions} value={group} onChange={setGroup} />
       <PagedList
         query={query}
         renderItem={application => (
-          <Card
-            gap={14}
+          <ApplicationCard
+            workflow={workflow}
+            application={application}
             onPress={() =>
-              navigation.navigate(JOB_ROUTES.application, {
+              navigation.navigate(workflow.applicationRoute, {
                 applicationId: application.id,
               })
             }
-          >
-            <ApplicationSummary application={application} />
-          </Card>
-        )}
-        emptyState={
-          <EmptyState
-            icon="clipboard-check-outline"
-            title={t(`applications.emptyTitles.${group}`)}
-            message={t('applications.emptyMessage')}
-            action={
-              <Button
-                label={t('jobs.browse')}
-                onPress={() => openTab(TAB_ROUTES.jobs)}
-              />
-            }
           />
-        }
+        )}
+        emptyState={<NoApplications kind={kind} group={group} />}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { paddingTop: 4, paddingBottom: 7, paddingHorizontal: PAGE_MARGIN },
+});

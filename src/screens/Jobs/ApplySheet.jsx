@@ -9,6 +9,8 @@ import { useCreateApplication } from '../../api/applications';
 import {
   DocumentField,
   FormSheet,
+  ListGroup,
+  ListRow,
   showToast,
   TextField,
   useApiForm,
@@ -79,6 +81,19 @@ export function ApplySheet({ sheet, job }) {
         onChange={handleCvChange}
         onPreview={handleCvPreview}
       />
+      {job.lastCv && !cv && form.pendingUploadCount === 0 ? (
+        <ListGroup>
+          <ListRow
+            icon="history"
+            title={t('applications.useLastCv')}
+            subtitle={t('applications.lastCvHint', {
+              fileName: job.lastCv.fileName,
+            })}
+            hasChevron={false}
+            onPress={() => handleCvChange(job.lastCv)}
+          />
+        </ListGroup>
+      ) : null}
     </FormSheet>
   );
 }

@@ -9,13 +9,13 @@ import {
   Header,
   IconButton,
   Notice,
-  Row,
-  Text,
   useSheet,
 } from '../../components';
+import { ContentMenu } from '../../components/safety/ContentMenu';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
-import { HIRING_ROUTES, JOB_ROUTES } from '../../utils/routes/jobs';
-import { ApplicationStatusTag } from './ApplicationStatusTag';
+import { HIRING_ROUTES } from '../../utils/routes/jobs';
+import { AppliedActions, ReviewerActions } from '../Applicants/DetailActions';
+import { JOB_WORKFLOW } from '../Applicants/workflows';
 import { ApplySheet } from './ApplySheet';
 import { JobDetails } from './JobDetails';
 import { SaveJobButton } from './SaveJobButton';
@@ -23,44 +23,24 @@ import { SaveJobButton } from './SaveJobButton';
 function JobAction({ job, onApply }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const params = { jobId: job.id };
   if (job.employerId === useUserId()) {
     return (
-      <Row>
-        <Button
-          variant="tonal"
-          label={t('common.edit')}
-          requiresNetwork
-          onPress={() =>
-            navigation.navigate(HIRING_ROUTES.jobEditor, { jobId: job.id })
-          }
-        />
-        <Button
-          flex={1}
-          label={t('jobs.viewApplicants')}
-          onPress={() =>
-            navigation.navigate(HIRING_ROUTES.applicants, { jobId: job.id })
-          }
-        />
-      </Row>
+      <ReviewerActions
+        onEdit={() => navigation.navigate(HIRING_ROUTES.jobEditor, params)}
+        onViewApplicants={() =>
+          navigation.navigate(HIRING_ROUTES.applicants, params)
+        }
+      />
     );
   }
   if (job.applicationId) {
     return (
-      <>
-        <Row justify="space-between">
-          <Text variant="label">{t('jobs.alreadyApplied')}</Text>
-          <ApplicationStatusTag status={job.applicationStatus} />
-        </Row>
-        <Button
-          variant="tonal"
-          label={t('jobs.viewApplication')}
-          onPress={() =>
-            navigation.navigate(JOB_ROUTES.application, {
-              applicationId: job.applicationId,
-            })
-          }
-        />
-      </>
+      <AppliedActions
+        workflow={JOB_WORKFLOW}
+        posting={job}
+        message={t('jobs.alreadyApplied')}
+      />
     );
   }
   if (job.status === 'closed') {
@@ -87,6 +67,7 @@ function JobFooter({ job }) {
 
 function JobHeaderActions({ job }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { sharing } = useDeviceAdapters();
   const message = t('jobs.shareMessage', {
     title: job.title,
@@ -99,6 +80,13 @@ function JobHeaderActions({ job }) {
         icon="share-variant-outline"
         label={t('common.share')}
         onPress={() => sharing.shareText(message)}
+      />
+      <ContentMenu
+        targetType="job"
+        targetId={job.id}
+        author={job.employer}
+        title={job.title}
+        onBlocked={() => navigation.goBack()}
       />
     </>
   );

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useUserId } from '../../api/context';
 import {
   Card,
   Column,
   CompanyLogo,
   FactList,
   ListGroup,
+  ListRow,
   MemberRow,
   Notice,
   Section,
@@ -13,10 +15,15 @@ import {
   TagList,
   Text,
 } from '../../components';
+import { LinkedText } from '../../components/content/LinkedText';
+import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { getCountryName } from '../../utils/countries';
 import { formatElapsedTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { ACCOUNT_ROUTES } from '../../utils/routes/account';
+import { AssessmentSuggestionRow } from '../Assessments/AssessmentSuggestionRow';
+import { TrackEmblem } from '../Assessments/TrackEmblem';
+import { getTrackName } from '../Assessments/tracks';
 
 // Splits "KSh 280,000 a month" into the amount and the period.
 const PAY_PERIOD_PATTERN = /^(.+) ((?:an?|per|par) \S+)$/i;
@@ -65,11 +72,37 @@ function JobSkills({ job }) {
   );
 }
 
+function BadgeSuggestion({
+  job: { employerId, suggestedTrack, viewerBadges },
+}) {
+  const { t } = useTranslation();
+  if (employerId === useUserId() || !suggestedTrack) {
+    return null;
+  }
+  const badge = viewerBadges.find(({ track }) => track === suggestedTrack);
+  return (
+    <ListGroup>
+      {badge ? (
+        <ListRow
+          leading={<TrackEmblem track={badge.track} isEarned size={40} />}
+          title={t('jobs.matchingBadge.title', {
+            track: getTrackName(badge.track),
+          })}
+          subtitle={t('jobs.matchingBadge.message', { score: badge.score })}
+        />
+      ) : (
+        <AssessmentSuggestionRow track={suggestedTrack} />
+      )}
+    </ListGroup>
+  );
+}
+
 export function JobDetails({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <>
+      <ModerationNotice moderationStatus={job.moderationStatus} />
       <Column gap={10} align="center">
         <CompanyLogo
           name={job.company.name}
@@ -103,10 +136,11 @@ export function JobDetails({ job }) {
           <Text variant="heading" role="heading">
             {t('jobs.about')}
           </Text>
-          <Text selectable>{job.description}</Text>
+          <LinkedText selectable text={job.description} />
         </Column>
         {job.skills.length > 0 ? <JobSkills job={job} /> : null}
       </Card>
+      <BadgeSuggestion job={job} />
       <Section title={t('jobs.postedBy')}>
         <ListGroup>
           <MemberRow member={job.employer} />

@@ -122,6 +122,22 @@ test('retries a failed CV upload', async () => {
   ).toBeOnTheScreen();
 });
 
+test('attaches the last CV without another upload', async () => {
+  const { user } = await renderAppForNewUser(server);
+  const cv = await server.callFixture('uploadTestDocument', user);
+  await server.callFixture('createTestApplication', {
+    applicant: user,
+    cvUrl: cv.url,
+  });
+  const { job } = await server.callFixture('createTestJob');
+  await openScreen(JOB_ROUTES.detail, { jobId: job.id });
+  await pressButton('Apply');
+
+  await pressButton('Use your last CV');
+
+  expect(await screen.findByLabelText('Remove cv.pdf')).toBeOnTheScreen();
+});
+
 test('names the size limit for an oversized CV', async () => {
   const { device } = await startApplication();
   device.documentPicker.pickFile.mockResolvedValue(

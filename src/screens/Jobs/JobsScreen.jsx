@@ -15,6 +15,8 @@ import {
   TabHeader,
   useSearchText,
 } from '../../components';
+import { Shortcut } from '../../components/controls/Shortcut';
+import { ASSESSMENT_ROUTES } from '../../utils/routes/assessments';
 import { HIRING_ROUTES, JOB_ROUTES } from '../../utils/routes/jobs';
 import { JobCard } from './JobCard';
 import { JobFilterButton, JobFilterChips } from './JobFilters';
@@ -76,19 +78,18 @@ export function JobsScreen({ navigation }) {
           />
           <JobFilterButton filters={filters} onChange={setFilters} />
         </Row>
-        <Row>
-          <Button
-            variant="tonal"
-            isCompact
-            flex={1}
+        <Row canWrap>
+          <Shortcut
             icon="clipboard-check-outline"
             label={t('jobs.applicationsShortcut')}
             onPress={() => navigation.navigate(JOB_ROUTES.applications)}
           />
-          <Button
-            variant="tonal"
-            isCompact
-            flex={1}
+          <Shortcut
+            icon="medal-outline"
+            label={t('assessments.title')}
+            onPress={() => navigation.navigate(ASSESSMENT_ROUTES.list)}
+          />
+          <Shortcut
             icon="account-search-outline"
             label={t('jobs.hireShortcut')}
             onPress={() => navigation.navigate(HIRING_ROUTES.myRoles)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/account';
 import { useUserId } from '../../api/context';
 import {
+  ActionBar,
   Button,
   Card,
   Column,
@@ -17,11 +18,16 @@ import {
   TagList,
   Text,
 } from '../../components';
+import { MessageButton } from '../../components/chat/MessageButton';
+import { ContentMenu } from '../../components/safety/ContentMenu';
+import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { formatMonth } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { ACCOUNT_ROUTES } from '../../utils/routes/account';
 import { JOB_ROUTES } from '../../utils/routes/jobs';
+import { ProfilePosts } from '../Square/ProfilePosts';
 import { HeroIdentity } from './HeroIdentity';
+import { ProfileBadges } from './ProfileBadges';
 
 function AboutCard({ profile, isOwnProfile }) {
   const { t } = useTranslation();
@@ -85,6 +91,14 @@ function OpenJobs({ jobs }) {
   );
 }
 
+function renderFooter(profile) {
+  return profile.canMessage ? (
+    <ActionBar>
+      <MessageButton variant="primary" reason="talent" sourceId={profile.id} />
+    </ActionBar>
+  ) : null;
+}
+
 export function ProfileScreen({ navigation, route }) {
   const { userId } = route.params;
   const { t } = useTranslation();
@@ -94,6 +108,7 @@ export function ProfileScreen({ navigation, route }) {
   function renderContent(profile) {
     return (
       <>
+        <ModerationNotice moderationStatus={profile.moderationStatus} />
         <Hero>
           <HeroIdentity
             member={profile}
@@ -113,6 +128,8 @@ export function ProfileScreen({ navigation, route }) {
           />
         ) : null}
         <AboutCard profile={profile} isOwnProfile={isOwnProfile} />
+        <ProfileBadges badges={profile.badges} isOwnProfile={isOwnProfile} />
+        <ProfilePosts profile={profile} />
         {profile.openJobs.length > 0 ? (
           <OpenJobs jobs={profile.openJobs} />
         ) : null}
@@ -120,11 +137,20 @@ export function ProfileScreen({ navigation, route }) {
     );
   }
 
+  const menu = query.data && (
+    <ContentMenu
+      targetType="profile"
+      targetId={userId}
+      author={query.data}
+      onBlocked={() => navigation.goBack()}
+    />
+  );
   return (
     <DetailScreen
       query={query}
-      header={<Header title={t('profile.title')} />}
+      header={<Header title={t('profile.title')} actions={menu} />}
       renderContent={renderContent}
+      renderFooter={renderFooter}
     />
   );
 }

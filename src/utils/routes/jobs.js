@@ -1,6 +1,6 @@
 export const JOB_ROUTES = {
   detail: 'JobDetail', // { jobId }
-  applications: 'Applications',
+  applications: 'Applications', // { kind?: 'job' | 'programme' }
   application: 'Application', // { applicationId }
 };
 
@@ -9,5 +9,6 @@ export const HIRING_ROUTES = {
   jobEditor: 'JobEditor', // { jobId? }
   companyEditor: 'CompanyEditor',
   applicants: 'Applicants', // { jobId }
-  applicant: 'Applicant', // { applicationId }
+  applicant: 'Applicant', // { applicationId, applicationIds? }
+  talentSearch: 'TalentSearch',
 };

@@ -94,6 +94,26 @@ test('lets the employer read the CV', async () => {
   assert.equal((await employer.client.get(application.cvUrl)).statusCode, 200);
 });
 
+test('hides the CV from another employer', async () => {
+  const { application } = await createApplicationWithCv();
+  const { employer: otherEmployer } = await createTestJob(app);
+
+  assertApiError(
+    await otherEmployer.client.get(application.cvUrl),
+    404,
+    'NOT_FOUND',
+  );
+});
+
+test('offers the last CV with another job', async () => {
+  const { application, applicant } = await createApplicationWithCv();
+  const { job } = await createTestJob(app);
+
+  const response = await applicant.client.get(`/jobs/${job.id}`);
+
+  assert.equal(response.json().lastCv.url, application.cvUrl);
+});
+
 test("revokes the employer's access to the CV on withdrawal", async () => {
   const { application, applicant, employer } = await createApplicationWithCv();
 

@@ -3,30 +3,34 @@ import {
   applicationSchema,
   EMPLOYER_APPLICATION_STATUSES,
 } from '@dandali/common/applications.js';
-import { z } from 'zod';
-import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { idParamsSchema } from '../../lib/schemas.js';
-import { listApplicants, reviewApplication } from './review.js';
+import { registerReviewRoutes } from '../applicants/routes.js';
 import {
-  applicantSchema,
+  createApplicantListRouteSchema,
+  createTrackerRouteSchema,
+} from '../applicants/schemas.js';
+import { listApplicants, listOwnApplications } from './lists.js';
+import {
   applicationDetailSchema,
   trackedApplicationSchema,
 } from './serializers.js';
 import {
   createApplication,
   getApplication,
-  listOwnApplications,
   withdrawApplication,
 } from './service.js';
-
-const countsSchema = z.record(z.string(), z.int());
-const detailRouteSchema = {
-  params: idParamsSchema,
-  response: { 200: applicationDetailSchema },
-};
+import { JOB_WORKFLOW } from './workflow.js';
 
 export function registerApplicationRoutes(app) {
   const { context } = app;
+
+  registerReviewRoutes(app, {
+    path: '/applications',
+    workflow: JOB_WORKFLOW,
+    decisionStatuses: EMPLOYER_APPLICATION_STATUSES,
+    detailSchema: applicationDetailSchema,
+    getApplication,
+  });
 
   app.post(
     '/jobs/:id/applications',
@@ -49,42 +53,18 @@ export function registerApplicationRoutes(app) {
 
   app.get(
     '/jobs/:id/applications',
-    {
-      schema: {
-        params: idParamsSchema,
-        querystring: pageQuerySchema.extend({
-          status: z.enum(APPLICATION_STATUSES).optional(),
-        }),
-        response: {
-          200: createPageSchema(applicantSchema).extend({
-            counts: countsSchema,
-            jobTitle: z.string(),
-          }),
-        },
-      },
-    },
+    { schema: createApplicantListRouteSchema(APPLICATION_STATUSES) },
     request =>
       listApplicants(context, {
         employerId: request.user.id,
         jobId: request.params.id,
-        ...request.query,
+        filters: request.query,
       }),
   );
 
   app.get(
     '/applications',
-    {
-      schema: {
-        querystring: pageQuerySchema.extend({
-          group: z.enum(['all', 'active', 'closed']).default('all'),
-        }),
-        response: {
-          200: createPageSchema(trackedApplicationSchema).extend({
-            counts: countsSchema,
-          }),
-        },
-      },
-    },
+    { schema: createTrackerRouteSchema(trackedApplicationSchema) },
     request =>
       listOwnApplications(context, {
         userId: request.user.id,
@@ -92,32 +72,14 @@ export function registerApplicationRoutes(app) {
       }),
   );
 
-  app.get('/applications/:id', { schema: detailRouteSchema }, request =>
-    getApplication(context, {
-      userId: request.user.id,
-      applicationId: request.params.id,
-    }),
-  );
-
-  app.patch(
-    '/applications/:id',
-    {
-      schema: {
-        ...detailRouteSchema,
-        body: z.object({ status: z.enum(EMPLOYER_APPLICATION_STATUSES) }),
-      },
-    },
-    request =>
-      reviewApplication(context, {
-        employerId: request.user.id,
-        applicationId: request.params.id,
-        status: request.body.status,
-      }),
-  );
-
   app.post(
     '/applications/:id/withdraw',
-    { schema: detailRouteSchema },
+    {
+      schema: {
+        params: idParamsSchema,
+        response: { 200: applicationDetailSchema },
+      },
+    },
     request =>
       withdrawApplication(context, {
         userId: request.user.id,

@@ -1,24 +1,22 @@
 import { APPLICATION_STATUSES } from '@dandali/common/applications.js';
+import { trackSchema } from '@dandali/common/assessments.js';
 import { JOB_STATUSES } from '@dandali/common/jobs.js';
 import { z } from 'zod';
+import {
+  applicationDetailShape,
+  trackedApplicationShape,
+} from '../applicants/schemas.js';
+import { suggestTrack } from '../assessments/suggestion.js';
 import {
   companyResponseSchema,
   serializeCompany,
 } from '../jobs/serializers.js';
 import { getMediaUrl } from '../media/urls.js';
-import { authorSchema, serializeAuthor } from '../users/authors.js';
 
-const applicationBaseSchema = z.object({
-  id: z.string(),
-  jobId: z.string(),
-  userId: z.string(),
+export const trackedApplicationSchema = z.object({
+  ...trackedApplicationShape,
   status: z.enum(APPLICATION_STATUSES),
-  createdAt: z.date(),
-  updatedAt: z.date(),
-});
-
-export const trackedApplicationSchema = applicationBaseSchema.extend({
-  statusDates: z.record(z.string(), z.string()),
+  jobId: z.string(),
   job: z.object({
     title: z.string(),
     status: z.enum(JOB_STATUSES),
@@ -27,31 +25,36 @@ export const trackedApplicationSchema = applicationBaseSchema.extend({
   }),
 });
 
-export const applicantSchema = applicationBaseSchema.extend({
-  applicant: authorSchema,
+export const applicationDetailSchema = trackedApplicationSchema.extend({
+  ...applicationDetailShape,
   coverNote: z.string(),
   cvUrl: z.string().nullable(),
-});
-
-export const applicationDetailSchema = z.object({
-  ...trackedApplicationSchema.shape,
-  ...applicantSchema.shape,
   cvFileName: z.string().nullable(),
   cvByteCount: z.int().nullable(),
+  suggestedTrack: trackSchema.nullable(),
 });
+
+export function serializeTrackedApplication(row) {
+  return {
+    ...row,
+    job: {
+      title: row.jobTitle,
+      status: row.jobStatus,
+      employerId: row.reviewerId,
+      company: serializeCompany(row),
+    },
+  };
+}
 
 export function serializeApplication(row, viewerId) {
   // Withdrawal revokes the employer's access to the CV.
   const isCvRevoked = row.status === 'withdrawn' && row.userId !== viewerId;
   return {
-    ...row,
-    applicant: serializeAuthor(row.applicant),
-    job: {
+    ...serializeTrackedApplication(row),
+    suggestedTrack: suggestTrack({
       title: row.jobTitle,
-      status: row.jobStatus,
-      employerId: row.employerId,
-      company: serializeCompany(row),
-    },
+      skills: row.jobSkills,
+    }),
     cvUrl: getMediaUrl('document', row.cvId),
     ...(isCvRevoked && { cvUrl: null, cvFileName: null, cvByteCount: null }),
   };

@@ -29,6 +29,7 @@ export function selectVisibleJobs(db, viewerId) {
       'jobs.type',
       'jobs.remote',
       'jobs.country',
+      'jobs.moderationStatus',
     )
     .select('jobs.salaryText', 'jobs.skills', 'jobs.status', 'jobs.createdAt')
     .modify(applyVisibilityFilter, {

@@ -1,9 +1,12 @@
 import { APPLICATION_STATUSES } from '@dandali/common/applications.js';
+import { trackSchema } from '@dandali/common/assessments.js';
 import { JOB_STATUSES, JOB_TYPES } from '@dandali/common/jobs.js';
 import { z } from 'zod';
 import { extractSearchTokens } from '../../lib/search.js';
+import { badgeListSchema } from '../assessments/badges.js';
 import { getImageUrl } from '../media/urls.js';
 import { authorSchema, serializeAuthor } from '../users/authors.js';
+import { moderationStatusSchema } from '../visibility/filter.js';
 
 export const companyResponseSchema = z.object({
   name: z.string(),
@@ -35,11 +38,18 @@ export const jobDetailSchema = jobSummarySchema.extend({
   skills: z.array(z.string()),
   applicantCount: z.int(),
   applicationId: z.string().nullable(),
+  moderationStatus: moderationStatusSchema,
+  suggestedTrack: trackSchema.nullable(),
+  viewerBadges: badgeListSchema,
+  lastCv: z
+    .object({ url: z.string(), fileName: z.string(), byteCount: z.int() })
+    .nullable(),
 });
 
 export const ownJobSchema = jobBaseSchema.extend({
   applicantCount: z.int(),
   newApplicantCount: z.int(),
+  moderationStatus: moderationStatusSchema,
 });
 
 /** A company name starts as the member's own name, so deleting the account anonymizes it too. */

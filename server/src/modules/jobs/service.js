@@ -1,5 +1,7 @@
 import { fetchPage } from '../../lib/pagination.js';
 import { applySearchFilter } from '../../lib/search.js';
+import { suggestTrack } from '../assessments/suggestion.js';
+import { getMediaUrl } from '../media/urls.js';
 import { findUser } from '../users/queries.js';
 import {
   fetchJob,
@@ -41,16 +43,34 @@ export async function listJobs(
   });
 }
 
+/** Returns the CV of the latest application of `userId` that has one, or null. */
+async function findLastCv(db, userId) {
+  const cv = await db('applications')
+    .join('media', 'media.id', 'applications.cvId')
+    .where({ userId })
+    .orderBy('applications.createdAt', 'desc')
+    .orderBy('applications.id', 'desc')
+    .first('cvId', 'fileName', 'byteCount');
+  return cv ? { ...cv, url: getMediaUrl('document', cv.cvId) } : null;
+}
+
 export async function getJob({ db }, { viewerId, jobId }) {
   const query = selectJobsWithViewerState(db, viewerId).select(
     'jobs.description',
     { applicantCount: selectApplicantCount(db) },
   );
-  const [job, skillKeys] = await Promise.all([
+  const [job, skillKeys, viewerBadges, lastCv] = await Promise.all([
     fetchJob(query, jobId),
     getSkillKeys(db, viewerId),
+    db('badges').where({ userId: viewerId }),
+    findLastCv(db, viewerId),
   ]);
-  return serializeJob(job, skillKeys);
+  return {
+    ...serializeJob(job, skillKeys),
+    suggestedTrack: suggestTrack(job),
+    viewerBadges,
+    lastCv,
+  };
 }
 
 export async function addSavedJob({ db }, { userId, jobId }) {

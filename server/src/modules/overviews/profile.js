@@ -1,22 +1,34 @@
 import { z } from 'zod';
 import { NotFoundError } from '../../lib/errors.js';
 import { idParamsSchema } from '../../lib/schemas.js';
+import { badgeListSchema, selectBadges } from '../assessments/badges.js';
 import { jobSummarySchema } from '../jobs/serializers.js';
 import { listJobs } from '../jobs/service.js';
+import { getProfilePosts, profilePostsShape } from '../posts/profilePosts.js';
+import { canContactTalent } from '../talent/service.js';
 import { authorSchema, joinAuthor, serializeAuthor } from '../users/authors.js';
-import { applyVisibilityFilter } from '../visibility/filter.js';
+import {
+  applyVisibilityFilter,
+  moderationStatusSchema,
+} from '../visibility/filter.js';
 
 const profileSchema = authorSchema.extend({
   bio: z.string(),
   skills: z.array(z.string()),
   createdAt: z.date(),
+  moderationStatus: moderationStatusSchema,
+  badges: badgeListSchema,
+  canMessage: z.boolean(),
   openJobs: z.array(jobSummarySchema),
+  ...profilePostsShape,
 });
 
 async function getPublicProfile(context, { viewerId, userId }) {
   const user = await context
     .db('users')
     .select('users.bio', 'users.skills', 'users.createdAt')
+    .select('users.talentVisible', 'users.moderationStatus')
+    .modify(selectBadges, 'users.id')
     .modify(joinAuthor, 'users.id')
     .modify(applyVisibilityFilter, {
       viewerId,
@@ -31,8 +43,19 @@ async function getPublicProfile(context, { viewerId, userId }) {
       `User ${userId} not found for viewerId ${viewerId}`,
     );
   }
-  const jobPage = await listJobs(context, { viewerId, employerId: userId });
-  return { ...user, ...serializeAuthor(user.author), openJobs: jobPage.items };
+  const [jobPage, posts, canMessage] = await Promise.all([
+    listJobs(context, { viewerId, employerId: userId }),
+    getProfilePosts(context, { viewerId, userId }),
+    canContactTalent(context.db, { viewerId, userId }),
+  ]);
+  return {
+    ...user,
+    ...serializeAuthor(user.author),
+    ...posts,
+    badges: user.talentVisible || userId === viewerId ? user.badges : [],
+    canMessage,
+    openJobs: jobPage.items,
+  };
 }
 
 export function registerProfileRoutes(app) {

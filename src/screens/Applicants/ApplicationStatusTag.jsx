@@ -6,7 +6,9 @@ const TONES_BY_STATUS = {
   viewed: 'warning',
   shortlisted: 'success',
   hired: 'success',
+  awarded: 'success',
   rejected: 'error',
+  declined: 'error',
   withdrawn: 'neutral',
 };
 

@@ -1,0 +1,39 @@
+import { grantBadge } from './badges.js';
+import { lockOwnAttempt } from './queries.js';
+
+export function isAttemptRunning(attempt, currentTime) {
+  return attempt.score === null && currentTime < attempt.expiresAt;
+}
+
+/** Stores the answers and score of the locked `attempt`, unless it has a score. Returns the graded attempt. */
+export async function gradeAttempt(trx, attempt) {
+  if (attempt.score !== null) {
+    return attempt;
+  }
+  const { id, userId, track, answers, answerKey, passMark } = attempt;
+  const correctCount = answers.filter(
+    (answer, index) => answer === answerKey[index],
+  ).length;
+  const score = Math.round((100 * correctCount) / answerKey.length);
+  const passed = score >= passMark;
+  await trx('assessmentAttempts')
+    .where({ id })
+    .update({ answers, score, passed });
+  if (passed) {
+    await grantBadge(trx, { userId, track, score });
+  }
+  return { ...attempt, score, passed };
+}
+
+/** Grades each expired attempt as it stands. `conditions` restricts the attempts, for example to one userId. */
+export async function gradeExpiredAttempts({ db, clock }, conditions = {}) {
+  const expiredAttempts = await db('assessmentAttempts')
+    .where({ ...conditions, score: null })
+    .where('expiresAt', '<=', clock.getCurrentTime())
+    .select('id', 'userId');
+  for (const { id: attemptId, userId } of expiredAttempts) {
+    await db.transaction(async trx =>
+      gradeAttempt(trx, await lockOwnAttempt(trx, { userId, attemptId })),
+    );
+  }
+}

@@ -1,0 +1,56 @@
+import { fetchPage } from '../../lib/pagination.js';
+import { applySearchFilter } from '../../lib/search.js';
+import {
+  applyBadgeFilter,
+  getScoreColumn,
+  selectBadges,
+} from '../assessments/badges.js';
+import { joinAuthor, serializeAuthor } from '../users/authors.js';
+import { applyVisibilityFilter } from '../visibility/filter.js';
+
+function selectTalentPool(db, viewerId) {
+  return db('users')
+    .where({ 'users.talentVisible': true, 'users.deletedAt': null })
+    .whereNot('users.id', viewerId)
+    .modify(applyVisibilityFilter, {
+      viewerId,
+      table: 'users',
+      authorColumn: 'id',
+    });
+}
+
+/** Returns true if `viewerId` is an employer and `userId` is in the talent pool that they can search. */
+export async function canContactTalent(db, { viewerId, userId }) {
+  const member = await selectTalentPool(db, viewerId)
+    .where('users.id', userId)
+    .whereExists(db('employerProfiles').where({ userId: viewerId }))
+    .first('users.id');
+  return Boolean(member);
+}
+
+/** Lists the members who opted in, best score first. */
+export function searchTalent(
+  { db },
+  { viewerId, cursor, q: searchText, track, minScore = 0, country },
+) {
+  const badgeFilter = { userTable: 'users', track };
+  const scoreColumn = getScoreColumn(badgeFilter);
+  const query = selectTalentPool(db, viewerId)
+    .select('users.skills')
+    .modify(joinAuthor, 'users.id')
+    .modify(selectBadges, 'users.id')
+    .modify(applyBadgeFilter, badgeFilter)
+    .modify(applySearchFilter, 'users.searchVector', searchText)
+    .where(scoreColumn, '>=', minScore);
+  if (country) {
+    query.where('users.country', country);
+  }
+  return fetchPage(query, {
+    cursor,
+    sortColumn: scoreColumn,
+    sortType: 'integer',
+    // Both sort keys must come from one table for its index to supply the order.
+    idColumn: track ? 'trackBadge.userId' : 'users.id',
+    serializeRow: row => ({ ...row, ...serializeAuthor(row.author) }),
+  });
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOwnProgrammes } from '../../api/programmes';
+import {
+  ActionBar,
+  Button,
+  EmptyState,
+  Header,
+  PagedList,
+  RoleGate,
+  Screen,
+} from '../../components';
+import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
+import { OwnProgrammeCard } from './OwnProgrammeCard';
+
+function OwnProgrammeList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useOwnProgrammes();
+
+  function handleCreate() {
+    const latestProgramme = query.firstPage?.items[0];
+    navigation.navigate(PROGRAMME_ROUTES.editor, {
+      defaultValues: latestProgramme && {
+        organisationName: latestProgramme.organisationName,
+        logoUrl: latestProgramme.organisation.logoUrl,
+      },
+    });
+  }
+
+  const footer = (
+    <ActionBar>
+      <Button
+        icon="plus"
+        label={t('programmes.provider.post')}
+        requiresNetwork
+        onPress={handleCreate}
+      />
+    </ActionBar>
+  );
+  return (
+    <Screen
+      header={<Header title={t('programmes.provider.title')} />}
+      query={query}
+      footer={footer}
+    >
+      <PagedList
+        query={query}
+        renderItem={programme => <OwnProgrammeCard programme={programme} />}
+        emptyState={
+          <EmptyState
+            icon="school-outline"
+            title={t('programmes.provider.emptyTitle')}
+            message={t('programmes.provider.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export function MyProgrammesScreen() {
+  const { t } = useTranslation();
+  return (
+    <RoleGate
+      roleName="provider"
+      icon="hand-heart-outline"
+      title={t('programmes.provider.introTitle')}
+      message={t('programmes.provider.introMessage')}
+      actionLabel={t('programmes.provider.introAction')}
+    >
+      <OwnProgrammeList />
+    </RoleGate>
+  );
+}

@@ -1,0 +1,39 @@
+import { getClosingTime } from '@dandali/common/deadlines.js';
+import dayjs from 'dayjs';
+import i18next from 'i18next';
+import { formatDay, formatTime } from '../../utils/dates';
+
+const CLOSING_SOON_DAYS = 7;
+
+/** Returns the last minute in which an application is accepted: 23:59 is clearer than 00:00 of the next day. */
+export function getLastOpenMinute(deadline) {
+  return dayjs(getClosingTime(deadline)).subtract(1, 'minute');
+}
+
+function countRemainingDays(deadline) {
+  return getLastOpenMinute(deadline).diff(dayjs(), 'day');
+}
+
+export function isClosingSoon({ deadline, isOpen }) {
+  return isOpen && countRemainingDays(deadline) <= CLOSING_SOON_DAYS;
+}
+
+/** "Closed", "Closes at 00:59" within 24 hours, "3 days left" within a week, and otherwise "Closes 12 Feb". */
+export function describeDeadline(programme) {
+  const lastMinute = getLastOpenMinute(programme.deadline);
+  const remainingDays = countRemainingDays(programme.deadline);
+  if (!programme.isOpen || dayjs().isAfter(lastMinute, 'minute')) {
+    return i18next.t('programmes.deadline.closed');
+  }
+  if (remainingDays === 0) {
+    return i18next.t('programmes.deadline.time', {
+      time: formatTime(lastMinute),
+    });
+  }
+  if (isClosingSoon(programme)) {
+    return i18next.t('programmes.deadline.daysLeft', { count: remainingDays });
+  }
+  return i18next.t('programmes.deadline.date', {
+    date: formatDay(programme.deadline),
+  });
+}

@@ -1,0 +1,5 @@
+export const ASSESSMENT_ROUTES = {
+  list: 'Assessments',
+  intro: 'AssessmentIntro', // { track }
+  attempt: 'AssessmentAttempt', // { attemptId }
+};
