@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayHost } from './src/components/overlays/OverlayHost';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { DeviceProvider } from './src/providers/DeviceProvider';
+import { PlayerProvider } from './src/providers/PlayerProvider';
 import { SessionProvider } from './src/providers/SessionProvider';
 import { ThemeProvider } from './src/providers/ThemeProvider';
 
@@ -19,7 +20,9 @@ export function App({ deviceAdapters, apiUrl }) {
             <KeyboardProvider>
               <ThemeProvider>
                 <OverlayHost>
-                  <RootNavigator />
+                  <PlayerProvider>
+                    <RootNavigator />
+                  </PlayerProvider>
                 </OverlayHost>
               </ThemeProvider>
             </KeyboardProvider>

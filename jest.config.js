@@ -1,6 +1,6 @@
 // Packages that publish ES modules, JSX or Flow, which Jest must transform.
 const TRANSFORMED_PACKAGE_PATTERN =
-  '(@[^/]+/)?[^/]*react-native|@react-navigation|@native-html|@shopify|nanoid';
+  '(@[^/]+/)?[^/]*react-native|@react-navigation|@native-html|@shopify|nanoid|stringify-entities|character-entities';
 
 function createProject(platform) {
   return {

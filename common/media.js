@@ -6,6 +6,7 @@ export const MAX_IMAGE_DIMENSION = 1600;
 export const MAX_UPLOAD_BYTES = {
   image: 15 * MEGABYTE,
   document: 5 * MEGABYTE,
+  audio: 100 * MEGABYTE,
 };
 
 export function getMaxUploadMegabytes(kind) {

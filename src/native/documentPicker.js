@@ -6,7 +6,7 @@ import {
 } from '@react-native-documents/picker';
 import { AppError } from '../api/errors';
 
-const PICKER_TYPES_BY_KIND = { document: types.pdf };
+const PICKER_TYPES_BY_KIND = { document: types.pdf, audio: types.audio };
 
 async function pickLocalCopy(kind) {
   const [file] = await pick({ type: [PICKER_TYPES_BY_KIND[kind]] });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../components';
+import { MiniPlayer } from '../components/player/MiniPlayer';
 import { useTheme } from '../providers/ThemeProvider';
 
 function TabButton({ options, isSelected, onPress }) {
@@ -48,26 +49,29 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   }
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        {
-          paddingBottom: insets.bottom,
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-        },
-      ]}
-    >
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          options={descriptors[route.key].options}
-          isSelected={index === state.index}
-          onPress={() => handleTabPress(route)}
-        />
-      ))}
-    </View>
+    <>
+      <MiniPlayer />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {
+            paddingBottom: insets.bottom,
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+          },
+        ]}
+      >
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            options={descriptors[route.key].options}
+            isSelected={index === state.index}
+            onPress={() => handleTabPress(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 

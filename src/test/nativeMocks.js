@@ -17,7 +17,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
-  types: { pdf: 'application/pdf' },
+  types: { pdf: 'application/pdf', audio: 'audio/*' },
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
 }));
 jest.mock('react-native-blob-util', () => ({
@@ -32,3 +32,7 @@ jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
+jest.mock('react-native-incall-manager', () => ({}));
+jest.mock('react-native-video', () => 'Video');
+jest.mock('react-native-webrtc', () => ({ RTCView: 'RTCView' }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -48,3 +48,11 @@ export function formatElapsedTime(time) {
   }
   return formatDay(time);
 }
+
+/** "Tue 12 Jan", or "Tue 4 Jan 2028" in another year. */
+export function formatWeekdayDate(time) {
+  const date = dayjs(time);
+  return date.format(
+    date.isSame(dayjs(), 'year') ? 'ddd D MMM' : 'ddd D MMM YYYY',
+  );
+}

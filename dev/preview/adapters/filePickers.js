@@ -1,4 +1,7 @@
-const ACCEPTED_TYPES_BY_KIND = { document: 'application/pdf' };
+const ACCEPTED_TYPES_BY_KIND = {
+  document: 'application/pdf',
+  audio: 'audio/*',
+};
 
 function openFileDialog(attributes) {
   const input = Object.assign(document.createElement('input'), {

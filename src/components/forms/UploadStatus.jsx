@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../api/errors';
+import { formatFileSize } from '../../utils/format';
 import { Card } from '../content/Card';
 import { IconCircle } from '../content/Icon';
 import { ProgressBar } from '../content/ProgressBar';
@@ -10,6 +11,23 @@ import { Column, Row } from '../layout/Flex';
 
 function isRetryable({ code, statusCode }) {
   return code !== 'FILE_TOO_LARGE' && statusCode !== 422;
+}
+
+function UploadProgress({ progress, byteCount }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ProgressBar label={t('upload.inProgress')} progress={progress} />
+      {byteCount ? (
+        <Text variant="secondary">
+          {t('upload.sentSize', {
+            sentSize: formatFileSize(byteCount * progress),
+            totalSize: formatFileSize(byteCount),
+          })}
+        </Text>
+      ) : null}
+    </>
+  );
 }
 
 /** Shows the progress or failure of the upload of `uploader`, the result of `useUpload`. */
@@ -32,7 +50,7 @@ export function UploadStatus({ uploader }) {
               {translateError(error)}
             </Text>
           ) : (
-            <ProgressBar label={t('upload.inProgress')} progress={progress} />
+            <UploadProgress progress={progress} byteCount={file.size} />
           )}
         </Column>
         <IconButton

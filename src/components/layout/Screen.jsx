@@ -1,10 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useScrollToTop } from '@react-navigation/native';
+import { useRoute, useScrollToTop } from '@react-navigation/native';
 import { createContext, useContext, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, PAGE_MARGIN } from '../../assets/theme';
+import { usePlayerState } from '../../providers/PlayerProvider';
 import { useTheme } from '../../providers/ThemeProvider';
+import { MiniPlayer } from '../player/MiniPlayer';
 import { OfflineBanner } from '../states/OfflineBanner';
 
 const BottomInsetContext = createContext(0);
@@ -15,10 +17,16 @@ export function useContentBottomPadding() {
 }
 
 /** The frame of every screen. `query` tells the offline banner when the content was saved. */
-export function Screen({ header, footer, query, children }) {
+export function Screen({ header, footer, query, offlineMessage, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = footer || hasTabBar ? 0 : insets.bottom;
+  const { params } = useRoute();
+  const episodeId = usePlayerState(state => state.episode?.id);
+  // The tab bar has its own mini player, and the screen of the current episode has the full controls.
+  const hasMiniPlayer =
+    Boolean(episodeId) && !hasTabBar && episodeId !== params?.contentId;
   return (
     <View
       style={[
@@ -32,10 +40,11 @@ export function Screen({ header, footer, query, children }) {
       ]}
     >
       {header}
-      <OfflineBanner savedAt={query?.dataUpdatedAt} />
-      <BottomInsetContext value={footer || hasTabBar ? 0 : insets.bottom}>
+      <OfflineBanner message={offlineMessage} savedAt={query?.dataUpdatedAt} />
+      <BottomInsetContext value={hasMiniPlayer ? 0 : bottomInset}>
         <View style={styles.fill}>{children}</View>
       </BottomInsetContext>
+      {hasMiniPlayer ? <MiniPlayer bottomInset={bottomInset} /> : null}
       {footer}
     </View>
   );

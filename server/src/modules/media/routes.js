@@ -17,6 +17,7 @@ const mediaSchema = z.object({
   byteCount: z.int(),
   width: z.int().nullable(),
   height: z.int().nullable(),
+  durationSeconds: z.int().nullable(),
 });
 
 async function readFilePart(request) {
@@ -33,12 +34,19 @@ async function readFilePart(request) {
   };
 }
 
+// Android reads the reply only after it has sent the whole body, so an early refusal must keep reading.
+async function discardRemainingBody(request) {
+  request.raw.unpipe();
+  request.raw.resume();
+}
+
 export function registerMediaRoutes(app) {
   const { context } = app;
 
   app.post(
     '/media',
     {
+      onError: discardRemainingBody,
       schema: {
         consumes: ['multipart/form-data'],
         querystring: z.object({ kind: kindSchema.optional() }),

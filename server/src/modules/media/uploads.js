@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import {
   getMaxUploadMegabytes,
   MAX_UPLOAD_BYTES,
@@ -15,12 +13,21 @@ import {
   RateLimitError,
 } from '../../lib/errors.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
+import { inspectAudio } from './audio.js';
 import { writeImageVariants } from './images.js';
-import { DOCUMENT_FILE_NAME, getMediaDirectory } from './storage.js';
+import {
+  deleteMediaDirectory,
+  DOCUMENT_FILE_NAME,
+  getAudioFileName,
+  getMediaDirectory,
+} from './storage.js';
 import { getMediaUrl } from './urls.js';
 
 export const MAX_FILE_BYTES = Math.max(...Object.values(MAX_UPLOAD_BYTES));
 const MAX_DAILY_UPLOAD_BYTES = 1024 * 1024 * 1024;
+const DETECTION_BYTE_COUNT = 64 * 1024;
+// A signature names only the container: an M4A file of brand mp42 is detected as video/mp4.
+const AUDIO_CONTAINER_PATTERN = /^(audio\/|video\/|application\/ogg)/;
 
 const KINDS_BY_MIME_TYPE = {
   'image/jpeg': 'image',
@@ -47,7 +54,11 @@ async function assertUploadQuota({ db, clock }, userId) {
 
 async function detectKind(filePath, expectedKind) {
   const fileType = await fileTypeFromFile(filePath);
-  const kind = KINDS_BY_MIME_TYPE[fileType?.mime];
+  // An MP3 file with padding before its first frame has no signature. inspectAudio validates it later.
+  const mayBeAudio = fileType
+    ? AUDIO_CONTAINER_PATTERN.test(fileType.mime)
+    : expectedKind === 'audio';
+  const kind = mayBeAudio ? 'audio' : KINDS_BY_MIME_TYPE[fileType?.mime];
   if (!kind || (expectedKind && kind !== expectedKind)) {
     throw new BusinessRuleError(
       'FILE_TYPE_UNSUPPORTED',
@@ -70,20 +81,48 @@ function assertFileSize(kind, byteCount) {
   }
 }
 
-async function storeFile(directory, { stream, fileName, expectedKind }) {
-  const uploadPath = path.join(directory, 'upload');
-  const fileStream = createWriteStream(uploadPath);
-  await pipeline(stream, fileStream);
-  const byteCount = fileStream.bytesWritten;
-  const kind = await detectKind(uploadPath, expectedKind);
-  assertFileSize(kind, byteCount);
+/** Writes `stream` to `filePath`, and throws as soon as its kind or size is known to be invalid. */
+async function writeUpload(filePath, { stream, expectedKind }) {
+  const file = await open(filePath, 'a');
+  let byteCount = 0;
+  let kind;
+  try {
+    for await (const chunk of stream) {
+      await file.appendFile(chunk);
+      byteCount += chunk.length;
+      if (byteCount >= DETECTION_BYTE_COUNT) {
+        kind ??= await detectKind(filePath, expectedKind);
+        assertFileSize(kind, byteCount);
+      }
+    }
+  } finally {
+    await file.close();
+  }
+  kind ??= await detectKind(filePath, expectedKind);
+  return { kind, byteCount };
+}
 
+async function storeFile(directory, { fileName, ...upload }) {
+  const uploadPath = path.join(directory, 'upload');
+  const { kind, byteCount } = await writeUpload(uploadPath, upload);
+
+  if (kind === 'audio') {
+    const audio = await inspectAudio(uploadPath);
+    const storedFileName = getAudioFileName(audio.fileExtension);
+    await rename(uploadPath, path.join(directory, storedFileName));
+    return {
+      kind,
+      byteCount,
+      fileName: normalizeLine(fileName) || storedFileName,
+      ...audio,
+    };
+  }
   if (kind === 'document') {
     await rename(uploadPath, path.join(directory, DOCUMENT_FILE_NAME));
     return {
       kind,
       byteCount,
-      fileName: normalizeLine(fileName ?? '') || DOCUMENT_FILE_NAME,
+      fileName: normalizeLine(fileName) || DOCUMENT_FILE_NAME,
     };
   }
   const dimensions = await writeImageVariants(uploadPath, directory);
@@ -110,7 +149,7 @@ export async function saveUpload(context, { userId, ...upload }) {
       .returning('*');
     return { ...media, url: getMediaUrl(media.kind, id) };
   } catch (error) {
-    await rm(directory, { recursive: true, force: true });
+    await deleteMediaDirectory(config, id);
     throw error;
   }
 }

@@ -7,7 +7,7 @@ const MAX_REMINDER_COUNT = 40;
 /** Returns the earliest reminders of `userId` across `context.reminderSources`. */
 export async function listReminders(context, { userId }) {
   const reminders = [];
-  for (const [type, listSourceReminders] of context.reminderSources ?? []) {
+  for (const [type, listSourceReminders] of context.reminderSources) {
     const sourceReminders = await listSourceReminders(context, {
       userId,
       limit: MAX_REMINDER_COUNT,

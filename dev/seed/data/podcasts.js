@@ -1,0 +1,40 @@
+export const PODCASTS = [
+  {
+    authorKey: 'wanjiru',
+    hoursAgo: 8,
+    minutes: 24,
+    picture: ['studio-microphone', 'sky'],
+    title: 'Pricing your first project',
+    body: 'Nakato has her first paying client and no idea what to charge. We work out a day rate together, write the quote, and practise the reply to “Can you do it for less?”\n\nThe quote template is at https://example.com/quote',
+  },
+  {
+    authorKey: 'idrissa',
+    hoursAgo: 50,
+    minutes: 38,
+    picture: ['delivery-truck', 'sand'],
+    title: 'Dakar to Bamako: the paperwork nobody explains',
+    body: 'Recorded in the cab, at the border. Which documents to carry, who stamps them, and what a day of waiting costs.',
+  },
+  {
+    authorKey: 'tsehay',
+    hoursAgo: 120,
+    minutes: 17,
+    picture: ['hot-beverage', 'clay'],
+    title: 'From two sacks to a container',
+    body: 'How a family washing station in Sidama found its first roaster abroad, one 200 g sample at a time.',
+  },
+  {
+    authorKey: 'claudine',
+    hoursAgo: 200,
+    minutes: 12,
+    picture: ['sun', 'mint'],
+    title: 'Will solar pay for itself in your shop?',
+    body: 'Bring last month’s fuel receipts. We do the sums for a barber, a tailor and a cold-drinks kiosk.',
+  },
+  {
+    authorKey: 'marie',
+    hoursAgo: 310,
+    minutes: 9,
+    title: 'Five clauses to read twice before you sign any freelance contract',
+  },
+];

@@ -1,0 +1,38 @@
+import { fetchColumnValues } from '../../lib/database.js';
+import { DAY_MS, getCutoffTime } from '../../lib/time.js';
+import { deleteMediaDirectory } from '../media/storage.js';
+import { selectVisibleContents } from './queries.js';
+
+const UNUSED_AUDIO_RETENTION_MS = 7 * DAY_MS;
+const DELETION_BATCH_SIZE = 100;
+
+/** Returns the audio upload if `viewerId` (null without a session) owns it or can see a podcast that uses it. */
+export function findPlayableAudio({ db }, { viewerId, mediaId }) {
+  return db('media')
+    .where({ id: mediaId, kind: 'audio' })
+    .where(condition =>
+      condition
+        .where({ ownerId: viewerId })
+        .orWhereExists(
+          selectVisibleContents(db, viewerId).where({ audioId: mediaId }),
+        ),
+    )
+    .first('id', 'fileExtension');
+}
+
+/** Deletes audio that was never published, was replaced, or belonged to a deleted podcast. */
+export async function deleteUnusedAudio({ config, db, clock }) {
+  await db.transaction(async trx => {
+    const query = trx('media')
+      .where({ kind: 'audio' })
+      .where('createdAt', '<=', getCutoffTime(clock, UNUSED_AUDIO_RETENTION_MS))
+      .whereNotExists(trx('contents').where('audioId', trx.ref('media.id')))
+      .limit(DELETION_BATCH_SIZE)
+      .forUpdate()
+      .skipLocked();
+    for (const mediaId of await fetchColumnValues(query, 'id')) {
+      await trx('media').where({ id: mediaId }).delete();
+      await deleteMediaDirectory(config, mediaId);
+    }
+  });
+}

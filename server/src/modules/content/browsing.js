@@ -1,0 +1,66 @@
+import { MAX_EVENT_DURATION_MIN } from '@dandali/common/content.js';
+import { fetchPage } from '../../lib/pagination.js';
+import { applySearchFilter } from '../../lib/search.js';
+import { getCutoffTime, MINUTE_MS } from '../../lib/time.js';
+import {
+  fetchContent,
+  selectContentSummaries,
+  selectRsvpContentIds,
+} from './queries.js';
+import { serializeContent } from './serializers.js';
+
+// The conditions on startsAt follow from those on endsAt, and bound the index scan.
+function applyPeriodFilter(query, { clock, period }) {
+  const currentTime = clock.getCurrentTime();
+  if (period === 'past') {
+    query
+      .where('endsAt', '<=', currentTime)
+      .where('startsAt', '<', currentTime);
+  }
+  if (period === 'upcoming') {
+    query
+      .where('endsAt', '>', currentTime)
+      .where(
+        'startsAt',
+        '>',
+        getCutoffTime(clock, MAX_EVENT_DURATION_MIN * MINUTE_MS),
+      );
+  }
+}
+
+/** Upcoming events are ordered soonest first, and everything else latest first. */
+export function listContents(
+  { db, clock },
+  {
+    viewerId,
+    kind,
+    period,
+    cursor,
+    q: searchText,
+    mine: isOwnOnly,
+    going: isGoingOnly,
+  },
+) {
+  const query = selectContentSummaries(db, viewerId)
+    .where('contents.kind', kind)
+    .modify(applySearchFilter, 'contents.searchVector', searchText)
+    .modify(applyPeriodFilter, { clock, period });
+  if (isOwnOnly) {
+    query.where('contents.authorId', viewerId);
+  }
+  if (isGoingOnly) {
+    query.whereIn('contents.id', selectRsvpContentIds(db, viewerId));
+  }
+  return fetchPage(query, {
+    cursor,
+    sortColumn: kind === 'event' ? 'contents.startsAt' : 'contents.createdAt',
+    idColumn: 'contents.id',
+    direction: period === 'upcoming' ? 'asc' : 'desc',
+    serializeRow: row => serializeContent(row, viewerId),
+  });
+}
+
+export async function getContent({ db }, { viewerId, contentId }) {
+  const query = selectContentSummaries(db, viewerId).select('contents.body');
+  return serializeContent(await fetchContent(query, contentId), viewerId);
+}

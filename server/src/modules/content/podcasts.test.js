@@ -1,0 +1,127 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { test } from 'node:test';
+import { createClient } from '@dandali/dev/testing/client.js';
+import {
+  createTestPodcast,
+  uploadTestAudio,
+} from '@dandali/dev/testing/fixtures/content.js';
+import {
+  createExpiredAccessToken,
+  createTestUser,
+} from '@dandali/dev/testing/fixtures/users.js';
+import {
+  assertApiError,
+  createSharedTestApp,
+} from '@dandali/dev/testing/serverTest.js';
+import { DAY_MS } from '../../lib/time.js';
+import { getMediaDirectory } from '../media/storage.js';
+import { deleteUnusedAudio } from './audio.js';
+
+const app = await createSharedTestApp();
+const { clock, config } = app.context;
+const listener = await createTestUser(app);
+
+async function createHiddenPodcast() {
+  const { podcast, author } = await createTestPodcast(app);
+  for (let reportCount = 0; reportCount < 3; reportCount += 1) {
+    const reporter = await createTestUser(app);
+    await reporter.client.post('/reports', {
+      targetType: 'content',
+      targetId: podcast.id,
+      reason: 'spam',
+    });
+  }
+  return { podcast, author };
+}
+
+test('takes the duration of a podcast from its audio', async () => {
+  const { podcast } = await createTestPodcast(app);
+
+  assert.equal(podcast.durationSeconds, 300);
+});
+
+test("rejects another member's audio", async () => {
+  const { url } = await uploadTestAudio(app, await createTestUser(app));
+
+  const response = await listener.client.post('/contents', {
+    kind: 'podcast',
+    title: 'Episode 1',
+    mediaUrl: url,
+  });
+
+  assertApiError(response, 422, 'MEDIA_INVALID');
+});
+
+test('serves a byte range of an episode', async () => {
+  const { podcast } = await createTestPodcast(app);
+
+  const { statusCode, headers, rawPayload } = await app.inject({
+    url: podcast.mediaUrl,
+    headers: { range: 'bytes=1000-4999', 'accept-encoding': 'gzip' },
+  });
+
+  assert.deepEqual(
+    [
+      statusCode,
+      headers['content-type'],
+      headers['content-range'],
+      rawPayload.length,
+    ],
+    [206, 'audio/mpeg', 'bytes 1000-4999/599040', 4000],
+  );
+});
+
+test('keeps serving an episode after the access token expires', async () => {
+  const { podcast } = await createTestPodcast(app);
+  const client = createClient(app, {
+    accessToken: createExpiredAccessToken(app, listener),
+  });
+
+  assert.equal((await client.get(podcast.mediaUrl)).statusCode, 200);
+});
+
+test('hides unpublished audio from other members', async () => {
+  const { url } = await uploadTestAudio(app, await createTestUser(app));
+
+  assertApiError(await listener.client.get(url), 404, 'NOT_FOUND');
+});
+
+test('stops serving the audio of a podcast after three reports', async () => {
+  const { podcast } = await createHiddenPodcast();
+
+  assertApiError(await listener.client.get(podcast.mediaUrl), 404, 'NOT_FOUND');
+});
+
+test('serves the audio of a hidden podcast to staff', async () => {
+  const { podcast } = await createHiddenPodcast();
+  const moderator = await createTestUser(app, { roles: ['moderator'] });
+
+  assert.equal((await moderator.client.get(podcast.mediaUrl)).statusCode, 200);
+});
+
+for (const [dayCount, isExpectedOnDisk] of [
+  [6, true],
+  [7, false],
+]) {
+  test(`${isExpectedOnDisk ? 'keeps' : 'deletes'} unused audio after ${dayCount} days`, async () => {
+    const audio = await uploadTestAudio(app, listener);
+    clock.advanceTime(dayCount * DAY_MS);
+
+    await deleteUnusedAudio(app.context);
+
+    assert.equal(
+      existsSync(getMediaDirectory(config, audio.id)),
+      isExpectedOnDisk,
+    );
+  });
+}
+
+test('never deletes the audio of a published podcast', async () => {
+  const { podcast } = await createTestPodcast(app);
+  clock.advanceTime(30 * DAY_MS);
+
+  await deleteUnusedAudio(app.context);
+
+  assert.equal((await listener.client.get(podcast.mediaUrl)).statusCode, 200);
+});

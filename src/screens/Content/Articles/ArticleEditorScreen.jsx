@@ -1,0 +1,121 @@
+import { articleSchema } from '@dandali/common/content.js';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+import { Divider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PAGE_MARGIN } from '../../../assets/theme';
+import {
+  Column,
+  Form,
+  FormError,
+  Header,
+  Screen,
+  SubmitButton,
+  useDiscardGuard,
+} from '../../../components';
+import { CONTENT_ROUTES } from '../../../utils/routes/content';
+import { ContentEditor } from '../ContentEditor';
+import { DraftNotice } from '../DraftNotice';
+import { useContentForm } from '../useContentForm';
+import {
+  ArticleBodyField,
+  ArticleCoverField,
+  ArticleTitleField,
+} from './ArticleFields';
+import { FormatToolbar } from './FormatToolbar';
+
+function ArticleForm({ title, content }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const editorRef = useRef(null);
+  const [activeFormats, setActiveFormats] = useState([]);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const form = useContentForm({
+    schema: articleSchema,
+    content,
+    newValues: { kind: 'article' },
+    detailRoute: CONTENT_ROUTES.article,
+    publishedMessage: t('articles.editor.published'),
+  });
+  useDiscardGuard(form);
+
+  const hasDraft = !content && form.methods.formState.isDirty;
+  const header = (
+    <Header
+      title={title}
+      subtitle={hasDraft ? t('content.draft.kept') : null}
+      actions={
+        <SubmitButton
+          isCompact
+          label={form.submitLabel}
+          style={styles.submitButton}
+        />
+      }
+    />
+  );
+  return (
+    <Form form={form}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
+        <Screen
+          header={header}
+          offlineMessage={t('articles.editor.offline')}
+          footer={
+            form.isDraftLoaded ? (
+              <FormatToolbar
+                editorRef={editorRef}
+                activeFormats={activeFormats}
+              />
+            ) : null
+          }
+        >
+          <Column gap={12} style={styles.heading}>
+            <FormError message={form.errorMessage} />
+            {/* Hidden instead of unmounted, so that a cover upload continues. */}
+            <Column gap={12} style={isKeyboardVisible && styles.hidden}>
+              <DraftNotice form={form} />
+              <ArticleCoverField />
+            </Column>
+            <ArticleTitleField />
+            <Divider bold />
+          </Column>
+          {/* The editor reads its HTML once, so it waits for the draft and remounts when the draft is discarded. */}
+          {form.isDraftLoaded ? (
+            <ArticleBodyField
+              key={form.isDraftRestored}
+              editorRef={editorRef}
+              onFormatsChange={setActiveFormats}
+            />
+          ) : null}
+        </Screen>
+      </KeyboardAvoidingView>
+    </Form>
+  );
+}
+
+export function ArticleEditorScreen({ route }) {
+  const { t } = useTranslation();
+  return (
+    <ContentEditor
+      contentId={route.params?.contentId}
+      createTitle={t('articles.editor.createTitle')}
+      editTitle={t('articles.editor.editTitle')}
+      renderForm={props => <ArticleForm {...props} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  submitButton: { marginRight: 10, paddingHorizontal: 16 },
+  heading: { paddingTop: 8, paddingHorizontal: PAGE_MARGIN },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,98 @@
+import {
+  CONTENT_DESCRIPTION_LENGTH,
+  CONTENT_TITLE_LENGTH,
+  podcastSchema,
+} from '@dandali/common/content.js';
+import { getMaxUploadMegabytes } from '@dandali/common/media.js';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, PhotoField, TextField } from '../../../components';
+import { FileField } from '../../../components/forms/FileField';
+import { EpisodeArtwork } from '../../../components/player/EpisodeArtwork';
+import { CONTENT_ROUTES } from '../../../utils/routes/content';
+import { ContentEditor } from '../ContentEditor';
+import { DraftNotice } from '../DraftNotice';
+import { useContentForm } from '../useContentForm';
+import { describeAudio } from './PodcastCard';
+
+function AudioField({ episode }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ name: 'mediaUrl' });
+  // The reply of POST /media is a form value, so that a draft keeps the name and duration of the file.
+  const { field: uploadField } = useController({ name: 'upload' });
+  const attachment = field.value && {
+    icon: 'waveform',
+    title: uploadField.value?.fileName ?? t('podcasts.editor.currentAudio'),
+    subtitle: describeAudio(uploadField.value ?? episode),
+  };
+
+  function handleChange(upload) {
+    field.onChange(upload?.url ?? null);
+    uploadField.onChange(upload);
+  }
+
+  return (
+    <FileField
+      kind="audio"
+      label={t('podcasts.editor.audio')}
+      attachLabel={t('podcasts.editor.attach')}
+      limitText={t('podcasts.editor.limit', {
+        maxMegabytes: getMaxUploadMegabytes('audio'),
+      })}
+      hint={t('podcasts.editor.audioHint')}
+      error={fieldState.error}
+      attachment={attachment}
+      onChange={handleChange}
+    />
+  );
+}
+
+function PodcastForm({ title, content }) {
+  const { t } = useTranslation();
+  const form = useContentForm({
+    schema: podcastSchema,
+    content,
+    newValues: { kind: 'podcast', mediaUrl: null, upload: null },
+    detailRoute: CONTENT_ROUTES.podcast,
+    publishedMessage: t('podcasts.editor.published'),
+  });
+  return (
+    <FormScreen form={form} title={title} submitLabel={form.submitLabel}>
+      <DraftNotice form={form} />
+      <PhotoField
+        name="coverUrl"
+        addLabel={t('photo.addCover')}
+        changeLabel={t('photo.changeCover')}
+        renderPreview={url => <EpisodeArtwork url={url} size={104} />}
+      />
+      <AudioField episode={content} />
+      <TextField
+        name="title"
+        label={t('content.titleLabel')}
+        placeholder={t('podcasts.editor.titlePlaceholder')}
+        length={CONTENT_TITLE_LENGTH}
+        nextField="body"
+      />
+      <TextField
+        name="body"
+        label={t('podcasts.about')}
+        placeholder={t('podcasts.editor.bodyPlaceholder')}
+        length={CONTENT_DESCRIPTION_LENGTH}
+        isOptional
+        multiline
+      />
+    </FormScreen>
+  );
+}
+
+export function PodcastEditorScreen({ route }) {
+  const { t } = useTranslation();
+  return (
+    <ContentEditor
+      contentId={route.params?.contentId}
+      createTitle={t('podcasts.editor.createTitle')}
+      editTitle={t('podcasts.editor.editTitle')}
+      renderForm={props => <PodcastForm {...props} />}
+    />
+  );
+}
