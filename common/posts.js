@@ -7,7 +7,11 @@ export const POST_BODY_LENGTH = { max: 2000 };
 export const COMMENT_BODY_LENGTH = { min: 1, max: 500 };
 export const MAX_POST_IMAGE_COUNT = 4;
 
-/** A post needs text or an image. `imageSchema` is a URL in the API, and a photo on the phone in the composer. */
+export function hasPostContent({ body, images }) {
+  return body.trim() !== '' || images.length > 0;
+}
+
+/** `imageSchema` is a URL in the API, and a photo on the phone in the composer. */
 export function createPostSchema(imageSchema) {
   return z
     .object({
@@ -15,7 +19,7 @@ export function createPostSchema(imageSchema) {
       body: createTextSchema(POST_BODY_LENGTH).default(''),
       images: z.array(imageSchema).max(MAX_POST_IMAGE_COUNT).default([]),
     })
-    .refine(post => post.body !== '' || post.images.length > 0, {
+    .refine(hasPostContent, {
       ...buildIssueOptions('REQUIRED'),
       path: ['body'],
     });

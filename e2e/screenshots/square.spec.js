@@ -131,7 +131,7 @@ test('report and block', async ({ members, openApp }) => {
   await pressButton(page, 'Options for Post by Fuseina Issah');
   await captureScreen(page, 'safety/menu');
   await pressButton(page, 'Report');
-  await getControl(page, 'radio', /Scam or fraud/).click();
+  await getText(page, 'Scam or fraud').waitFor();
   await captureScreen(page, 'safety/report');
   await pressButton(page, 'Close');
   await pressButton(page, 'Options for Post by Fuseina Issah');

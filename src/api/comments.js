@@ -4,12 +4,11 @@ import { updateCachedItem, useApiMutation, usePagedQuery } from './hooks';
 import {
   adjustCommentCount,
   cachePost,
+  COMMENTS_KEY,
   prependCachedItem,
   removeCachedItem,
 } from './postCache';
 import { ignoreNotFound } from './posts';
-
-export const COMMENTS_KEY = ['comments'];
 
 /** Lists the comments of a post. The first page also refreshes the result of `useCachedPost`. */
 export function useComments(postId) {

@@ -3,6 +3,13 @@ import { updateCachedItem } from './hooks';
 const POSTS_KEY = ['posts'];
 export const POST_LIST_KEY = [...POSTS_KEY, 'list'];
 export const POST_DETAIL_KEY = [...POSTS_KEY, 'detail'];
+export const COMMENTS_KEY = ['comments'];
+
+function findFetchingQueries(queryClient, queryKey) {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' });
+}
 
 function findLoadedLists(queryClient, queryKey) {
   return queryClient
@@ -46,10 +53,7 @@ export function removeCachedItem(queryClient, { queryKey, itemId }) {
 
 // A fetch that started before a write would overwrite the edited pages with older ones.
 function restartFetches(queryClient, queryKey) {
-  const queries = queryClient
-    .getQueryCache()
-    .findAll({ queryKey, fetchStatus: 'fetching' });
-  for (const query of queries) {
+  for (const query of findFetchingQueries(queryClient, queryKey)) {
     const filters = { queryKey: query.queryKey, exact: true };
     queryClient
       .cancelQueries(filters)
@@ -64,12 +68,25 @@ export function findListedPost(queryClient, postId) {
     .find(post => post.id === postId);
 }
 
-export function updateCachedPost(queryClient, postId, changes) {
+function updateCachedPost(queryClient, postId, changes) {
   updateCachedItem(queryClient, {
     queryKey: POSTS_KEY,
     itemId: postId,
     changes,
   });
+}
+
+/** Sets `{ isLiked, likeCount }` now, and again after each fetch in flight, whose result predates the change. */
+export function setCachedLikeState(queryClient, postId, likeState) {
+  function applyLikeState() {
+    updateCachedPost(queryClient, postId, likeState);
+  }
+  applyLikeState();
+  for (const queryKey of [POSTS_KEY, COMMENTS_KEY]) {
+    for (const query of findFetchingQueries(queryClient, queryKey)) {
+      query.promise?.then(applyLikeState, applyLikeState);
+    }
+  }
 }
 
 /** Stores a fetched `post` for its own screen, and updates it in every list. */

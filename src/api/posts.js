@@ -10,12 +10,15 @@ import {
   POST_LIST_KEY,
   prependCachedItem,
   removeCachedItem,
-  updateCachedPost,
+  setCachedLikeState,
 } from './postCache';
+
+function hasFailed(query) {
+  return query.state.status === 'error';
+}
 
 /** The Square. It is not refetched while the member reads; `useHasNewPosts` reports when it is outdated. */
 export function useFeed(type) {
-  const hasFailed = query => query.state.status === 'error';
   return usePagedQuery({
     queryKey: POST_LIST_KEY,
     path: '/posts',
@@ -139,11 +142,11 @@ export function useToggleLike() {
     // Requests of one scope are sent in order, so the last tap decides.
     scope: { id: 'likes' },
     onMutate: ({ id, isLiked, likeCount }) =>
-      updateCachedPost(queryClient, id, {
+      setCachedLikeState(queryClient, id, {
         isLiked: !isLiked,
         likeCount: likeCount + (isLiked ? -1 : 1),
       }),
     onError: (error, { id, isLiked, likeCount }) =>
-      updateCachedPost(queryClient, id, { isLiked, likeCount }),
+      setCachedLikeState(queryClient, id, { isLiked, likeCount }),
   });
 }

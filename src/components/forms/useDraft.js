@@ -11,8 +11,9 @@ const MAX_SAVE_DELAY_MS = 3000;
  * Keeps the values of `form` (from `useApiForm`) on the phone, per account and `draftName`, until the form is saved.
  * A null `draftName` keeps nothing. Use the result in place of `form`: leaving the screen then needs no
  * confirmation, and it adds `isDraftLoaded`, `isDraftRestored` and `discardDraft()`.
+ * `hasContent(values)` can rule out changed values that are not worth keeping.
  */
-export function useDraft(form, draftName) {
+export function useDraft(form, draftName, { hasContent = () => true } = {}) {
   const userId = useUserId();
   const storageKey =
     draftName && getAccountStorageKey(userId, `draft:${draftName}`);
@@ -21,14 +22,16 @@ export function useDraft(form, draftName) {
   const { getValues, reset, subscribe } = form.methods;
   const [initialJson] = useState(() => JSON.stringify(getValues()));
 
-  const saveDraft = useDebouncedCallback(
-    () =>
-      JSON.stringify(getValues()) !== initialJson && !isSavedRef.current
-        ? AsyncStorage.setItem(storageKey, JSON.stringify(getValues()))
-        : AsyncStorage.removeItem(storageKey),
-    SAVE_DELAY_MS,
-    { maxWait: MAX_SAVE_DELAY_MS },
-  );
+  function writeDraft() {
+    const values = getValues();
+    const json = JSON.stringify(values);
+    return json !== initialJson && hasContent(values) && !isSavedRef.current
+      ? AsyncStorage.setItem(storageKey, json)
+      : AsyncStorage.removeItem(storageKey);
+  }
+  const saveDraft = useDebouncedCallback(writeDraft, SAVE_DELAY_MS, {
+    maxWait: MAX_SAVE_DELAY_MS,
+  });
 
   useEffect(() => {
     if (!storageKey) {

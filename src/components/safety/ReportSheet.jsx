@@ -7,10 +7,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCreateReport } from '../../api/safety';
-import { TOUCH_TARGET } from '../../assets/theme';
-import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
-import { Touchable } from '../controls/Touchable';
+import { RadioRow } from '../controls/RadioRow';
 import { Form, FormError, SubmitButton } from '../forms/Form';
 import { TextField } from '../forms/TextField';
 import { useApiForm } from '../forms/useApiForm';
@@ -18,27 +15,6 @@ import { Column } from '../layout/Flex';
 import { Sheet } from '../overlays/Sheet';
 import { showToast } from '../overlays/toast';
 import { OfflineBanner } from '../states/OfflineBanner';
-
-function ReasonOption({ reason, isSelected, onPress }) {
-  const { t } = useTranslation();
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={styles.option}
-    >
-      <Icon
-        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-        color={isSelected ? 'primary' : 'outline'}
-      />
-      <Column flex={1}>
-        <Text variant="label">{t(`safety.reasons.${reason}.title`)}</Text>
-        <Text variant="secondary">{t(`safety.reasons.${reason}.hint`)}</Text>
-      </Column>
-    </Touchable>
-  );
-}
 
 export function ReportSheet({ sheet, targetType, targetId }) {
   const { t } = useTranslation();
@@ -76,11 +52,16 @@ export function ReportSheet({ sheet, targetType, targetId }) {
       subtitle={t('safety.report.privacy')}
       footer={footer}
     >
-      <Column role="radiogroup" aria-label={t('safety.report.title')}>
+      <Column
+        style={styles.reasons}
+        role="radiogroup"
+        aria-label={t('safety.report.title')}
+      >
         {REPORT_REASONS.map(reason => (
-          <ReasonOption
+          <RadioRow
             key={reason}
-            reason={reason}
+            title={t(`safety.reasons.${reason}.title`)}
+            subtitle={t(`safety.reasons.${reason}.hint`)}
             isSelected={reason === reasonField.value}
             onPress={() => reasonField.onChange(reason)}
           />
@@ -101,12 +82,6 @@ export function ReportSheet({ sheet, targetType, targetId }) {
 }
 
 const styles = StyleSheet.create({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    minHeight: TOUCH_TARGET,
-    paddingVertical: 7,
-  },
+  reasons: { marginHorizontal: -14 },
   details: { flex: 1, minHeight: 72 },
 });

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     minHeight: TOUCH_TARGET,
+    paddingRight: 4,
   },
   details: { overflow: 'hidden' },
   time: { flexShrink: 0 },

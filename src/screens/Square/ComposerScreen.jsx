@@ -1,51 +1,11 @@
+import { hasPostContent } from '@dandali/common/posts.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { usePostQueue } from '../../api/postQueue';
-import {
-  Button,
-  Notice,
-  showToast,
-  useApiForm,
-  useConfirm,
-  useDiscardGuard,
-} from '../../components';
+import { showToast, useApiForm, useDiscardGuard } from '../../components';
 import { useDraft } from '../../components/forms/useDraft';
 import { useIsOnline } from '../../providers/DeviceProvider';
 import { PostForm, postFormSchema } from './PostForm';
-
-function DraftNotice({ onDiscard }) {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
-
-  async function handlePress() {
-    const isConfirmed = await confirm({
-      title: t('composer.clearDraft.title'),
-      message: t('composer.clearDraft.message'),
-      confirmLabel: t('forms.discard.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      onDiscard();
-    }
-  }
-
-  return (
-    <Notice
-      icon="file-edit-outline"
-      message={t('composer.draftRestored')}
-      action={
-        <Button
-          variant="text"
-          isCompact
-          label={t('composer.clearDraft.action')}
-          onPress={handlePress}
-          style={styles.noticeButton}
-        />
-      }
-    />
-  );
-}
 
 /** Writes a new post, or corrects a rejected one. Every post goes through the queue, online or not. */
 export function ComposerScreen({ navigation, route }) {
@@ -78,6 +38,7 @@ export function ComposerScreen({ navigation, route }) {
   const form = useDraft(
     apiForm,
     queuedPostId ? null : `post:${roomId ?? 'square'}`,
+    { hasContent: hasPostContent },
   );
   useDiscardGuard(form);
 
@@ -89,17 +50,8 @@ export function ComposerScreen({ navigation, route }) {
         roomId ? t('composer.toRoom', { roomName }) : t('composer.toSquare')
       }
       submitProps={{ label: t('composer.submit'), requiresNetwork: false }}
-      notice={
-        form.isDraftRestored ? (
-          <DraftNotice onDiscard={form.discardDraft} />
-        ) : null
-      }
       offlineMessage={t('composer.offline')}
       shouldPickPhotos={shouldPickPhotos}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  noticeButton: { margin: -12, marginLeft: 0 },
-});

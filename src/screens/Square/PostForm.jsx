@@ -1,5 +1,6 @@
 import {
   createPostSchema,
+  hasPostContent,
   POST_BODY_LENGTH,
   POST_TYPES,
 } from '@dandali/common/posts.js';
@@ -17,6 +18,7 @@ import {
   SubmitButton,
   TextField,
 } from '../../components';
+import { DraftNotice } from '../../components/forms/DraftNotice';
 import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
 import { PhotoStrip } from './PhotoStrip';
 import { PhotoToolbar } from './PhotoToolbar';
@@ -26,13 +28,11 @@ export const postFormSchema = createPostSchema(
 );
 
 function PostButton(props) {
-  const isEmpty = useWatch({
-    compute: ({ body, images }) => body.trim() === '' && images.length === 0,
-  });
+  const hasContent = useWatch({ compute: hasPostContent });
   return (
     <SubmitButton
       isCompact
-      isDisabled={isEmpty}
+      isDisabled={!hasContent}
       style={styles.postButton}
       {...props}
     />
@@ -45,7 +45,6 @@ export function PostForm({
   title,
   subtitle,
   submitProps,
-  notice,
   offlineMessage,
   shouldPickPhotos,
 }) {
@@ -61,7 +60,7 @@ export function PostForm({
       <PhotoToolbar
         form={form}
         photoCount={photos.length}
-        shouldPickPhotos={shouldPickPhotos}
+        shouldPickPhotos={shouldPickPhotos && form.isDraftLoaded}
       />
     </ActionBar>
   );
@@ -79,7 +78,7 @@ export function PostForm({
         offlineMessage={offlineMessage}
       >
         <ScrollContent>
-          {notice}
+          <DraftNotice form={form} />
           <SegmentedControl
             options={POST_TYPES.map(value => ({
               value,

@@ -1,4 +1,4 @@
-import { COMMENTS_KEY } from '../../api/comments';
+import { COMMENTS_KEY } from '../../api/postCache';
 import { SQUARE_ROUTES } from '../../utils/routes/square';
 
 const newComment = {
