@@ -8,14 +8,18 @@ export const PURCHASE_ICONS = {
   backing: 'lightbulb-on-outline',
 };
 
-const SOURCE_ROUTES = {
-  order: { name: ORDER_ROUTES.order, idParam: 'orderId' },
-  booking: { name: BOOKING_ROUTES.detail, idParam: 'bookingId' },
-  backing: { name: PITCH_ROUTES.detail, idParam: 'pitchId' },
-};
-
-/** Opens the order, booking or pitch that a purchase belongs to. */
-export function openPurchaseSource(navigation, { type, sourceId }) {
-  const { name, idParam } = SOURCE_ROUTES[type];
-  navigation.navigate(name, { [idParam]: sourceId });
+/** Opens the order, booking, backing or pitch that a purchase belongs to. */
+export function openPurchaseSource(
+  navigation,
+  { id, type, sourceId, isBuyer },
+) {
+  if (type === 'order') {
+    navigation.navigate(ORDER_ROUTES.order, { orderId: sourceId });
+  } else if (type === 'booking') {
+    navigation.navigate(BOOKING_ROUTES.detail, { bookingId: sourceId });
+  } else if (isBuyer) {
+    navigation.navigate(PITCH_ROUTES.backing, { backingId: id });
+  } else {
+    navigation.navigate(PITCH_ROUTES.detail, { pitchId: sourceId });
+  }
 }

@@ -1,0 +1,69 @@
+import { createTestOrder } from '@dandali/dev/testing/fixtures/orders.js';
+import { callApi } from '@dandali/dev/testing/fixtures/server.js';
+import { openTestDispute } from '@dandali/dev/testing/fixtures/payments.js';
+import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
+import { getText, openScreen, pressButton } from '../support/actions.js';
+import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { getCheckoutButton } from '../support/checkout.js';
+import { test } from '../support/test.js';
+
+const LISTING = {
+  title: 'Carved sabar drum',
+  priceMinor: 45000,
+  currency: 'XOF',
+};
+
+async function captureStage(page, title, name) {
+  await getText(page, title).waitFor();
+  await captureScreen(page, `payments/${name}`);
+}
+
+test('payment', async ({ app, openApp }) => {
+  const buyer = await createTestUser(app, {
+    name: 'Efua Whitfield',
+    email: 'efua@example.com',
+    country: 'GB',
+    coinBalance: 1200,
+  });
+  const { order, seller } = await createTestOrder(app, {
+    ...LISTING,
+    buyer,
+    coins: 1200,
+  });
+  const page = await openApp(buyer);
+  await captureQueryStates(page, 'payments/review', {
+    apiPath: `/purchases/${order.id}`,
+    open: () => openScreen(page, 'Payment', { purchaseIds: [order.id] }),
+  });
+  await pressButton(page, /^Pay /);
+  await getCheckoutButton(page, 'Stay pending').waitFor();
+  await captureScreen(page, 'payments/checkout');
+  await getCheckoutButton(page, 'Stay pending').click();
+  await captureStage(page, 'Waiting for your payment', 'pending');
+  await pressButton(page, 'Back to checkout');
+  await getCheckoutButton(page, 'Decline').click();
+  await captureStage(page, "Payment didn't go through", 'failed');
+  await pressButton(page, 'Retry');
+  await getCheckoutButton(page, /^Pay /).click();
+  await captureStage(page, 'Payment received', 'paid');
+  await callApi(app, seller, 'POST', `/orders/${order.id}/cancel`, {});
+  await captureStage(page, 'Refund pending', 'refunded');
+});
+
+test('disputed receipt', async ({ app, openApp }) => {
+  const { order, buyer, seller } = await createTestOrder(app, {
+    ...LISTING,
+    status: 'shipped',
+  });
+  await openTestDispute(
+    app,
+    buyer,
+    order.id,
+    'The skin was torn when I opened the box.',
+  );
+  const page = await openApp(seller);
+  await openScreen(page, 'Receipt', { purchaseId: order.id });
+  await captureScreen(page, 'payments/receipt-disputed');
+  await pressButton(page, 'Give your side');
+  await captureScreen(page, 'payments/dispute-response');
+});
