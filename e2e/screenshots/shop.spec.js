@@ -38,7 +38,7 @@ test('shop tab', async ({ members, openApp }) => {
   await captureScreen(page, 'shop/no-results');
   await selectTab(page, 'All');
   await selectTab(page, 'Marketplace');
-  await getControl(page, 'searchbox', 'Search items and businesses').fill(
+  await getControl(page, 'searchbox', 'Find items or businesses').fill(
     'basket',
   );
   await getText(page, 'Bolga Weavers Cooperative').waitFor();

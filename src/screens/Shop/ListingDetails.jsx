@@ -1,7 +1,7 @@
 import { isShopKind } from '@dandali/common/listings.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { CARD_GAP, PAGE_MARGIN } from '../../assets/theme';
+import { CARD_GAP, PAGE_MARGIN, RADIUS } from '../../assets/theme';
 import {
   Card,
   Column,
@@ -25,6 +25,7 @@ import { BusinessRow } from '../Businesses/BusinessRow';
 import { DraftBusinessNotice } from './DraftBusinessNotice';
 import { ListingCard } from './ListingCard';
 import { ListingGallery } from './ListingGallery';
+import { ListingImage } from './ListingImage';
 import {
   FULFILMENT_ICONS,
   formatCost,
@@ -154,7 +155,13 @@ export function ListingDetails({ listing }) {
       {isShopItem || listing.business ? null : <DraftBusinessNotice />}
       {listing.images.length > 0 ? (
         <ListingGallery urls={listing.images} />
-      ) : null}
+      ) : (
+        <ListingImage
+          listing={listing}
+          iconSize={48}
+          style={styles.placeholder}
+        />
+      )}
       <ListingHeading listing={listing} />
       <Card gap={6}>
         <Text variant="heading" role="heading">
@@ -179,6 +186,7 @@ export function ListingDetails({ listing }) {
 }
 
 const styles = StyleSheet.create({
+  placeholder: { height: 120, borderRadius: RADIUS.hero },
   price: { rowGap: 0 },
   strip: { marginHorizontal: -PAGE_MARGIN },
   stripContent: { gap: CARD_GAP, paddingHorizontal: PAGE_MARGIN },

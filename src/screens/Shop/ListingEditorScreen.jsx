@@ -12,7 +12,6 @@ import {
 } from '../../api/listings';
 import { usePricing } from '../../api/pricing';
 import {
-  Button,
   EditorLoader,
   FormScreen,
   Header,
@@ -25,6 +24,7 @@ import {
   useApiForm,
   useCloseWithToast,
 } from '../../components';
+import { DraftNotice } from '../../components/forms/DraftNotice';
 import { useDraft } from '../../components/forms/useDraft';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { ListingFields } from './ListingFields';
@@ -94,20 +94,7 @@ function NewListingEditor({ kind }) {
       title={t(`selling.kinds.${kind}.editorTitle`)}
       submitLabel={t('selling.publish')}
     >
-      {form.isDraftRestored ? (
-        <Notice
-          icon="history"
-          message={t('selling.draft.restored')}
-          action={
-            <Button
-              variant="text"
-              isCompact
-              label={t('selling.draft.discard')}
-              onPress={form.discardDraft}
-            />
-          }
-        />
-      ) : null}
+      <DraftNotice form={form} />
       {form.isDraftLoaded ? <ListingFields kind={kind} /> : null}
     </FormScreen>
   );

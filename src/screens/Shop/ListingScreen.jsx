@@ -19,6 +19,7 @@ import {
   Text,
 } from '../../components';
 import { ContentMenu } from '../../components/safety/ContentMenu';
+import { hasContent } from '../../components/states/QueryFallback';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { ORDER_ROUTES, SHOP_ROUTES } from '../../utils/routes/shop';
 import { EnquireButton } from '../Businesses/EnquireButton';
@@ -137,7 +138,7 @@ function ListingSkeleton() {
 
 export function ListingScreen({ navigation, route }) {
   const query = useListing(route.params.listingId);
-  const actions = query.data ? (
+  const actions = hasContent(query) ? (
     <ListingHeaderActions
       listing={query.data}
       onClose={() => navigation.goBack()}

@@ -33,7 +33,7 @@ function OwnListingList() {
   const statusOptions = LISTING_STATUSES.map(value => ({
     value,
     label: t(`shop.statuses.${value}`),
-    count: query.firstPage?.counts[value],
+    count: query.firstPage && (query.firstPage.counts[value] ?? 0),
   }));
   const salesButton = (
     <Button

@@ -55,27 +55,28 @@ function MatchingBusinesses({ businesses, searchQuery }) {
   );
 }
 
-function SellButton() {
+function SellButton({ style }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   return (
     <Button
       icon="tag-plus-outline"
       label={t('shop.sell')}
       onPress={() => navigation.navigate(SHOP_ROUTES.myListings)}
-      style={[styles.sellButton, { boxShadow: `0 4px 12px ${colors.shadow}` }]}
+      style={style}
     />
   );
 }
 
 export function ShopScreen() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [kind, setKind] = useState('product');
   const [filters, setFilters] = useState({});
   const { text, setText, searchQuery } = useSearchText();
   const query = useListings({ ...filters, kind, q: searchQuery });
   const businesses = query.firstPage?.businesses ?? [];
+  const isBrowsing = !text && query.firstPage?.items.length > 0;
 
   function updateFilters(changes) {
     setFilters({ ...filters, ...changes });
@@ -102,6 +103,7 @@ export function ShopScreen() {
         icon={KIND_ICONS[kind]}
         title={t(`shop.empty.${kind}.title`)}
         message={t(`shop.empty.${kind}.message`)}
+        action={<SellButton />}
       />
     );
   }
@@ -153,7 +155,14 @@ export function ShopScreen() {
         emptyState={renderEmptyState()}
         contentContainerStyle={styles.grid}
       />
-      {text ? null : <SellButton />}
+      {isBrowsing ? (
+        <SellButton
+          style={[
+            styles.floatingButton,
+            { boxShadow: `0 4px 12px ${colors.shadow}` },
+          ]}
+        />
+      ) : null}
     </Screen>
   );
 }
@@ -167,7 +176,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GRID_PADDING,
   },
   seeAllButton: { margin: -11 },
-  sellButton: {
+  floatingButton: {
     position: 'absolute',
     right: PAGE_MARGIN,
     bottom: PAGE_MARGIN,

@@ -1,0 +1,147 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  fillField,
+  openScreen,
+  pressButton,
+  pressControl,
+  selectTab,
+} from '../../test/actions';
+import { createPickedImage } from '../../test/files';
+import { failNextRequest } from '../../test/network';
+import { renderApp, renderAppForNewUser } from '../../test/renderApp';
+import { setUpTestServer } from '../../test/testServer';
+import { SHOP_ROUTES } from '../../utils/routes/shop';
+
+const server = setUpTestServer();
+
+async function startNewListing(kind) {
+  const result = await renderAppForNewUser(server, { roles: ['seller'] });
+  await openScreen(SHOP_ROUTES.myListings);
+  await openScreen(SHOP_ROUTES.editor, { kind });
+  await fillField('Title', 'Something to offer');
+  await fillField('Description', 'In good condition.');
+  return result;
+}
+
+async function publishListing() {
+  await pressButton('Publish');
+  await screen.findByRole('button', { name: 'Options for Something to offer' });
+}
+
+test('shows only used items under Declutter', async () => {
+  await server.callFixture('createTestListing', { title: 'Carved drum' });
+  await server.callFixture('createTestListing', {
+    kind: 'declutter',
+    title: 'Old radio',
+  });
+  await renderAppForNewUser(server);
+  await selectTab('Shop');
+  await screen.findByText('Carved drum');
+
+  await selectTab('Declutter');
+
+  expect(await screen.findByText('Old radio')).toBeOnTheScreen();
+  expect(screen.queryByText('Carved drum')).not.toBeOnTheScreen();
+});
+
+test('offers a matching business for a search', async () => {
+  await server.callFixture('createTestBusiness', { name: 'Jahazi Woodworks' });
+  await renderAppForNewUser(server);
+  await selectTab('Shop');
+
+  await fillField('Find items or businesses', 'jahazi');
+
+  expect(await screen.findByText('Jahazi Woodworks')).toBeOnTheScreen();
+});
+
+test("estimates a price in the viewer's currency", async () => {
+  const { listing } = await server.callFixture('createTestListing', {
+    priceMinor: 7500,
+    currency: 'XOF',
+  });
+  await renderAppForNewUser(server, { country: 'GB' });
+
+  await openScreen(SHOP_ROUTES.detail, { listingId: listing.id });
+
+  expect(await screen.findByText('About £9.80')).toBeOnTheScreen();
+});
+
+test('offers Enquire instead of the cart for a service', async () => {
+  const { owner } = await server.callFixture('createTestBusiness');
+  const { listing } = await server.callFixture('createTestListing', {
+    kind: 'service',
+    seller: owner,
+  });
+  await renderAppForNewUser(server);
+
+  await openScreen(SHOP_ROUTES.detail, { listingId: listing.id });
+
+  expect(
+    await screen.findByRole('button', { name: 'Enquire' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Add to cart')).not.toBeOnTheScreen();
+});
+
+test('publishes a property at NGN 85,000,000 and shows the price exactly', async () => {
+  await startNewListing('property');
+  await fillField('Price', '85,000,000');
+
+  await publishListing();
+
+  expect(screen.getByText('₦85,000,000')).toBeOnTheScreen();
+});
+
+test('publishes a Declutter item as free', async () => {
+  await startNewListing('declutter');
+  await pressButton('Category');
+  await pressControl('radio', 'Books');
+  await pressControl('switch', 'Give it away for free');
+
+  await publishListing();
+
+  expect(screen.getByText('Free')).toBeOnTheScreen();
+});
+
+test('shows a fractional quantity as an error at its field and keeps the form', async () => {
+  await startNewListing('product');
+  await fillField('Quantity in stock', '2.5');
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText(/Enter a whole number/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(
+    'Something to offer',
+  );
+});
+
+test('uploads the remaining photos after a failed upload is retried', async () => {
+  const { device } = await startNewListing('product');
+  device.imagePicker.pickImages.mockResolvedValue([
+    createPickedImage('front.png'),
+    createPickedImage('back.png'),
+  ]);
+  failNextRequest('POST', /^\/media$/);
+  await pressButton('Add photos');
+  await pressButton('Choose from your photos');
+
+  await pressButton('Retry upload');
+
+  expect(await screen.findByLabelText('Edit photo 2')).toBeOnTheScreen();
+});
+
+test('keeps a sale that was made while the editor was open', async () => {
+  const { listing, seller } = await server.callFixture('createTestListing', {
+    stock: 5,
+  });
+  await renderApp(server, { user: seller });
+  await openScreen(SHOP_ROUTES.editor, { listingId: listing.id });
+  await fillField('Title', 'Large basket');
+  await server.callFixture('createTestOrder', { listing, status: 'paid' });
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen(),
+  );
+  expect(await server.callFixture('getListingStock', listing)).toBe(4);
+});
