@@ -11,7 +11,7 @@ import {
 import { captureQueryStates, captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
-test.use({ seedNames: 'jobs assessments programmes' });
+test.use({ seedNames: 'jobs posts assessments' });
 
 test('assessment list, intro and a result below the pass mark', async ({
   members,
@@ -74,6 +74,8 @@ test('talent search and profile', async ({ members, openApp }) => {
   await pressButton(page, /Amara Okafor/);
   await getText(page, 'Badges').waitFor();
   await captureScreen(page, 'talent/profile');
+  await getControl(page, 'button', /See all/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'talent/profile-posts');
   await pressButton(page, 'Back');
   await getControl(page, 'searchbox', 'Name or skills').fill('astronaut');
   await getText(page, 'No matches').waitFor();

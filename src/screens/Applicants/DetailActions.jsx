@@ -1,7 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Text } from '../../components';
+import { Button, IconButton, Row, Text } from '../../components';
+import { ContentMenu } from '../../components/safety/ContentMenu';
+import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { ApplicationStatusTag } from './ApplicationStatusTag';
+
+/** The Share button and the menu in the header of `posting`, a job or programme. */
+export function PostingHeaderActions({
+  targetType,
+  posting,
+  author,
+  shareMessage,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sharing } = useDeviceAdapters();
+  return (
+    <>
+      <IconButton
+        icon="share-variant-outline"
+        label={t('common.share')}
+        onPress={() => sharing.shareText(shareMessage)}
+      />
+      <ContentMenu
+        targetType={targetType}
+        targetId={posting.id}
+        author={author}
+        title={posting.title}
+        onBlocked={() => navigation.goBack()}
+      />
+    </>
+  );
+}
 
 /** The footer of a job or programme for the member who posted it. */
 export function ReviewerActions({ onEdit, onViewApplicants }) {

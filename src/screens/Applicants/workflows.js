@@ -18,6 +18,7 @@ export const JOB_WORKFLOW = {
   applicationRoute: JOB_ROUTES.application,
   applicantRoute: HIRING_ROUTES.applicant,
   messageLabelKey: 'applications.messageEmployer',
+  explanationsKey: 'applications.explanations',
   getSubject: ({ job }) => ({ title: job.title, organisation: job.company }),
 };
 
@@ -31,5 +32,6 @@ export const PROGRAMME_WORKFLOW = {
   applicationRoute: PROGRAMME_ROUTES.application,
   applicantRoute: PROGRAMME_ROUTES.applicant,
   messageLabelKey: 'applications.messageProvider',
+  explanationsKey: 'programmes.explanations',
   getSubject: ({ programme }) => programme,
 };

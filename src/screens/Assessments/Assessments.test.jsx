@@ -118,13 +118,25 @@ test("ends the test on the server's clock while the device still shows time", as
   ).toBeOnTheScreen();
 });
 
-test('opens the matching assessment from a rejected application', async () => {
+async function openRejectedApplication() {
   const { application, applicant } = await server.callFixture(
     'createTestApplication',
     { status: 'rejected' },
   );
   await renderApp(server, { user: applicant });
   await openScreen(JOB_ROUTES.application, { applicationId: application.id });
+}
+
+test('opens the mentor list from a rejected application', async () => {
+  await openRejectedApplication();
+
+  await pressButton('Talk to a mentor');
+
+  expect(await screen.findByText('Mentors')).toBeOnTheScreen();
+});
+
+test('opens the matching assessment from a rejected application', async () => {
+  await openRejectedApplication();
 
   await pressButton('Stand out with a Design badge');
 

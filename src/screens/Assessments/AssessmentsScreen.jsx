@@ -15,7 +15,7 @@ import {
   Tag,
   Text,
 } from '../../components';
-import { formatLongDate } from '../../utils/dates';
+import { formatDay } from '../../utils/dates';
 import { ASSESSMENT_ROUTES } from '../../utils/routes/assessments';
 import { TalentPoolSwitch } from './TalentPoolSwitch';
 import { TrackEmblem } from './TrackEmblem';
@@ -51,7 +51,7 @@ function AssessmentRow({ assessment }) {
       subtitle={
         status === 'completed'
           ? t('assessments.retakeFrom', {
-              date: formatLongDate(lastAttempt.nextAttemptAt),
+              date: formatDay(lastAttempt.nextAttemptAt),
             })
           : t(`assessments.tracks.${track}.summary`)
       }

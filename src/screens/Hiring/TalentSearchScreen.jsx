@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useTalentSearch } from '../../api/hiring';
-import { PAGE_MARGIN } from '../../assets/theme';
 import {
   Button,
   ChipBar,
@@ -17,6 +15,7 @@ import {
   SelectChip,
   useSearchText,
 } from '../../components';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { HIRING_ROUTES } from '../../utils/routes/jobs';
 import { listTrackOptions } from '../Assessments/tracks';
 import { EmployerGate } from './EmployerGate';
@@ -86,13 +85,13 @@ function TalentSearch() {
 
   return (
     <Screen header={<Header title={t('talent.title')} />} query={query}>
-      <View style={styles.toolbar}>
+      <Toolbar>
         <SearchField
           placeholder={t('talent.searchPlaceholder')}
           value={text}
           onChangeText={setText}
         />
-      </View>
+      </Toolbar>
       <TalentFilters filters={filters} onChange={setFilters} />
       <PagedList
         query={query}
@@ -116,7 +115,3 @@ export function TalentSearchScreen() {
     </EmployerGate>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingTop: 4, paddingBottom: 7, paddingHorizontal: PAGE_MARGIN },
-});

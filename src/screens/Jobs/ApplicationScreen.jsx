@@ -1,23 +1,17 @@
 import { APPLICATION_TRANSITIONS } from '@dandali/common/applications.js';
 import { canTransition } from '@dandali/common/transitions.js';
 import { useTranslation } from 'react-i18next';
-import { useApplication } from '../../api/applicants';
 import { useWithdrawApplication } from '../../api/applications';
 import {
   ActionBar,
   Button,
-  DetailScreen,
-  Header,
   ListGroup,
   ListRow,
-  Notice,
   showErrorToast,
   useConfirm,
 } from '../../components';
-import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { JOB_ROUTES } from '../../utils/routes/jobs';
-import { ApplicationCard } from '../Applicants/ApplicationCard';
-import { NextSteps } from '../Applicants/NextSteps';
+import { OwnApplication } from '../Applicants/OwnApplication';
 import { JOB_WORKFLOW } from '../Applicants/workflows';
 import { ApplicationContent } from './ApplicationContent';
 
@@ -65,24 +59,10 @@ function renderFooter(application) {
 
 export function ApplicationScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useApplication(
-    JOB_WORKFLOW.resource,
-    route.params.applicationId,
-  );
 
-  function renderContent(application) {
+  function renderDetails(application) {
     return (
       <>
-        <ModerationNotice moderationStatus={application.moderationStatus} />
-        <ApplicationCard workflow={JOB_WORKFLOW} application={application} />
-        <Notice
-          message={t(`applications.explanations.${application.status}`, {
-            company: application.job.company.name,
-          })}
-        />
-        {application.status === 'rejected' ? (
-          <NextSteps application={application} />
-        ) : null}
         <ApplicationContent application={application} />
         <ListGroup>
           <ListRow
@@ -105,10 +85,10 @@ export function ApplicationScreen({ navigation, route }) {
   }
 
   return (
-    <DetailScreen
-      query={query}
-      header={<Header title={t('applications.detailTitle')} />}
-      renderContent={renderContent}
+    <OwnApplication
+      workflow={JOB_WORKFLOW}
+      applicationId={route.params.applicationId}
+      renderDetails={renderDetails}
       renderFooter={renderFooter}
     />
   );

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useOwnApplications } from '../../api/applicants';
-import { PAGE_MARGIN } from '../../assets/theme';
 import {
   Button,
   ChipTabs,
@@ -13,6 +11,7 @@ import {
   Screen,
   SegmentedControl,
 } from '../../components';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { openTab } from '../../utils/navigation';
 import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
 import { TAB_ROUTES } from '../../utils/routes/tabs';
@@ -64,13 +63,13 @@ export function ApplicationsScreen({ navigation, route }) {
   }));
   return (
     <Screen header={<Header title={t('applications.title')} />} query={query}>
-      <View style={styles.toolbar}>
+      <Toolbar>
         <SegmentedControl
           options={kindOptions}
           value={kind}
           onChange={value => navigation.setParams({ kind: value })}
         />
-      </View>
+      </Toolbar>
       <ChipTabs options={groupOptions} value={group} onChange={setGroup} />
       <PagedList
         query={query}
@@ -90,7 +89,3 @@ export function ApplicationsScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingTop: 4, paddingBottom: 7, paddingHorizontal: PAGE_MARGIN },
-});

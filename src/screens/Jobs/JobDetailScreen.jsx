@@ -7,14 +7,15 @@ import {
   Button,
   DetailScreen,
   Header,
-  IconButton,
   Notice,
   useSheet,
 } from '../../components';
-import { ContentMenu } from '../../components/safety/ContentMenu';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { HIRING_ROUTES } from '../../utils/routes/jobs';
-import { AppliedActions, ReviewerActions } from '../Applicants/DetailActions';
+import {
+  AppliedActions,
+  PostingHeaderActions,
+  ReviewerActions,
+} from '../Applicants/DetailActions';
 import { JOB_WORKFLOW } from '../Applicants/workflows';
 import { ApplySheet } from './ApplySheet';
 import { JobDetails } from './JobDetails';
@@ -67,8 +68,6 @@ function JobFooter({ job }) {
 
 function JobHeaderActions({ job }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { sharing } = useDeviceAdapters();
   const message = t('jobs.shareMessage', {
     title: job.title,
     company: job.company.name,
@@ -76,17 +75,11 @@ function JobHeaderActions({ job }) {
   return (
     <>
       <SaveJobButton job={job} />
-      <IconButton
-        icon="share-variant-outline"
-        label={t('common.share')}
-        onPress={() => sharing.shareText(message)}
-      />
-      <ContentMenu
+      <PostingHeaderActions
         targetType="job"
-        targetId={job.id}
+        posting={job}
         author={job.employer}
-        title={job.title}
-        onBlocked={() => navigation.goBack()}
+        shareMessage={message}
       />
     </>
   );

@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useJobs } from '../../api/jobs';
-import { PAGE_MARGIN } from '../../assets/theme';
 import {
   Button,
-  Column,
   EmptyState,
   NoResults,
   PagedList,
@@ -15,6 +12,7 @@ import {
   TabHeader,
   useSearchText,
 } from '../../components';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { Shortcut } from '../../components/controls/Shortcut';
 import { ASSESSMENT_ROUTES } from '../../utils/routes/assessments';
 import { HIRING_ROUTES, JOB_ROUTES } from '../../utils/routes/jobs';
@@ -68,7 +66,7 @@ export function JobsScreen({ navigation }) {
 
   return (
     <Screen header={<TabHeader title={t('tabs.jobs')} />} query={query}>
-      <Column gap={12} style={styles.toolbar}>
+      <Toolbar>
         <Row>
           <SearchField
             flex={1}
@@ -95,7 +93,7 @@ export function JobsScreen({ navigation }) {
             onPress={() => navigation.navigate(HIRING_ROUTES.myRoles)}
           />
         </Row>
-      </Column>
+      </Toolbar>
       <JobFilterChips filters={filters} onChange={setFilters} />
       <PagedList
         query={query}
@@ -105,7 +103,3 @@ export function JobsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingTop: 4, paddingBottom: 7, paddingHorizontal: PAGE_MARGIN },
-});

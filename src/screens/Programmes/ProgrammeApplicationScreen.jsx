@@ -1,41 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useApplication } from '../../api/applicants';
-import {
-  DetailScreen,
-  Header,
-  ListGroup,
-  ListRow,
-  Notice,
-} from '../../components';
-import { ModerationNotice } from '../../components/safety/ModerationNotice';
+import { ListGroup, ListRow } from '../../components';
 import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
-import { ApplicationCard } from '../Applicants/ApplicationCard';
-import { NextSteps } from '../Applicants/NextSteps';
+import { OwnApplication } from '../Applicants/OwnApplication';
 import { PROGRAMME_WORKFLOW } from '../Applicants/workflows';
 import { ProgrammeSubmission } from './ProgrammeSubmission';
 
 export function ProgrammeApplicationScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useApplication(
-    PROGRAMME_WORKFLOW.resource,
-    route.params.applicationId,
-  );
 
-  function renderContent(application) {
-    const { programmeId, programme, status } = application;
+  function renderDetails(application) {
+    const { programmeId } = application;
     return (
       <>
-        <ModerationNotice moderationStatus={application.moderationStatus} />
-        <ApplicationCard
-          workflow={PROGRAMME_WORKFLOW}
-          application={application}
-        />
-        <Notice
-          message={t(`programmes.explanations.${status}`, {
-            organisation: programme.organisation.name,
-          })}
-        />
-        {status === 'declined' ? <NextSteps application={application} /> : null}
         <ProgrammeSubmission application={application} />
         <ListGroup>
           <ListRow
@@ -51,10 +27,10 @@ export function ProgrammeApplicationScreen({ navigation, route }) {
   }
 
   return (
-    <DetailScreen
-      query={query}
-      header={<Header title={t('applications.detailTitle')} />}
-      renderContent={renderContent}
+    <OwnApplication
+      workflow={PROGRAMME_WORKFLOW}
+      applicationId={route.params.applicationId}
+      renderDetails={renderDetails}
     />
   );
 }

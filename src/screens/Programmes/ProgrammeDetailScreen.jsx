@@ -7,14 +7,15 @@ import {
   Button,
   DetailScreen,
   Header,
-  IconButton,
   Notice,
 } from '../../components';
-import { ContentMenu } from '../../components/safety/ContentMenu';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { formatLongDate } from '../../utils/dates';
 import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
-import { AppliedActions, ReviewerActions } from '../Applicants/DetailActions';
+import {
+  AppliedActions,
+  PostingHeaderActions,
+  ReviewerActions,
+} from '../Applicants/DetailActions';
 import { PROGRAMME_WORKFLOW } from '../Applicants/workflows';
 import { ProgrammeDetails } from './ProgrammeDetails';
 
@@ -61,28 +62,18 @@ function ProgrammeAction({ programme }) {
 
 function ProgrammeHeaderActions({ programme }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { sharing } = useDeviceAdapters();
   const message = t('programmes.shareMessage', {
     title: programme.title,
     organisation: programme.organisation.name,
     date: formatLongDate(programme.deadline),
   });
   return (
-    <>
-      <IconButton
-        icon="share-variant-outline"
-        label={t('common.share')}
-        onPress={() => sharing.shareText(message)}
-      />
-      <ContentMenu
-        targetType="programme"
-        targetId={programme.id}
-        author={programme.provider}
-        title={programme.title}
-        onBlocked={() => navigation.goBack()}
-      />
-    </>
+    <PostingHeaderActions
+      targetType="programme"
+      posting={programme}
+      author={programme.provider}
+      shareMessage={message}
+    />
   );
 }
 

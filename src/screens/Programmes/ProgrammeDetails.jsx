@@ -15,14 +15,10 @@ import {
   Text,
 } from '../../components';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
-import { formatLongDate, formatTime } from '../../utils/dates';
+import { formatClosingTime } from '../../utils/deadlines';
 import { joinDetails } from '../../utils/format';
 import { TextCard } from '../Applicants/TextCard';
-import {
-  describeDeadline,
-  getLastOpenMinute,
-  isClosingSoon,
-} from './deadlines';
+import { describeDeadline, isClosingSoon } from './deadlines';
 import { UnverifiedWarning } from './UnverifiedWarning';
 import { VerificationTag } from './VerificationTag';
 
@@ -66,7 +62,6 @@ function Requirement({ icon, text }) {
 
 export function ProgrammeDetails({ programme }) {
   const { t } = useTranslation();
-  const lastMinute = getLastOpenMinute(programme.deadline);
   return (
     <>
       <ModerationNotice moderationStatus={programme.moderationStatus} />
@@ -84,8 +79,7 @@ export function ProgrammeDetails({ programme }) {
           tone={isClosingSoon(programme) ? 'error' : 'primary'}
           title={describeDeadline(programme)}
           subtitle={t('programmes.deadline.localTime', {
-            date: formatLongDate(lastMinute),
-            time: formatTime(lastMinute),
+            closingTime: formatClosingTime(programme.deadline),
           })}
         />
       </ListGroup>

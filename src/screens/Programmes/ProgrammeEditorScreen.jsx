@@ -23,8 +23,7 @@ import {
   useApiForm,
   useCloseWithToast,
 } from '../../components';
-import { formatLongDate, formatTime } from '../../utils/dates';
-import { getLastOpenMinute } from './deadlines';
+import { formatClosingTime } from '../../utils/deadlines';
 
 const NEW_PROGRAMME_VALUES = {
   kind: 'scholarship',
@@ -41,17 +40,15 @@ const NEW_PROGRAMME_VALUES = {
 function DeadlineField() {
   const { t } = useTranslation();
   const deadline = useWatch({ name: 'deadline' });
-  const lastMinute = deadline && getLastOpenMinute(deadline);
   return (
     <DateField
       name="deadline"
       label={t('programmes.deadline.label')}
       minimumDate={getUtcDate(new Date())}
       hint={
-        lastMinute &&
-        t('programmes.deadline.localTime', {
-          date: formatLongDate(lastMinute),
-          time: formatTime(lastMinute),
+        deadline &&
+        t('programmes.editor.deadlineHint', {
+          closingTime: formatClosingTime(deadline),
         })
       }
     />

@@ -1,14 +1,11 @@
 import { PROGRAMME_KINDS } from '@dandali/common/programmes.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAccount } from '../../api/account';
 import { useProgrammes } from '../../api/programmes';
-import { PAGE_MARGIN } from '../../assets/theme';
 import {
   Button,
   ChipBar,
-  Column,
   EmptyState,
   Header,
   NoResults,
@@ -20,6 +17,7 @@ import {
   ToggleChip,
   useSearchText,
 } from '../../components';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { Shortcut } from '../../components/controls/Shortcut';
 import { JOB_ROUTES } from '../../utils/routes/jobs';
 import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
@@ -98,7 +96,7 @@ export function ProgrammesScreen({ navigation }) {
   );
   return (
     <Screen header={<Header title={t('programmes.title')} />} query={query}>
-      <Column gap={12} style={styles.toolbar}>
+      <Toolbar>
         <SearchField
           placeholder={t('programmes.searchPlaceholder')}
           value={text}
@@ -124,7 +122,7 @@ export function ProgrammesScreen({ navigation }) {
             onPress={openOwnProgrammes}
           />
         </Row>
-      </Column>
+      </Toolbar>
       <ProgrammeFilters filters={filters} onChange={setFilters} />
       <PagedList
         query={query}
@@ -134,7 +132,3 @@ export function ProgrammesScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingTop: 4, paddingBottom: 7, paddingHorizontal: PAGE_MARGIN },
-});

@@ -6,7 +6,7 @@ import { formatDay, formatTime } from '../../utils/dates';
 const CLOSING_SOON_DAYS = 7;
 
 /** Returns the last minute in which an application is accepted: 23:59 is clearer than 00:00 of the next day. */
-export function getLastOpenMinute(deadline) {
+function getLastOpenMinute(deadline) {
   return dayjs(getClosingTime(deadline)).subtract(1, 'minute');
 }
 
@@ -18,7 +18,7 @@ export function isClosingSoon({ deadline, isOpen }) {
   return isOpen && countRemainingDays(deadline) <= CLOSING_SOON_DAYS;
 }
 
-/** "Closed", "Closes at 00:59" within 24 hours, "3 days left" within a week, and otherwise "Closes 12 Feb". */
+/** "Closed", "Closes at 00:59" within 24 hours, "3 days left" within a week, and otherwise "Apply by 12 Feb". */
 export function describeDeadline(programme) {
   const lastMinute = getLastOpenMinute(programme.deadline);
   const remainingDays = countRemainingDays(programme.deadline);

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { useApplication } from '../../api/applicants';
+import { DetailScreen, Header, Notice } from '../../components';
+import { ModerationNotice } from '../../components/safety/ModerationNotice';
+import { ApplicationCard } from './ApplicationCard';
+import { NextSteps } from './NextSteps';
+
+/** The screen on which an applicant follows one application. `renderDetails(application)` goes below its status. */
+export function OwnApplication({
+  workflow,
+  applicationId,
+  renderDetails,
+  renderFooter,
+}) {
+  const { t } = useTranslation();
+  const query = useApplication(workflow.resource, applicationId);
+
+  function renderContent(application) {
+    const { status } = application;
+    const { organisation } = workflow.getSubject(application);
+    return (
+      <>
+        <ModerationNotice moderationStatus={application.moderationStatus} />
+        <ApplicationCard workflow={workflow} application={application} />
+        <Notice
+          message={t(`${workflow.explanationsKey}.${status}`, {
+            organisation: organisation.name,
+          })}
+        />
+        {status === workflow.rejectedStatus ? (
+          <NextSteps application={application} />
+        ) : null}
+        {renderDetails(application)}
+      </>
+    );
+  }
+
+  return (
+    <DetailScreen
+      query={query}
+      header={<Header title={t('applications.detailTitle')} />}
+      renderContent={renderContent}
+      renderFooter={renderFooter}
+    />
+  );
+}
