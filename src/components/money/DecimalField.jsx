@@ -1,6 +1,6 @@
 import { formatDecimal, parseDecimal } from '@dandali/common/money.js';
 import i18next from 'i18next';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { translateFieldError } from '../../api/errors';
@@ -28,27 +28,28 @@ function formatFieldValue(value, exponent) {
 function useDecimalText(field, exponent) {
   const value = field.value ?? null;
   const [text, setText] = useState(() => formatFieldValue(value, exponent));
-  const isConsistent = Object.is(parseFieldValue(text, exponent), value);
+  const previousValueRef = useRef(value);
 
   function handleChangeText(nextText) {
     setText(nextText);
     field.onChange(parseFieldValue(nextText, exponent));
   }
 
-  const handleValueChange = useEffectEvent(() => {
-    if (!isConsistent) {
+  const synchronizeField = useEffectEvent(() => {
+    const hasValueChanged = !Object.is(previousValueRef.current, value);
+    previousValueRef.current = value;
+    const typedValue = parseFieldValue(text, exponent);
+    if (Object.is(typedValue, value)) {
+      return;
+    }
+    if (hasValueChanged) {
       setText(formatFieldValue(value, exponent));
+    } else {
+      // Only the currency changed, so the same text is another number of minor units.
+      field.onChange(typedValue);
     }
   });
-  useEffect(() => handleValueChange(), [value]);
-
-  // The same text is another number of minor units in another currency.
-  const handleExponentChange = useEffectEvent(() => {
-    if (!isConsistent) {
-      handleChangeText(text);
-    }
-  });
-  useEffect(() => handleExponentChange(), [exponent]);
+  useEffect(() => synchronizeField(), [value, exponent]);
 
   return [text, handleChangeText];
 }

@@ -18,5 +18,5 @@ export function DetailRow({ label, value, ...props }) {
 
 const styles = StyleSheet.create({
   label: { maxWidth: '55%' },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

@@ -14,6 +14,7 @@ import {
 import { DisputeStatement } from '../../components/money/DisputeStatement';
 import { formatMoney } from '../../utils/money';
 import { CaseHeading } from './CaseHeading';
+import { DisputeEvidence } from './DisputeEvidence';
 import { NoteSheet } from './NoteSheet';
 import { useItemSheet } from './useItemSheet';
 
@@ -24,6 +25,7 @@ function OpenDisputeCard({ dispute, onDecide }) {
   return (
     <Card>
       <CaseHeading item={dispute} money={price} />
+      <DisputeEvidence dispute={dispute} />
       <DisputeStatement
         label={t('finance.disputes.buyer', { name: buyer.name })}
         text={reason}

@@ -12,16 +12,16 @@ import { PAYMENT_ROUTES } from '../../utils/routes/payments';
 
 const server = setUpTestServer();
 
-afterEach(() => server.callFixture('resetServerTime'));
+afterEach(async () => {
+  await server.callFixture('resetServerTime');
+  await server.callFixture('setCardPaymentAvailable', true);
+});
 
 async function openPaymentScreen(options = {}) {
-  const { order, buyer, listing } = await server.callFixture(
-    'createTestOrder',
-    options,
-  );
+  const { order, buyer } = await server.callFixture('createTestOrder', options);
   const device = await renderApp(server, { user: buyer });
   await openScreen(PAYMENT_ROUTES.payment, { purchaseIds: [order.id] });
-  return { buyer, listing, device };
+  return { buyer, device };
 }
 
 async function createDisputedOrder() {
@@ -95,6 +95,36 @@ test('disables paying while offline', async () => {
   await device.setOnline(false);
 
   expect(screen.getByRole('button', { name: /^Pay / })).toBeDisabled();
+});
+
+test('says that card payment is unavailable without a gateway', async () => {
+  const { order, buyer } = await server.callFixture('createTestOrder');
+  await server.callFixture('setCardPaymentAvailable', false);
+  await renderApp(server, { user: buyer });
+
+  await openScreen(PAYMENT_ROUTES.payment, { purchaseIds: [order.id] });
+
+  expect(
+    await screen.findByText(/Card payments aren't available/),
+  ).toBeOnTheScreen();
+});
+
+test('moves to the next purchase after a payment', async () => {
+  const { order, buyer } = await server.callFixture('createTestOrder');
+  const { order: nextOrder } = await server.callFixture('createTestOrder', {
+    buyer,
+    title: 'Acacia honey',
+  });
+  await renderApp(server, { user: buyer });
+  await openScreen(PAYMENT_ROUTES.payment, {
+    purchaseIds: [order.id, nextOrder.id],
+  });
+  await payAtCheckout(server);
+
+  await pressButton('Next payment');
+
+  expect(await screen.findByText('Acacia honey')).toBeOnTheScreen();
+  expect(screen.getByText('Payment 2 of 2')).toBeOnTheScreen();
 });
 
 test('lets the payee respond to a dispute', async () => {

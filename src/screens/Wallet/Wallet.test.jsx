@@ -98,7 +98,7 @@ test('lists a paid order under unreleased earnings', async () => {
   await renderApp(server, { user: seller });
   await openScreen(WALLET_ROUTES.wallet);
 
-  await pressButton('2,000 more coins on the way');
+  await pressButton('2,000 coins on the way');
 
   expect(
     await screen.findByText('Sale: Bolga market basket'),

@@ -10,14 +10,21 @@ import {
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import { assertNoConflictOfInterest, logStaffAction } from '../users/staff.js';
 
+/** Each dispute carries what the system recorded about its order or booking, as evidence. */
 export function listOpenDisputes({ db }, { cursor }) {
   const query = db('disputes')
     .join('purchases', 'purchases.id', 'disputes.id')
+    .leftJoin('orders', 'orders.id', 'disputes.id')
+    .leftJoin('bookings', 'bookings.id', 'disputes.id')
+    .select('orders.statusDates', 'orders.trackingNote', {
+      sessionStartAt: 'bookings.startAt',
+      bookingStatus: 'bookings.status',
+    })
     .select(
       'disputes.*',
       'type',
       'title',
-      'priceMinor',
+      'purchases.priceMinor',
       'priceCurrency',
       'paidAt',
     )
@@ -32,6 +39,14 @@ export function listOpenDisputes({ db }, { cursor }) {
     serializeRow: row => ({
       ...row,
       price: { amountMinor: row.priceMinor, currency: row.priceCurrency },
+      order: row.statusDates && {
+        shippedAt: row.statusDates.shipped,
+        trackingNote: row.trackingNote,
+      },
+      booking: row.sessionStartAt && {
+        startAt: row.sessionStartAt,
+        status: row.bookingStatus,
+      },
       buyer: serializeAuthor(row.buyer),
       payee: serializeAuthor(row.payee),
     }),

@@ -31,6 +31,10 @@ const disputeItemSchema = queueItemSchema.extend({
   reason: z.string(),
   response: z.string().nullable(),
   paidAt: z.date(),
+  order: z
+    .object({ shippedAt: z.string(), trackingNote: z.string() })
+    .nullable(),
+  booking: z.object({ startAt: z.date(), status: z.string() }).nullable(),
 });
 
 const refundItemSchema = queueItemSchema.extend(moneySchema.shape);

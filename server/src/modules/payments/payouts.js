@@ -61,7 +61,7 @@ export async function schedulePayout(
 }
 
 export async function releaseDuePayouts(context) {
-  const { db, clock } = context;
+  const { db, clock, log } = context;
   const purchaseIds = await fetchColumnValues(
     db('purchases')
       .where({ status: 'paid' })
@@ -69,6 +69,11 @@ export async function releaseDuePayouts(context) {
     'id',
   );
   for (const purchaseId of purchaseIds) {
-    await db.transaction(trx => releasePayoutIfDue(context, trx, purchaseId));
+    // One failing row must not delay every other member's payout.
+    await db
+      .transaction(trx => releasePayoutIfDue(context, trx, purchaseId))
+      .catch(error =>
+        log.error({ err: error }, `Cannot pay out purchase ${purchaseId}`),
+      );
   }
 }
