@@ -26,6 +26,10 @@ textarea,
 [role='dialog'] {
   outline: none;
 }
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
 
 .system-banner {
   position: fixed;

@@ -80,7 +80,7 @@ test('message list and direct thread', async ({ members, openApp }) => {
     apiPath: '/direct-threads',
     open: () => openScreen(page, 'Messages'),
   });
-  await pressButton(page, /Wanjiru Kamau/);
+  await pressButton(page, /Idrissa Diallo/);
   await fillField(page, 'Write a message', 'Thursday works for me.');
   await captureScreen(page, 'messages/thread');
 });
@@ -116,6 +116,8 @@ test('empty, failed and closed direct thread', async ({
 
   await page.unrouteAll();
   await sendTestMessage(app, members.baraka, threadId);
+  await pressButton(page, 'Discard');
+  await getText(page, 'Discard this message?').waitFor();
   await pressButton(page, 'Discard');
   await pressButton(page, 'Options for Baraka Mwakyusa');
   await pressButton(page, /^Block Baraka/);

@@ -13,6 +13,8 @@ import { mergeIntoCache } from './messageCache';
 
 // The unsent messages of all threads. The query cache persists them per account.
 const OUTBOX_KEY = ['outbox'];
+// React Query checks a pending mutation without an observer at this interval; the app's default of 0 would spin.
+const MUTATION_GC_TIME_MS = 500;
 
 function updateOutbox(queryClient, updateEntries) {
   queryClient.setQueryData(OUTBOX_KEY, (entries = []) =>
@@ -67,20 +69,23 @@ function useOutboxEntries() {
 
   // An entry that was being sent when the app closed has no request any more.
   useEffect(() => {
-    if (
-      !isRestoring &&
-      queryClient.isMutating({ mutationKey: OUTBOX_KEY }) === 0
-    ) {
-      updateOutbox(queryClient, entries =>
-        entries.map(entry => ({
-          ...entry,
-          errorCode: entry.errorCode ?? 'NETWORK_ERROR',
-        })),
-      );
+    if (queryClient.isMutating({ mutationKey: OUTBOX_KEY }) > 0) {
+      return;
+    }
+    const entries = queryClient.getQueryData(OUTBOX_KEY) ?? [];
+    for (const entry of entries.filter(({ errorCode }) => !errorCode)) {
+      setErrorCode(queryClient, entry, 'NETWORK_ERROR');
     }
   }, [queryClient, isRestoring]);
 
   return data;
+}
+
+/** Returns the thread's first entry that could not be sent, if any. */
+export function useFailedEntry(threadId) {
+  return useOutboxEntries()?.find(
+    entry => entry.threadId === threadId && entry.errorCode,
+  );
 }
 
 /**
@@ -93,6 +98,7 @@ export function useOutbox(threadId, messages) {
   const allEntries = useOutboxEntries();
   const { mutate } = useApiMutation({
     mutationKey: OUTBOX_KEY,
+    gcTime: MUTATION_GC_TIME_MS,
     // Requests of one scope are sent in order.
     scope: { id: `outbox:${threadId}` },
     sendRequest: (client, entry) => deliverMessage({ client, socket }, entry),

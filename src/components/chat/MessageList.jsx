@@ -180,7 +180,7 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingBottom: 12, paddingHorizontal: PAGE_MARGIN },
+  content: { paddingHorizontal: PAGE_MARGIN },
   latestButton: {
     position: 'absolute',
     right: PAGE_MARGIN,

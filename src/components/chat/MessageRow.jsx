@@ -11,6 +11,7 @@ import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Touchable } from '../controls/Touchable';
 import { Column, Row } from '../layout/Flex';
+import { useConfirm } from '../overlays/OverlayHost';
 import { MessageBubble, PlaceholderBubble } from './MessageBubble';
 import { RoomPostCard } from './RoomPostCard';
 
@@ -38,12 +39,31 @@ function AuthorAvatar({ author }) {
 
 function SendFailure({ entry, outboxActions }) {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const isNetworkFailure = ['NETWORK_ERROR', 'TIMEOUT'].includes(
     entry.errorCode,
   );
+
+  async function handleDiscard() {
+    const isConfirmed = await confirm({
+      title: t('chat.discardTitle'),
+      message: t('chat.discardMessage'),
+      confirmLabel: t('chat.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      outboxActions.discardMessage(entry);
+    }
+  }
+
   return (
     <Row gap={0} justify="flex-end" style={styles.failure}>
-      <Text variant="secondary" color="error" role="alert">
+      <Text
+        variant="secondary"
+        color="error"
+        role="alert"
+        style={styles.failureText}
+      >
         {isNetworkFailure
           ? t('chat.notSent')
           : translateError({ code: entry.errorCode })}
@@ -52,7 +72,7 @@ function SendFailure({ entry, outboxActions }) {
         variant="text"
         isCompact
         label={t('chat.discard')}
-        onPress={() => outboxActions.discardMessage(entry)}
+        onPress={handleDiscard}
       />
       <Button
         variant="text"
@@ -91,7 +111,7 @@ export const MessageRow = memo(function MessageRowContent({
   const shownAuthor =
     hasAvatarColumn && isFirstOfAuthor ? message.author : null;
   return (
-    <Column style={isFirstOfAuthor ? styles.firstRow : styles.nextRow}>
+    <Column style={[styles.row, isFirstOfAuthor && styles.firstRow]}>
       {isFirstOfDay || isFirstUnread ? (
         <Row justify="center" style={styles.separator}>
           {isFirstOfDay ? <Tag label={formatDay(message.createdAt)} /> : null}
@@ -113,7 +133,10 @@ export const MessageRow = memo(function MessageRowContent({
         <SendFailure entry={message} outboxActions={outboxActions} />
       ) : null}
       {message.isHidden ? (
-        <Row justify={isOwn ? 'flex-end' : 'flex-start'} style={styles.nextRow}>
+        <Row
+          justify={isOwn ? 'flex-end' : 'flex-start'}
+          style={styles.hiddenNotice}
+        >
           <Tag tone="warning" icon="eye-off-outline" label={t('chat.hidden')} />
         </Row>
       ) : null}
@@ -122,9 +145,12 @@ export const MessageRow = memo(function MessageRowContent({
 });
 
 const styles = StyleSheet.create({
-  firstRow: { paddingTop: 12 },
-  nextRow: { paddingTop: 4 },
+  // FlashList ignores the container's padding when it aligns a short list to the bottom.
+  row: { paddingBottom: 8 },
+  firstRow: { paddingTop: 4 },
+  hiddenNotice: { paddingTop: 4 },
   separator: { paddingBottom: 12 },
   avatarSpacer: { width: AVATAR_SIZE },
+  failureText: { marginRight: 8 },
   failure: { marginRight: -12 },
 });

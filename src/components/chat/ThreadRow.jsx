@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFailedEntry } from '../../api/chat/useOutbox';
 import { useUserId } from '../../api/context';
 import { RADIUS } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
@@ -51,6 +52,27 @@ function describeLastMessage(t, { lastMessage, userId, isGroup }) {
     : text;
 }
 
+function Excerpt({ thread, isUnread, isGroup }) {
+  const { t } = useTranslation();
+  const userId = useUserId();
+  // An enquiry has a `threadId`; a room or a direct thread shares its `id` with the thread.
+  const failedEntry = useFailedEntry(thread.threadId ?? thread.id);
+  const { lastMessage } = thread;
+  const color = isUnread ? 'text' : 'textSecondary';
+  return (
+    <Text
+      variant="secondary"
+      color={failedEntry ? 'error' : color}
+      numberOfLines={1}
+      style={styles.fill}
+    >
+      {failedEntry
+        ? t('chat.failedExcerpt', { text: failedEntry.body })
+        : describeLastMessage(t, { lastMessage, userId, isGroup })}
+    </Text>
+  );
+}
+
 /** A list row for `thread`, which has `lastMessage`, `unreadCount` and `isMuted`. `children` go below the title. */
 export function ThreadRow({
   thread,
@@ -60,8 +82,6 @@ export function ThreadRow({
   onPress,
   children,
 }) {
-  const { t } = useTranslation();
-  const userId = useUserId();
   const { lastMessage, unreadCount, isMuted } = thread;
   const isUnread = unreadCount > 0 && !isMuted;
   const sentAt = lastMessage?.createdAt;
@@ -84,14 +104,7 @@ export function ThreadRow({
         </Row>
         {children}
         <Row>
-          <Text
-            variant="secondary"
-            color={isUnread ? 'text' : 'textSecondary'}
-            numberOfLines={1}
-            style={styles.fill}
-          >
-            {describeLastMessage(t, { lastMessage, userId, isGroup })}
-          </Text>
+          <Excerpt thread={thread} isUnread={isUnread} isGroup={isGroup} />
           <UnreadBadge unreadCount={unreadCount} isMuted={isMuted} />
         </Row>
       </Column>

@@ -1,10 +1,29 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useQueuedPosts } from '../../api/postQueue';
 import { ROOM_LIST_KEY, useRoom } from '../../api/rooms';
+import { CARD_GAP, PAGE_MARGIN } from '../../assets/theme';
 import { Header, IconButton } from '../../components';
 import { ChatScreen } from '../../components/chat/ChatScreen';
 import { SQUARE_ROUTES } from '../../utils/routes/square';
+import { QueuedPosts } from '../Square/QueuedPosts';
 import { RoomMenu } from './RoomMenu';
 import { RoomPreviewScreen } from './RoomPreviewScreen';
+
+function QueuedRoomPosts({ roomId }) {
+  const hasQueuedPosts = useQueuedPosts().some(post => post.roomId === roomId);
+  if (!hasQueuedPosts) {
+    return null;
+  }
+  return (
+    <ScrollView
+      style={styles.queue}
+      contentContainerStyle={styles.queueContent}
+    >
+      <QueuedPosts roomId={roomId} />
+    </ScrollView>
+  );
+}
 
 export function RoomScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -16,11 +35,14 @@ export function RoomScreen({ navigation, route }) {
 
   function renderHeader(thread) {
     return (
-      <Header
-        title={room.name}
-        subtitle={t('rooms.memberCount', { count: room.memberCount })}
-        actions={<RoomMenu room={room} isMuted={(thread ?? room).isMuted} />}
-      />
+      <>
+        <Header
+          title={room.name}
+          subtitle={t('rooms.memberCount', { count: room.memberCount })}
+          actions={<RoomMenu room={room} isMuted={(thread ?? room).isMuted} />}
+        />
+        <QueuedRoomPosts roomId={room.id} />
+      </>
     );
   }
 
@@ -47,3 +69,12 @@ export function RoomScreen({ navigation, route }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  queue: { flexGrow: 0, maxHeight: '35%' },
+  queueContent: {
+    gap: CARD_GAP,
+    paddingVertical: CARD_GAP,
+    paddingHorizontal: PAGE_MARGIN,
+  },
+});

@@ -1,0 +1,37 @@
+import { sendNumberedMessages } from '@dandali/dev/testing/fixtures/messaging.js';
+import { createTestRoom } from '@dandali/dev/testing/fixtures/rooms.js';
+import {
+  fillField,
+  getText,
+  openScreen,
+  pressButton,
+} from '../support/actions.js';
+import { expect, test } from '../support/test.js';
+
+test('a member who was offline catches up on a room and replies', async ({
+  app,
+  openApp,
+}) => {
+  const { room, members } = await createTestRoom(app, { name: 'Solar' });
+  await sendNumberedMessages(app, {
+    threadId: room.id,
+    senders: [members[0]],
+    lastNumber: 40,
+  });
+  const senderPage = await openApp(members[0]);
+  const page = await openApp(members[1]);
+  await openScreen(senderPage, 'Room', { roomId: room.id });
+  await openScreen(page, 'Room', { roomId: room.id });
+  await expect(getText(page, 'Message 40')).toBeInViewport();
+
+  await page.context().setOffline(true);
+  await getText(page, "You're offline.").waitFor();
+  await fillField(senderPage, 'Message Solar', 'Who stocks 200 W panels?');
+  await pressButton(senderPage, 'Send');
+  await page.context().setOffline(false);
+  await expect(getText(page, 'Who stocks 200 W panels?')).toBeInViewport();
+  await fillField(page, 'Message Solar', 'I have six in Kumasi.');
+  await pressButton(page, 'Send');
+
+  await expect(getText(senderPage, 'I have six in Kumasi.')).toBeInViewport();
+});
