@@ -1,3 +1,4 @@
+import { MAX_UPLOAD_BYTES } from '@dandali/common/media.js';
 import {
   errorCodes,
   keepLocalCopy,
@@ -11,6 +12,10 @@ const PICKER_TYPES_BY_KIND = { document: types.pdf, audio: types.audio };
 async function pickLocalCopy(kind) {
   const [file] = await pick({ type: [PICKER_TYPES_BY_KIND[kind]] });
   const name = file.name ?? kind;
+  // The app refuses an oversized file without reading it, so a copy would only fill the phone's storage.
+  if (file.size > MAX_UPLOAD_BYTES[kind]) {
+    return { ...file, name };
+  }
   // Access to a content:// URI can end before a retry of the upload.
   const [copy] = await keepLocalCopy({
     files: [{ uri: file.uri, fileName: name }],

@@ -74,6 +74,16 @@ describe('documentPicker', () => {
     expect(await documentPicker.pickFile('document')).toBeNull();
   });
 
+  test('does not copy audio that is too large to upload', async () => {
+    pick.mockResolvedValue([
+      { uri: 'content://1', name: 'long.wav', size: 500_000_000 },
+    ]);
+
+    await documentPicker.pickFile('audio');
+
+    expect(keepLocalCopy).not.toHaveBeenCalled();
+  });
+
   test('reports a failed local copy', async () => {
     pick.mockResolvedValue([{ uri: 'content://1', name: 'cv.pdf' }]);
     keepLocalCopy.mockResolvedValue([

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   fillField,
@@ -8,6 +9,7 @@ import {
   pressControl,
   selectTab,
 } from '../../test/actions';
+import { createFakeDevice } from '../../test/fakeDevice';
 import {
   renderApp,
   renderAppForNewUser,
@@ -179,6 +181,23 @@ describe('events', () => {
         body: '“Portfolio night” starts at 18:00.',
         timestampMs: new Date(2099, 4, 12, 17, 0).getTime(),
       },
+    ]);
+  });
+
+  test('a reminder is scheduled once the member allows notifications in the settings', async () => {
+    const user = await server.callFixture('createTestUser');
+    await server.callFixture('createTestEvent', { attendee: user });
+    const device = createFakeDevice();
+    device.permissions.checkPermission.mockResolvedValue(false);
+    await renderApp(server, { user, device });
+    await waitUntilStored('event_reminder');
+
+    await act(async () => focusManager.setFocused(false));
+    device.permissions.checkPermission.mockResolvedValue(true);
+    await act(async () => focusManager.setFocused(true));
+
+    expect(await waitForReminders(device, 1)).toMatchObject([
+      { title: 'Starting soon' },
     ]);
   });
 

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReminders } from '../../api/reminders';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
@@ -26,16 +27,24 @@ function buildScheduledNotification(t, reminder) {
 /** Keeps the device's scheduled notifications equal to the member's reminders. */
 export function ReminderScheduler() {
   const { t } = useTranslation();
-  const { notifications } = useDeviceAdapters();
+  const { notifications, permissions } = useDeviceAdapters();
   const reminders = useReminders();
+  // The permission or the time zone can change while the app is inactive.
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
 
   useEffect(() => {
-    if (reminders) {
-      notifications.replaceScheduledNotifications(
-        reminders.map(reminder => buildScheduledNotification(t, reminder)),
-      );
+    async function scheduleReminders() {
+      // iOS can refuse to schedule a notification before the member has allowed notifications.
+      if (reminders && (await permissions.checkPermission('notifications'))) {
+        await notifications.replaceScheduledNotifications(
+          reminders.map(reminder => buildScheduledNotification(t, reminder)),
+        );
+      }
     }
-  }, [notifications, reminders, t]);
+    scheduleReminders();
+  }, [isAppActive, notifications, permissions, reminders, t]);
 
   return null;
 }

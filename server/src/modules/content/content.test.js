@@ -218,3 +218,20 @@ test('hides the items of a blocked author from search', async () => {
     [],
   );
 });
+
+test('closes the open reports of a deleted item', async () => {
+  const { article, author } = await createTestArticle(app);
+  await reader.client.post('/reports', {
+    targetType: 'content',
+    targetId: article.id,
+    reason: 'spam',
+  });
+
+  await author.client.delete(`/contents/${article.id}`);
+
+  const report = await app.context
+    .db('reports')
+    .where({ targetId: article.id })
+    .first();
+  assert.equal(report.status, 'dismissed');
+});

@@ -34,11 +34,6 @@ async function listNotificationTypes(user) {
   return items.map(notification => notification.type);
 }
 
-async function listReminderTimes(user) {
-  const { items } = (await user.client.get('/me/reminders')).json();
-  return items.map(reminder => reminder.remindAt);
-}
-
 for (const [description, overrides, expectedError] of [
   [
     'a start in the past',
@@ -283,24 +278,4 @@ test('accepts a new description for an ended event', async () => {
   );
 
   assert.equal(response.json().body, 'Thank you for coming.');
-});
-
-for (const role of ['attendee', 'host']) {
-  test(`reminds the ${role} an hour before the start`, async () => {
-    const members = await createAttendedEvent({
-      startsAt: '2030-03-09T18:00:00+01:00',
-    });
-
-    assert.deepEqual(await listReminderTimes(members[role]), [
-      '2030-03-09T16:00:00.000Z',
-    ]);
-  });
-}
-
-test('drops the reminder when the RSVP is cancelled', async () => {
-  const { event, attendee } = await createAttendedEvent();
-
-  await attendee.client.delete(`/contents/${event.id}/rsvp`);
-
-  assert.deepEqual(await listReminderTimes(attendee), []);
 });

@@ -3,6 +3,7 @@ import { buildSearchVector } from '../../lib/search.js';
 import { resolveOwnMediaId } from '../media/service.js';
 import { emitRemindersChanged } from '../reminders/service.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
+import { dismissOpenReports } from '../visibility/reports.js';
 import { buildArticleColumns } from './articles.js';
 import { getContent } from './browsing.js';
 import {
@@ -110,6 +111,7 @@ export async function deleteContent(context, { userId, contentId }) {
     if (content.kind === 'event') {
       await notifyEventCancellation(context, trx, content);
     }
+    await dismissOpenReports(trx, 'content', [contentId]);
     await trx('contents').where({ id: contentId }).delete();
   });
 }

@@ -162,3 +162,15 @@ test('lets the client finish sending a rejected file', async testContext => {
 
   await assert.doesNotReject(finished(request));
 });
+
+test('rejects an upload that ends before its closing boundary', async testContext => {
+  const request = startUpload(
+    testContext,
+    '/media',
+    Buffer.alloc(MEGABYTE, mp3Bytes),
+  );
+
+  request.end();
+
+  assert.equal((await readResponseBody(request)).code, 'VALIDATION_FAILED');
+});

@@ -11,6 +11,7 @@ import {
   BusinessRuleError,
   PayloadTooLargeError,
   RateLimitError,
+  ValidationError,
 } from '../../lib/errors.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
 import { inspectAudio } from './audio.js';
@@ -81,13 +82,22 @@ function assertFileSize(kind, byteCount) {
   }
 }
 
+/** Yields the chunks of `stream`. It fails only when the client cancels or truncates the upload, which is no server fault. */
+async function* readUploadChunks(stream) {
+  try {
+    yield* stream;
+  } catch {
+    throw new ValidationError([{ path: 'file', code: 'INVALID_FORMAT' }]);
+  }
+}
+
 /** Writes `stream` to `filePath`, and throws as soon as its kind or size is known to be invalid. */
 async function writeUpload(filePath, { stream, expectedKind }) {
   const file = await open(filePath, 'a');
   let byteCount = 0;
   let kind;
   try {
-    for await (const chunk of stream) {
+    for await (const chunk of readUploadChunks(stream)) {
       await file.appendFile(chunk);
       byteCount += chunk.length;
       if (byteCount >= DETECTION_BYTE_COUNT) {

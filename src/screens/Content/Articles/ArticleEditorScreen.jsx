@@ -18,9 +18,9 @@ import {
   SubmitButton,
   useDiscardGuard,
 } from '../../../components';
+import { DraftNotice } from '../../../components/forms/DraftNotice';
 import { CONTENT_ROUTES } from '../../../utils/routes/content';
 import { ContentEditor } from '../ContentEditor';
-import { DraftNotice } from '../DraftNotice';
 import { useContentForm } from '../useContentForm';
 import {
   ArticleBodyField,
@@ -48,7 +48,7 @@ function ArticleForm({ title, content }) {
   const header = (
     <Header
       title={title}
-      subtitle={hasDraft ? t('content.draft.kept') : null}
+      subtitle={hasDraft ? t('articles.editor.draftSaved') : null}
       actions={
         <SubmitButton
           isCompact

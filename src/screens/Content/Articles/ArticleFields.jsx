@@ -15,7 +15,7 @@ import { useDeviceAdapters } from '../../../providers/DeviceProvider';
 import { useTheme } from '../../../providers/ThemeProvider';
 import { ARTICLE_TITLE_STYLE, buildEditorStyle } from './articleStyles';
 
-/** Lower than a CoverField, which would leave a small phone no room for the text. */
+/** Smaller than a CoverField, which would leave a small phone no room for the text. */
 export function ArticleCoverField() {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -85,7 +85,9 @@ export function ArticleBodyField({ editorRef, onFormatsChange }) {
           aria-live="polite"
           style={styles.bodyError}
         >
-          {fieldState.error.message}
+          {field.value
+            ? fieldState.error.message
+            : t('articles.editor.bodyRequired')}
         </Text>
       ) : null}
       <RichTextEditor
@@ -102,7 +104,7 @@ export function ArticleBodyField({ editorRef, onFormatsChange }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { width: '100%', height: 104, borderRadius: RADIUS.card },
+  cover: { height: 104, aspectRatio: 16 / 9, borderRadius: RADIUS.card },
   coverPlaceholder: { width: '100%', padding: 18, borderRadius: RADIUS.card },
   title: { maxHeight: 3 * ARTICLE_TITLE_STYLE.lineHeight, padding: 0 },
   bodyError: { paddingTop: 8, paddingHorizontal: PAGE_MARGIN },

@@ -22,7 +22,7 @@ const FORMATS = [
   },
   {
     name: 'paragraph',
-    icon: 'format-paragraph',
+    icon: 'format-pilcrow',
     labelKey: 'articles.format.paragraph',
   },
   {
@@ -83,7 +83,7 @@ export function FormatToolbar({ editorRef, activeFormats }) {
     >
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
+        persistentScrollbar
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.buttons}
       >

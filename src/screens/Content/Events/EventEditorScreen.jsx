@@ -12,9 +12,9 @@ import {
   SelectField,
   TextField,
 } from '../../../components';
+import { DraftNotice } from '../../../components/forms/DraftNotice';
 import { CONTENT_ROUTES } from '../../../utils/routes/content';
 import { ContentEditor } from '../ContentEditor';
-import { DraftNotice } from '../DraftNotice';
 import { useContentForm } from '../useContentForm';
 import { StartTimeField } from './StartTimeField';
 

@@ -7,11 +7,11 @@ import { getMaxUploadMegabytes } from '@dandali/common/media.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, PhotoField, TextField } from '../../../components';
+import { DraftNotice } from '../../../components/forms/DraftNotice';
 import { FileField } from '../../../components/forms/FileField';
 import { EpisodeArtwork } from '../../../components/player/EpisodeArtwork';
 import { CONTENT_ROUTES } from '../../../utils/routes/content';
 import { ContentEditor } from '../ContentEditor';
-import { DraftNotice } from '../DraftNotice';
 import { useContentForm } from '../useContentForm';
 import { describeAudio } from './PodcastCard';
 
