@@ -56,6 +56,20 @@ test('profile and enquiry form', async ({ members, openApp }) => {
   await captureScreen(page, 'businesses/enquire-invalid');
 });
 
+test('profile variants', async ({ members, openApp }) => {
+  const page = await openApp(members.amara);
+  const productBusiness = await getOwnBusiness(members.fuseina);
+  await openScreen(page, 'BusinessProfile', { businessId: productBusiness.id });
+  await getText(page, 'Fuseina Issah').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'businesses/profile-products');
+  await pressButton(page, 'Back');
+  const longNameBusiness = await getOwnBusiness(members.marie);
+  await openScreen(page, 'BusinessProfile', {
+    businessId: longNameBusiness.id,
+  });
+  await captureScreen(page, 'businesses/profile-long-name');
+});
+
 test('own business and inbox', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
   await openScreen(page, 'MyBusiness');
@@ -76,6 +90,12 @@ test('own business and inbox', async ({ members, openApp }) => {
 
 test('new business', async ({ app, openApp }) => {
   const page = await openApp(await createTestUser(app));
+  await page.route(
+    url => url.pathname === '/businesses',
+    route => route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await openScreen(page, 'BusinessDirectory');
+  await captureScreen(page, 'businesses/directory-empty');
   await openScreen(page, 'SentEnquiries');
   await captureScreen(page, 'businesses/sent-empty');
   await openScreen(page, 'MyBusiness');

@@ -97,6 +97,12 @@ test('own pitches', async ({ members, openApp }) => {
 
 test('new founder', async ({ app, openApp }) => {
   const page = await openApp(await createTestUser(app));
+  await page.route(
+    url => url.pathname === '/pitches',
+    route => route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await openScreen(page, 'IdeaBox');
+  await captureScreen(page, 'pitches/list-empty');
   await openScreen(page, 'MyBackings');
   await captureScreen(page, 'pitches/backings-empty');
   await openScreen(page, 'MyPitches');

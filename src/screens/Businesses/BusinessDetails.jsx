@@ -25,6 +25,9 @@ import { SHOP_ROUTES } from '../../utils/routes/shop';
 import { formatLocation } from '../Shop/listingLabels';
 import { ListingSection } from './ListingSection';
 
+// A longer name uses a smaller font, so that it does not fill the screen.
+const MAX_TITLE_LENGTH = 32;
+
 function HeroFact({ icon, text }) {
   return (
     <Row align="flex-start">
@@ -48,7 +51,11 @@ function BusinessHero({ business }) {
           <CompanyLogo name={name} url={business.logoUrl} size={64} />
         </View>
         <Column flex={1}>
-          <Text variant="title" color="onHero" role="heading">
+          <Text
+            variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            color="onHero"
+            role="heading"
+          >
             {name}
           </Text>
           {category ? (

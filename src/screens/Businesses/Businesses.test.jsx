@@ -10,6 +10,7 @@ import { dropNextResponse } from '../../test/network';
 import { renderApp, renderAppForNewUser } from '../../test/renderApp';
 import { setUpTestServer } from '../../test/testServer';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
+import { SHOP_ROUTES } from '../../utils/routes/shop';
 
 const server = setUpTestServer();
 
@@ -100,6 +101,24 @@ test('acceptance 9: a reply changes the enquiry in the inbox from open to answer
       screen.getByRole('button', { name: 'Amina Bello' }),
     ).toHaveTextContent(/Answered/),
   );
+});
+
+test('names the service in an enquiry that is sent from its page', async () => {
+  const { owner } = await server.callFixture('createTestBusiness');
+  const { listing } = await server.callFixture('createTestListing', {
+    seller: owner,
+    kind: 'service',
+    title: 'Pattern design',
+  });
+  await renderAppForNewUser(server);
+  await openScreen(SHOP_ROUTES.detail, { listingId: listing.id });
+  await writeEnquiry();
+
+  await submitEnquiry();
+
+  expect(await listInbox(owner)).toMatchObject([
+    { listing: { title: 'Pattern design' } },
+  ]);
 });
 
 test('does not share a phone number that was typed and then deselected', async () => {

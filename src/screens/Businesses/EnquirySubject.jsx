@@ -16,6 +16,7 @@ import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { SHOP_ROUTES } from '../../utils/routes/shop';
 import { ListingThumbnail } from '../Shop/ListingImage';
 
+const NO_BREAK_SPACE = '\u00a0';
 const CONTACT_METHODS = {
   phone: { icon: 'phone-outline', urlScheme: 'tel' },
   email: { icon: 'email-outline', urlScheme: 'mailto' },
@@ -49,7 +50,7 @@ function describeContact(t, { contactPreference, contactDetail }, isSender) {
   const values = {
     contactDetail:
       contactPreference === 'phone'
-        ? formatPhoneNumber(contactDetail)
+        ? formatPhoneNumber(contactDetail).replace(/ /g, NO_BREAK_SPACE)
         : contactDetail,
   };
   return isSender

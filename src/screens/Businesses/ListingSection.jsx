@@ -17,7 +17,7 @@ function ListingRows({ listings }) {
       {listings.map(listing => (
         <ListRow
           key={listing.id}
-          leading={<ListingThumbnail listing={listing} size={52} />}
+          leading={<ListingThumbnail listing={listing} size={56} />}
           title={listing.title}
           subtitle={formatListingPrice(t, listing)}
           onPress={() =>
@@ -46,12 +46,13 @@ export function ListingSection({ business, section }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { kind, listings, hasMore } = section;
+  const hasGrid = kind === 'product' && listings.length > 1;
   return (
     <Section title={t(`businesses.profile.sections.${kind}`)}>
-      {kind === 'service' ? (
-        <ListingRows listings={listings} />
-      ) : (
+      {hasGrid ? (
         <ListingCards listings={listings} />
+      ) : (
+        <ListingRows listings={listings} />
       )}
       {hasMore ? (
         <Button

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { fillField, openScreen, pressButton } from '../../test/actions';
 import { payAtCheckout } from '../../test/checkout';
 import { dropNextResponse } from '../../test/network';
-import { renderApp, renderAppForNewUser } from '../../test/renderApp';
+import {
+  renderApp,
+  renderAppForNewUser,
+  restartApp,
+  waitUntilStored,
+} from '../../test/renderApp';
 import { setUpTestServer } from '../../test/testServer';
 import { PITCH_ROUTES } from '../../utils/routes/pitches';
 
@@ -121,6 +126,18 @@ test('a new founder saves a draft and publishes it', async () => {
 
   expect(await screen.findByText('Live')).toBeOnTheScreen();
   expect(screen.getByText('raised of ₦900,000')).toBeOnTheScreen();
+});
+
+test('restores an unsaved pitch after a restart', async () => {
+  await renderAppForNewUser(server, { roles: ['founder'] });
+  await openScreen(PITCH_ROUTES.editor);
+  await fillField('Title', 'Print school');
+  await waitUntilStored('Print school');
+
+  await restartApp(server);
+  await openScreen(PITCH_ROUTES.editor);
+
+  expect(await screen.findByDisplayValue('Print school')).toBeOnTheScreen();
 });
 
 test('offers no goal field for a published pitch', async () => {

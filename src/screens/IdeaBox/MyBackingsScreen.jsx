@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../components';
 import { formatDay } from '../../utils/dates';
+import { joinDetails } from '../../utils/format';
 import { formatMoney } from '../../utils/money';
 import { PITCH_ROUTES } from '../../utils/routes/pitches';
 import { PitchSummary } from './PitchCard';
@@ -24,11 +25,19 @@ import { UnavailablePitchNotice } from './UnavailablePitchNotice';
 function BackingAmount({ backing }) {
   const { t } = useTranslation();
   const amount = formatMoney(backing.amountMinor, backing.currency);
+  const { charge } = backing;
+  const chargeText =
+    charge.currency !== backing.currency &&
+    t('backings.charge', {
+      amount: formatMoney(charge.amountMinor, charge.currency),
+    });
   return (
     <Row>
       <Column flex={1}>
         <Text variant="bodyStrong">{t('backings.amount', { amount })}</Text>
-        <Text variant="secondary">{formatDay(backing.createdAt)}</Text>
+        <Text variant="secondary">
+          {joinDetails(formatDay(backing.createdAt), chargeText)}
+        </Text>
       </Column>
       <BackingStatusTag status={backing.status} />
     </Row>

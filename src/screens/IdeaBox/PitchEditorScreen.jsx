@@ -20,6 +20,8 @@ import {
   useApiForm,
   useCloseWithToast,
 } from '../../components';
+import { DraftNotice } from '../../components/forms/DraftNotice';
+import { useDraft } from '../../components/forms/useDraft';
 import { CurrencyField } from '../../components/money/CurrencyField';
 import { MoneyField } from '../../components/money/MoneyField';
 import { formatIsoDate } from '../../utils/dates';
@@ -71,14 +73,16 @@ function FrozenTermsNotice({ pitch }) {
 
 function PitchForm({ pitch, mutation, onSaved, ...screenProps }) {
   const { t } = useTranslation();
-  const form = useApiForm({
+  const apiForm = useApiForm({
     schema: pitchSchema,
     defaultValues: pitch,
     onSubmit: mutation.mutateAsync,
     onSuccess: onSaved,
   });
+  const form = useDraft(apiForm, pitch.id ? null : 'pitch');
   return (
     <FormScreen form={form} {...screenProps}>
+      <DraftNotice form={form} />
       <CoverField name="coverUrl" />
       <TextField
         name="title"

@@ -33,8 +33,15 @@ function selectBackings(db) {
     );
 }
 
-/** Sets `pitch` on each backing. It is null for a pitch that `userId` may no longer see. */
-async function attachPitches(db, userId, backings) {
+function selectOwnBackings(db, userId) {
+  return selectBackings(db)
+    .join('purchases', 'purchases.id', 'backings.id')
+    .select('purchases.chargeMinor', 'purchases.chargeCurrency')
+    .where('backings.backerId', userId);
+}
+
+/** Adds `charge` and `pitch`, which is null for a pitch that `userId` may no longer see. */
+async function serializeOwnBackings(db, userId, backings) {
   const pitches = await selectVisiblePitches(db, userId).whereIn(
     'pitches.id',
     backings.map(backing => backing.pitchId),
@@ -44,13 +51,17 @@ async function attachPitches(db, userId, backings) {
   );
   return backings.map(backing => ({
     ...backing,
+    charge: {
+      amountMinor: backing.chargeMinor,
+      currency: backing.chargeCurrency,
+    },
     pitch: pitchesById.get(backing.pitchId) ?? null,
   }));
 }
 
 export async function getBacking({ db }, { userId, backingId }) {
-  const row = await selectBackings(db)
-    .where({ 'backings.id': backingId, backerId: userId })
+  const row = await selectOwnBackings(db, userId)
+    .where('backings.id', backingId)
     .first();
   if (!row) {
     throw new NotFoundError(
@@ -58,19 +69,19 @@ export async function getBacking({ db }, { userId, backingId }) {
     );
   }
   const [[backing], purchase] = await Promise.all([
-    attachPitches(db, userId, [row]),
+    serializeOwnBackings(db, userId, [row]),
     getPurchaseSummary(db, { purchaseId: backingId, viewerId: userId }),
   ]);
   return { ...backing, purchase, paymentRef: purchase.paymentId };
 }
 
 export async function listOwnBackings({ db }, { userId, cursor }) {
-  const page = await fetchPage(selectBackings(db).where({ backerId: userId }), {
+  const page = await fetchPage(selectOwnBackings(db, userId), {
     ...BACKING_ORDER,
     cursor,
     serializeRow: row => row,
   });
-  return { ...page, items: await attachPitches(db, userId, page.items) };
+  return { ...page, items: await serializeOwnBackings(db, userId, page.items) };
 }
 
 /** Lists the paid backings of a pitch, with the backers' names, to its founder. */

@@ -1,7 +1,7 @@
 import { BACKING_STATUSES, PITCH_STATUSES } from '@dandali/common/pitches.js';
 import { z } from 'zod';
 import { getImageUrl } from '../media/urls.js';
-import { purchaseSchema } from '../payments/summaries.js';
+import { moneySchema, purchaseSchema } from '../payments/summaries.js';
 import { authorSchema } from '../users/authors.js';
 import { moderationStatusSchema } from '../visibility/filter.js';
 
@@ -48,6 +48,7 @@ export const receivedBackingSchema = backingBaseSchema.extend({
 });
 
 export const ownBackingSchema = backingBaseSchema.extend({
+  charge: moneySchema,
   // Null once the backer can no longer see the pitch.
   pitch: pitchSummarySchema.nullable(),
 });
