@@ -1,3 +1,4 @@
+import { createTestListing } from '@dandali/dev/testing/fixtures/listings.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   fillField,
@@ -56,7 +57,8 @@ test('profile and enquiry form', async ({ members, openApp }) => {
   await captureScreen(page, 'businesses/enquire-invalid');
 });
 
-test('profile variants', async ({ members, openApp }) => {
+test('profile variants', async ({ app, members, openApp }) => {
+  await createTestListing(app, { seller: members.fuseina, title: 'Woven fan' });
   const page = await openApp(members.amara);
   const productBusiness = await getOwnBusiness(members.fuseina);
   await openScreen(page, 'BusinessProfile', { businessId: productBusiness.id });
