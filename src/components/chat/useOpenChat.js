@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useState, useSyncExternalStore } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useChat } from '../../api/chat/useChat';
 import { useReadPosition } from '../../api/chat/useReadPosition';
 import { useThreadSubscription } from '../../api/chat/useThreadSubscription';
@@ -16,6 +15,24 @@ function useIsOnScreen() {
     focusManager.isFocused(),
   );
   return useIsFocused() && isInForeground;
+}
+
+function useIsLongInterruption(isInterrupted) {
+  const [isLong, setIsLong] = useState(false);
+  useEffect(() => {
+    if (!isInterrupted) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setIsLong(true),
+      RECONNECTION_NOTICE_DELAY_MS,
+    );
+    return () => {
+      clearTimeout(timer);
+      setIsLong(false);
+    };
+  }, [isInterrupted]);
+  return isLong;
 }
 
 /**
@@ -43,15 +60,7 @@ export function useOpenChat({ threadId, listKey }) {
     isActive: isActive && firstUnreadSequence !== null,
   });
   const isConnected = useThreadSubscription({ threadId, isActive });
-  const isDisconnected = isOnline && !isConnected;
-  const [wasDisconnected] = useDebounce(
-    isDisconnected,
-    RECONNECTION_NOTICE_DELAY_MS,
-  );
+  const isReconnecting = useIsLongInterruption(isOnline && !isConnected);
 
-  return {
-    query,
-    firstUnreadSequence,
-    isReconnecting: isDisconnected && wasDisconnected,
-  };
+  return { query, firstUnreadSequence, isReconnecting };
 }
