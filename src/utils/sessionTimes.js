@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import i18next from 'i18next';
-import { formatTime, isToday } from './dates';
+import { formatTime, formatWeekdayDate, isToday } from './dates';
 
 /** "Today, 16:00", "Tomorrow, 16:00" or "Tue 12 Jan, 16:00". */
 export function formatSessionStart(startAt) {
@@ -13,7 +13,7 @@ export function formatSessionStart(startAt) {
     return i18next.t('bookings.time.tomorrow', { time });
   }
   return i18next.t('bookings.time.date', {
-    date: start.format('ddd D MMM'),
+    date: formatWeekdayDate(start),
     time,
   });
 }

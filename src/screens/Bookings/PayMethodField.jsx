@@ -3,7 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../api/account';
 import { usePricing } from '../../api/pricing';
-import { Icon, ListGroup, ListRow, Section } from '../../components';
+import { ListGroup, Section } from '../../components';
+import { RadioRow } from '../../components/controls/RadioRow';
 import { joinDetails } from '../../utils/format';
 import { formatCoins, formatEstimate, formatMoney } from '../../utils/money';
 
@@ -58,22 +59,14 @@ export function PayMethodField({ options }) {
     <Section title={t('bookings.form.payWith')}>
       <ListGroup>
         {options.map(({ value, icon, tone, title, subtitle, isAvailable }) => (
-          <ListRow
+          <RadioRow
             key={value}
-            role="radio"
-            aria-checked={value === field.value}
+            isSelected={value === field.value}
             icon={icon}
             tone={tone}
             title={title}
             subtitle={subtitle}
-            trailing={
-              value === field.value ? (
-                <Icon name="radiobox-marked" color="primary" />
-              ) : (
-                <Icon name="radiobox-blank" />
-              )
-            }
-            hasChevron={false}
+
             isDisabled={!isAvailable}
             onPress={() => field.onChange(value)}
           />

@@ -3,6 +3,8 @@ import { io } from 'socket.io-client';
 import { openScreen, pressButton, pressControl } from '../../test/actions';
 import { renderApp } from '../../test/renderApp';
 import { setUpTestServer } from '../../test/testServer';
+import { navigationRef } from '../../utils/navigation';
+import { CONTENT_ROUTES } from '../../utils/routes/content';
 import { BOOKING_ROUTES } from '../../utils/routes/mentors';
 
 const server = setUpTestServer();
@@ -24,7 +26,7 @@ async function openLobby({ deniedPermission } = {}) {
   return { ...session, ...device };
 }
 
-/** Joins as the mentee in the app, and as the mentor on a socket that answers the app's offer. */
+/** Joins as the mentee in the app, and as the mentor on a socket that follows the protocol. */
 async function negotiateCall() {
   const { booking, mentor, calls } = await openLobby();
   await pressButton('Join now');
@@ -39,6 +41,13 @@ async function negotiateCall() {
     mentorSocket.emit('call:media', { ...offer, media });
     mentorSocket.emit('call:answer', offer);
   });
+  mentorSocket.on('call:join', ({ bookingId }) =>
+    mentorSocket.emit('call:offer', {
+      bookingId,
+      connectionId: 'retry',
+      sdp: 'remote offer',
+    }),
+  );
   mentorSocket.emit('call:join', { bookingId: booking.id });
   await waitFor(() =>
     expect(calls.getPeerConnection().remoteDescription.type).toBe('answer'),
@@ -95,7 +104,7 @@ test('negotiates a new connection on Retry', async () => {
   await waitFor(() =>
     expect(calls.getPeerConnection()).toMatchObject({
       connectionState: 'new',
-      remoteDescription: { type: 'answer' },
+      remoteDescription: { sdp: 'remote offer' },
     }),
   );
 });
@@ -107,6 +116,27 @@ test('releases the devices and the audio session on Leave', async () => {
 
   await waitFor(() => expect(calls.releaseStream).toHaveBeenCalledTimes(1));
   expect(calls.stopAudioSession).toHaveBeenCalledTimes(1);
+});
+
+test('asks before going back from a call', async () => {
+  await connectCall();
+
+  await act(async () => navigationRef.goBack());
+
+  expect(await screen.findByText('Leave the call?')).toBeOnTheScreen();
+});
+
+test('unmounts the podcast player when the lobby opens', async () => {
+  await server.callFixture('createTestPodcast');
+  const { booking, mentee } = await server.callFixture('createJoinableBooking');
+  await renderApp(server, { user: mentee });
+  await openScreen(CONTENT_ROUTES.podcasts);
+  await pressButton(/^Play /);
+  await screen.findByTestId('audio-player');
+
+  await openScreen(BOOKING_ROUTES.call, { bookingId: booking.id });
+
+  await waitFor(() => expect(screen.queryByTestId('audio-player')).toBeNull());
 });
 
 test('stops mirroring the preview after switching to the rear camera', async () => {

@@ -1,6 +1,6 @@
 import { JOIN_LEAD_MINUTES } from '@dandali/common/bookings.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking } from '../../api/bookings';
 import {
@@ -11,6 +11,7 @@ import {
   Screen,
   ScrollContent,
 } from '../../components';
+import { usePlayer } from '../../providers/PlayerProvider';
 import { ServerClockProvider, useCallPhase } from '../Bookings/ServerClock';
 import { ActiveCall } from './ActiveCall';
 import { CallLobby } from './CallLobby';
@@ -18,6 +19,10 @@ import { useLocalMedia } from './useLocalMedia';
 
 /** Holds the camera and the microphone, so unmounting it releases them. */
 function CallRoom({ booking, onEnd }) {
+  const { stopPlayback } = usePlayer();
+  // Even paused, the podcast player resets the iOS audio category.
+  useEffect(() => stopPlayback(), [stopPlayback]);
+
   const localMedia = useLocalMedia();
   const [hasJoined, setHasJoined] = useState(false);
   return hasJoined ? (
