@@ -1,0 +1,4 @@
+export const PRIVACY_ROUTES = {
+  dataExport: 'DataExport',
+  deleteAccount: 'DeleteAccount',
+};
