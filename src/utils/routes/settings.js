@@ -1,0 +1,7 @@
+export const SETTINGS_ROUTES = {
+  settings: 'Settings',
+  roles: 'Roles',
+  notifications: 'NotificationSettings',
+  dataSaver: 'DataSaver',
+  help: 'Help',
+};
