@@ -1,4 +1,3 @@
-import './src/locales';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -6,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayHost } from './src/components/overlays/OverlayHost';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { DeviceProvider } from './src/providers/DeviceProvider';
+import { LanguageProvider } from './src/providers/LanguageProvider';
 import { PlayerProvider } from './src/providers/PlayerProvider';
 import { SessionProvider } from './src/providers/SessionProvider';
 import { ThemeProvider } from './src/providers/ThemeProvider';
@@ -15,19 +15,21 @@ export function App({ deviceAdapters, apiUrl }) {
   return (
     <SafeAreaProvider>
       <DeviceProvider deviceAdapters={deviceAdapters}>
-        <SessionProvider apiUrl={apiUrl}>
-          <GestureHandlerRootView style={styles.root}>
-            <KeyboardProvider>
-              <ThemeProvider>
-                <OverlayHost>
-                  <PlayerProvider>
-                    <RootNavigator />
-                  </PlayerProvider>
-                </OverlayHost>
-              </ThemeProvider>
-            </KeyboardProvider>
-          </GestureHandlerRootView>
-        </SessionProvider>
+        <LanguageProvider>
+          <SessionProvider apiUrl={apiUrl}>
+            <GestureHandlerRootView style={styles.root}>
+              <KeyboardProvider>
+                <ThemeProvider>
+                  <OverlayHost>
+                    <PlayerProvider>
+                      <RootNavigator />
+                    </PlayerProvider>
+                  </OverlayHost>
+                </ThemeProvider>
+              </KeyboardProvider>
+            </GestureHandlerRootView>
+          </SessionProvider>
+        </LanguageProvider>
       </DeviceProvider>
     </SafeAreaProvider>
   );

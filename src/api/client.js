@@ -1,4 +1,5 @@
 import axios from 'axios';
+import i18next from 'i18next';
 import { convertAxiosError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 20000;
@@ -63,6 +64,7 @@ export function createApiClient({ apiUrl, sessionStore }) {
     if (session) {
       config.headers.set('Authorization', `Bearer ${session.accessToken}`);
     }
+    config.headers.set('Accept-Language', i18next.language);
     return { ...config, userId: session?.userId };
   });
 

@@ -1,4 +1,4 @@
-import { getCountry } from 'react-native-localize';
+import { getCountry, getLocales } from 'react-native-localize';
 import { CachedImage } from './CachedImage';
 import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
@@ -19,7 +19,10 @@ export function createDeviceAdapters({ apiUrl }) {
   return {
     connectivity: createConnectivity(apiUrl),
     notifications: createNotifications(),
-    locale: { getCountryCode: getCountry },
+    locale: {
+      getCountryCode: getCountry,
+      getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+    },
     documentPicker,
     imagePicker,
     permissions,

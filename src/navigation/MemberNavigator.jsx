@@ -1,5 +1,6 @@
 import { PostQueueProvider } from '../providers/PostQueueProvider';
 import { useRealtimeConnection } from '../providers/useRealtimeConnection';
+import { useAccountLanguageSync } from '../screens/Language/useAccountLanguageSync';
 import { useLiveNotifications } from '../screens/Notifications/useLiveNotifications';
 import { usePostSender } from '../screens/Square/usePostSender';
 import { MEMBER_SCREENS } from './memberScreens';
@@ -10,6 +11,7 @@ function SessionSubscriptions() {
   useRealtimeConnection();
   useLiveNotifications();
   usePostSender();
+  useAccountLanguageSync();
   return null;
 }
 

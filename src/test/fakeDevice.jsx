@@ -31,7 +31,10 @@ export function createFakeDevice({ isOnline = true } = {}) {
         return jest.fn();
       },
     },
-    locale: { getCountryCode: () => 'NG' },
+    locale: {
+      getCountryCode: () => 'NG',
+      getLanguageTags: jest.fn(() => ['en-NG']),
+    },
     documentPicker: { pickFile: jest.fn().mockResolvedValue(null) },
     imagePicker: {
       pickImages: jest.fn().mockResolvedValue([]),

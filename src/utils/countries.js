@@ -1,5 +1,4 @@
 import { COUNTRY_CODES } from '@dandali/common/countries.js';
-import englishTable from 'i18n-iso-countries/langs/en.json';
 import i18next from 'i18next';
 
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
@@ -9,7 +8,9 @@ export function getCountryName(countryCode) {
   if (!countryCode) {
     return '';
   }
-  const [isoName] = [englishTable.countries[countryCode]].flat();
+  const [isoName] = [
+    i18next.t(`isoCountryNames.${countryCode}`, { returnObjects: true }),
+  ].flat();
   return i18next.t(`countryNames.${countryCode}`, { defaultValue: isoName });
 }
 

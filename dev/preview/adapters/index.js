@@ -16,7 +16,10 @@ import { sharing } from './sharing';
 export const browserAdapters = {
   connectivity,
   notifications,
-  locale: { getCountryCode: () => new Intl.Locale(navigator.language).region },
+  locale: {
+    getCountryCode: () => new Intl.Locale(navigator.language).region,
+    getLanguageTags: () => navigator.languages,
+  },
   documentPicker,
   imagePicker,
   permissions,

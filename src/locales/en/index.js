@@ -15,9 +15,11 @@ import payments from './payments.json';
 import safety from './safety.json';
 import square from './square.json';
 import auth from './auth.json';
+import isoCountryNames from 'i18n-iso-countries/langs/en.json';
 import common from './common.json';
 import hiring from './hiring.json';
 import jobs from './jobs.json';
+import language from './language.json';
 import legal from './legal.json';
 import me from './me.json';
 import notifications from './notifications.json';
@@ -26,9 +28,11 @@ import wallet from './wallet.json';
 
 export const ENGLISH_BUNDLES = [
   auth,
+  { isoCountryNames: isoCountryNames.countries },
   common,
   hiring,
   jobs,
+  language,
   legal,
   me,
   notifications,

@@ -4,6 +4,7 @@ import {
 } from '@dandali/common/auth.js';
 import { z } from 'zod';
 import { noContentResponse } from '../../lib/schemas.js';
+import { getRequestLanguage } from '../../lib/translation.js';
 import { requestSignInCode, verifySignInCode } from './service.js';
 import { refreshSession, revokeSessions } from './sessions.js';
 
@@ -33,7 +34,11 @@ export function registerAuthRoutes(app) {
         response: { 200: z.object({ expiresAt: z.date() }) },
       },
     },
-    request => requestSignInCode(context, request.body),
+    request =>
+      requestSignInCode(context, {
+        ...request.body,
+        language: getRequestLanguage(request),
+      }),
   );
 
   app.post(

@@ -6,7 +6,7 @@ import {
   UnauthorizedError,
 } from '../../lib/errors.js';
 import { computeHmac } from '../../lib/hmac.js';
-import { translateText } from '../../lib/translation.js';
+import { getTranslator } from '../../lib/translation.js';
 import {
   generateReferralCode,
   resolveReferrerId,
@@ -14,24 +14,25 @@ import {
 import { createSession } from './sessions.js';
 import { consumeSignInCode, createSignInCode } from './signInCodes.js';
 
-function deliverCode({ mailer, smsSender }, { email, phone, code }) {
+function deliverCode({ mailer, smsSender }, { email, phone, code, language }) {
+  const t = getTranslator(language);
   const values = { code, minutes: SIGN_IN_CODE_TTL_MINUTES };
   if (phone) {
     return smsSender.sendSms({
       to: phone,
-      text: translateText('signInCode.sms', values),
+      text: t('signInCode.sms', values),
     });
   }
   return mailer.sendMail({
     to: email,
-    subject: translateText('signInCode.subject', values),
-    text: translateText('signInCode.email', values),
+    subject: t('signInCode.subject', values),
+    text: t('signInCode.email', values),
   });
 }
 
 export async function requestSignInCode(
   context,
-  { email, phone, referralCode },
+  { email, phone, referralCode, language },
 ) {
   const { db, smsSender } = context;
   if (phone && !smsSender) {
@@ -48,7 +49,7 @@ export async function requestSignInCode(
     email ?? phone,
   );
   try {
-    await deliverCode(context, { email, phone, code });
+    await deliverCode(context, { email, phone, code, language });
   } catch (error) {
     // An undelivered code does not count towards the hourly limit, unless it has been guessed at.
     await db('signInCodes').where({ id, failedAttemptCount: 0 }).delete();

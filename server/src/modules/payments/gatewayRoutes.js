@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idParamsSchema } from '../../lib/schemas.js';
-import { translateText } from '../../lib/translation.js';
+import { getRequestLanguage, getTranslator } from '../../lib/translation.js';
 import { handleWebhook } from './settlement.js';
 
 /** The routes that the payment provider calls. Register it as a plugin, so that its body parser stays local. */
@@ -30,6 +30,9 @@ export async function registerGatewayRoutes(app) {
     url: '/payments/:id/return',
     config,
     schema: { params: idParamsSchema, response: { 200: z.string() } },
-    handler: async () => translateText('paymentReturn'),
+    handler: async request => {
+      const t = getTranslator(getRequestLanguage(request));
+      return t('paymentReturn');
+    },
   });
 }
