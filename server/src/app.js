@@ -8,6 +8,7 @@ import { LOG_SERIALIZERS } from './lib/logging.js';
 import authentication from './plugins/authentication.js';
 import errorHandling from './plugins/errorHandling.js';
 import openApi from './plugins/openApi.js';
+import pages from './plugins/pages.js';
 import rateLimits from './plugins/rateLimits.js';
 import realtime from './plugins/realtime.js';
 import socketEvents from './plugins/socketEvents.js';
@@ -74,6 +75,7 @@ export async function buildApp({
   await app.register(authentication);
   await app.register(rateLimits);
   await app.register(openApi);
+  await app.register(pages);
   await app.register(realtime);
   await app.register(socketEvents);
   await app.register(autoload, {
