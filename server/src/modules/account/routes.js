@@ -15,6 +15,7 @@ const accountSchema = z.object({
   skills: z.array(z.string()),
   roles: z.array(z.string()),
   talentVisible: z.boolean(),
+  language: z.string(),
   referralCode: z.string(),
   isProfileComplete: z.boolean(),
   coinBalance: z.int(),
