@@ -6,6 +6,23 @@ function createIntegerSchema(defaultValue, minimum = 0) {
   return z.coerce.number().int().min(minimum).default(defaultValue);
 }
 
+const SHA256_FINGERPRINT_PATTERN = /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/;
+
+const fingerprintListSchema = z
+  .string()
+  .toUpperCase()
+  .transform(list => list.split(/\s*,\s*/))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(
+          SHA256_FINGERPRINT_PATTERN,
+          'expected comma-separated SHA-256 fingerprints',
+        ),
+    ),
+  );
+
 const configSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -29,6 +46,13 @@ const configSchema = z.object({
     .regex(/^turns?:\S+$/, 'expected turn:host:port')
     .optional(),
   TURN_SECRET: z.string().optional(),
+  ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'expected 10 capital letters or digits')
+    .optional(),
+  ANDROID_DOWNLOAD_URL: z.url({ protocol: /^https$/ }).optional(),
+  IOS_DOWNLOAD_URL: z.url({ protocol: /^https$/ }).optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUSTED_PROXIES: z.string().default('loopback'),

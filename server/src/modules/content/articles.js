@@ -53,7 +53,7 @@ function sanitizeArticleHtml(html) {
 }
 
 /** `sanitizedHtml` has no angle bracket outside its tags, and its text has only these three entities. */
-function extractPlainText(sanitizedHtml) {
+export function extractPlainText(sanitizedHtml) {
   return normalizeLine(
     sanitizedHtml
       .replace(INLINE_TAG_PATTERN, '')
@@ -64,13 +64,14 @@ function extractPlainText(sanitizedHtml) {
   );
 }
 
-function buildExcerpt(text) {
+/** Shortens `text` to whole words within `maxLength` code points. */
+export function buildExcerpt(text, maxLength = EXCERPT_LENGTH) {
   const characters = Array.from(text);
-  if (characters.length <= EXCERPT_LENGTH) {
+  if (characters.length <= maxLength) {
     return text;
   }
   const wholeWords = characters
-    .slice(0, EXCERPT_LENGTH)
+    .slice(0, maxLength)
     .join('')
     .replace(/[.,]? \S*$/, '');
   return `${wholeWords}…`;
