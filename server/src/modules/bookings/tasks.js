@@ -2,6 +2,8 @@ import {
   JOIN_GRACE_MINUTES,
   PAYMENT_HOLD_MINUTES,
 } from '@dandali/common/bookings.js';
+import { fetchColumnValues } from '../../lib/database.js';
+import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { getCutoffTime, MINUTE_MS } from '../../lib/time.js';
 import { cancelPurchase } from '../payments/purchases.js';
 import { lockBooking } from './queries.js';
@@ -18,7 +20,6 @@ const REFUNDED_REASONS = ['mentor_absent', 'connection_failed'];
 export async function expireUnpaidBookings(context, { userIds } = {}) {
   const { db, clock } = context;
   const query = db('bookings')
-    .select('id')
     .where({ status: 'pending_payment' })
     .where(
       'createdAt',
@@ -30,15 +31,14 @@ export async function expireUnpaidBookings(context, { userIds } = {}) {
       own.whereIn('mentorId', userIds).orWhereIn('menteeId', userIds),
     );
   }
-  for (const { id } of await query) {
-    await db.transaction(async trx => {
-      const booking = await lockBooking(trx, id);
-      if (booking.status === 'pending_payment') {
-        await releaseHold(context, trx, booking);
-        await cancelPurchase(context, trx, id);
-      }
-    });
-  }
+  const bookingIds = await fetchColumnValues(query, 'id');
+  await processEachIdInTransaction(context, bookingIds, async (trx, id) => {
+    const booking = await lockBooking(trx, id);
+    if (booking.status === 'pending_payment') {
+      await releaseHold(context, trx, booking);
+      await cancelPurchase(context, trx, id);
+    }
+  });
 }
 
 /** `attendees` are the participant rows of the members who joined the call. */
@@ -78,21 +78,25 @@ async function finalizeBooking(context, trx, booking) {
 
 export async function finalizeEndedBookings(context) {
   const { db, clock } = context;
-  const endedBookings = await db('bookings')
-    .select('id', 'mentorId')
-    .where({ status: 'confirmed' })
-    .where('endAt', '<=', getCutoffTime(clock, JOIN_GRACE_MINUTES * MINUTE_MS));
-  for (const { id, mentorId } of endedBookings) {
-    await db.transaction(async trx => {
-      // A removal by staff also locks the profile before its bookings, so the two cannot deadlock.
-      await trx('mentorProfiles')
-        .select('id')
-        .where({ id: mentorId })
-        .forNoKeyUpdate();
-      const booking = await lockBooking(trx, id);
-      if (booking.status === 'confirmed') {
-        await finalizeBooking(context, trx, booking);
-      }
-    });
-  }
+  const bookingIds = await fetchColumnValues(
+    db('bookings')
+      .where({ status: 'confirmed' })
+      .where(
+        'endAt',
+        '<=',
+        getCutoffTime(clock, JOIN_GRACE_MINUTES * MINUTE_MS),
+      ),
+    'id',
+  );
+  await processEachIdInTransaction(context, bookingIds, async (trx, id) => {
+    // A removal by staff also locks the profile before its bookings, so the two cannot deadlock.
+    await trx('mentorProfiles')
+      .select('id')
+      .whereIn('id', trx('bookings').select('mentorId').where({ id }))
+      .forNoKeyUpdate();
+    const booking = await lockBooking(trx, id);
+    if (booking.status === 'confirmed') {
+      await finalizeBooking(context, trx, booking);
+    }
+  });
 }

@@ -1,4 +1,5 @@
 import { fetchColumnValues } from '../../lib/database.js';
+import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { sendNotification } from '../notifications/service.js';
 import { findUser } from '../users/queries.js';
 import { creditCoins } from '../wallet/ledger.js';
@@ -61,19 +62,14 @@ export async function schedulePayout(
 }
 
 export async function releaseDuePayouts(context) {
-  const { db, clock, log } = context;
+  const { db, clock } = context;
   const purchaseIds = await fetchColumnValues(
     db('purchases')
       .where({ status: 'paid' })
       .where('payoutDueAt', '<=', clock.getCurrentTime()),
     'id',
   );
-  for (const purchaseId of purchaseIds) {
-    // One failing row must not delay every other member's payout.
-    await db
-      .transaction(trx => releasePayoutIfDue(context, trx, purchaseId))
-      .catch(error =>
-        log.error({ err: error }, `Cannot pay out purchase ${purchaseId}`),
-      );
-  }
+  await processEachIdInTransaction(context, purchaseIds, (trx, purchaseId) =>
+    releasePayoutIfDue(context, trx, purchaseId),
+  );
 }

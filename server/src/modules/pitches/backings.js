@@ -7,6 +7,7 @@ import {
 import { isPitchOpen } from '@dandali/common/pitches.js';
 import { fetchColumnValues, insertIdempotently } from '../../lib/database.js';
 import { ValidationError } from '../../lib/errors.js';
+import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { addMilliseconds, DAY_MS } from '../../lib/time.js';
 import { createPurchase } from '../payments/purchases.js';
 import { assertPayableCurrency, getExchangeRates } from '../payments/rates.js';
@@ -147,12 +148,10 @@ export async function expireUnpaidBackings(context) {
       .where('purchases.expiresAt', '<=', clock.getCurrentTime()),
     'backings.id',
   );
-  for (const backingId of backingIds) {
-    await db.transaction(async trx => {
-      const backing = await lockBacking(trx, backingId);
-      if (backing.status === 'pending') {
-        await cancelBacking(context, trx, backing);
-      }
-    });
-  }
+  await processEachIdInTransaction(context, backingIds, async (trx, id) => {
+    const backing = await lockBacking(trx, id);
+    if (backing.status === 'pending') {
+      await cancelBacking(context, trx, backing);
+    }
+  });
 }

@@ -3,6 +3,7 @@ import { isPitchOpen, PITCH_TRANSITIONS } from '@dandali/common/pitches.js';
 import { canTransition } from '@dandali/common/transitions.js';
 import { fetchColumnValues } from '../../lib/database.js';
 import { BusinessRuleError } from '../../lib/errors.js';
+import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { sendNotification } from '../notifications/service.js';
 import { schedulePayout } from '../payments/payouts.js';
 import { cancelPurchase } from '../payments/purchases.js';
@@ -109,9 +110,9 @@ export async function settleDuePitches(context) {
       .where('deadline', '<', getUtcDate(clock.getCurrentTime())),
     'id',
   );
-  for (const pitchId of pitchIds) {
-    await db.transaction(trx => settlePitch(context, trx, pitchId));
-  }
+  await processEachIdInTransaction(context, pitchIds, (trx, pitchId) =>
+    settlePitch(context, trx, pitchId),
+  );
 }
 
 /** The `onStatusChange` hook of the report target. */

@@ -1,6 +1,7 @@
 import { fetchColumnValues, insertIdempotently } from '../../lib/database.js';
 import { BusinessRuleError, NotFoundError } from '../../lib/errors.js';
 import { fetchPage } from '../../lib/pagination.js';
+import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { selectBlockedUserIds } from '../messaging/queries.js';
 import { sendNotification } from '../notifications/service.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
@@ -105,7 +106,7 @@ export async function announcePitchUpdates(context) {
     db('pitchUpdates').distinct().where({ isAnnounced: false }),
     'pitchId',
   );
-  for (const pitchId of pitchIds) {
-    await db.transaction(trx => announceUpdatesOfPitch(context, trx, pitchId));
-  }
+  await processEachIdInTransaction(context, pitchIds, (trx, pitchId) =>
+    announceUpdatesOfPitch(context, trx, pitchId),
+  );
 }
