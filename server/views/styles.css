@@ -171,3 +171,159 @@ input:not([type='checkbox']),
   background: var(--error);
   color: var(--surface);
 }
+strong {
+  font-weight: 600;
+}
+hgroup {
+  display: grid;
+  gap: 4px;
+}
+.card.centered {
+  align-items: center;
+  padding: 24px 16px;
+  text-align: center;
+}
+.overline {
+  color: var(--primary);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+.subtitle {
+  color: var(--text-secondary);
+  font-weight: 400;
+}
+.amount {
+  color: var(--primary);
+  font-size: 1.5rem;
+  line-height: 1.2;
+  font-weight: 700;
+}
+.text {
+  white-space: pre-line;
+}
+.cover {
+  width: calc(100% + 32px);
+  margin: -16px -16px 4px;
+  aspect-ratio: 3/2;
+  object-fit: cover;
+  background: var(--surface-variant);
+}
+.byline {
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
+}
+.avatar,
+.icon {
+  flex: none;
+  width: 2.5em;
+  height: 2.5em;
+  font-size: 16px;
+  background: var(--primary-container);
+  color: var(--primary);
+}
+.avatar {
+  display: grid;
+  place-items: center;
+  border-radius: 24%;
+  font-weight: 700;
+}
+.round,
+.icon {
+  border-radius: 50%;
+}
+.icon {
+  padding: 0.6em;
+  fill: currentColor;
+}
+.centered .avatar,
+.centered .icon {
+  font-size: 34px;
+}
+.tags {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  padding: 0;
+  list-style: none;
+}
+.tags li {
+  padding: 4px 12px;
+  border-radius: 16px;
+  background: var(--surface-variant);
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+.grid {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 16px 12px;
+}
+.grid a {
+  color: inherit;
+  font-weight: 400;
+  line-height: 1.3;
+}
+.grid img {
+  display: block;
+  width: 100%;
+  margin-bottom: 8px;
+  aspect-ratio: 4/3;
+  object-fit: cover;
+  border-radius: 12px;
+  background: var(--primary-container);
+}
+.grid img[src$='.svg'] {
+  padding: 20%;
+  object-fit: contain;
+}
+.grid strong {
+  display: block;
+  margin-top: 2px;
+  color: var(--primary);
+}
+.code {
+  padding: 10px 24px;
+  border: 1.5px dashed;
+  border-radius: 12px;
+  background: var(--warning-container);
+  color: var(--warning);
+  font-size: 1.375rem;
+  letter-spacing: 0.16em;
+  user-select: all;
+}
+progress {
+  display: block;
+  width: 100%;
+  height: 8px;
+  margin: 10px 0 4px;
+  border: 0;
+  border-radius: 4px;
+  overflow: hidden;
+  background: var(--surface-variant);
+}
+::-webkit-progress-bar {
+  background: none;
+}
+::-webkit-progress-value {
+  background: var(--primary);
+}
+::-moz-progress-bar {
+  background: var(--primary);
+}
+footer {
+  position: sticky;
+  bottom: 0;
+  border-top: 1px solid var(--border);
+  background: var(--surface);
+}
+footer .container {
+  padding: 12px 16px;
+}
+.downloads {
+  margin-bottom: -12px;
+  text-align: center;
+}
+.downloads a {
+  display: inline-block;
+  padding: 13px 10px;
+}

@@ -5,18 +5,18 @@ import { fileURLToPath } from 'node:url';
 import view from '@fastify/view';
 import { Eta } from 'eta';
 import fastifyPlugin from 'fastify-plugin';
-import Negotiator from 'negotiator';
-import { translateText } from '../lib/translation.js';
+import { getRequestLanguage, getTranslator } from '../lib/translation.js';
 
-const LANGUAGES = ['en', 'fr'];
-const VIEW_DIRECTORY = fileURLToPath(new URL('../../views', import.meta.url));
+export const VIEW_DIRECTORY = fileURLToPath(
+  new URL('../../views', import.meta.url),
+);
 
 export const PAGE_ROUTE_OPTIONS = {
   config: { isPublic: true },
   schema: { hide: true },
 };
 
-export function readViewFile(fileName) {
+function readViewFile(fileName) {
   return readFileSync(path.join(VIEW_DIRECTORY, fileName), 'utf8');
 }
 
@@ -33,21 +33,16 @@ const CONTENT_SECURITY_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
-/** Returns the supported language that the Accept-Language header prefers. */
-export function getPageLanguage(request) {
-  return new Negotiator(request).language(LANGUAGES) ?? LANGUAGES[0];
-}
-
 /** Renders `template` of server/views. It receives `data`, `language` and the translation function `t`. */
 export function renderPage(reply, template, data) {
-  const language = getPageLanguage(reply.request);
+  const language = getRequestLanguage(reply.request);
   reply.header('content-security-policy', CONTENT_SECURITY_POLICY);
   reply.header('content-language', language);
   reply.header('vary', 'accept-language');
   return reply.viewAsync(template, {
     ...data,
     language,
-    t: (key, values) => translateText(key, { ...values, lng: language }),
+    t: getTranslator(language),
   });
 }
 
