@@ -81,10 +81,6 @@ export function getCurrencyExponent(currency) {
   return CURRENCIES.get(currency).digits;
 }
 
-export function getIsoCurrencyName(currency) {
-  return CURRENCIES.get(currency).currency;
-}
-
 export function getCurrencySymbol(currency) {
   return (
     LEADING_SYMBOLS[currency]?.trim() ?? TRAILING_SYMBOLS[currency] ?? currency

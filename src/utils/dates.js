@@ -1,12 +1,16 @@
 import dayjs from 'dayjs';
+import advancedFormat from 'dayjs/plugin/advancedFormat';
 import i18next from 'i18next';
+
+// Adds the ordinal token `Do`, for the French "1er janvier".
+dayjs.extend(advancedFormat);
 
 export function formatTime(time) {
   return dayjs(time).format('HH:mm');
 }
 
 export function formatLongDate(date) {
-  return dayjs(date).format('D MMMM YYYY');
+  return dayjs(date).format(i18next.t('format.longDate'));
 }
 
 export function formatMonth(date) {

@@ -3,7 +3,6 @@ import {
   formatDecimal,
   formatMoney as formatMoneyInLocale,
   getCurrencyExponent,
-  getIsoCurrencyName,
 } from '@dandali/common/money.js';
 import i18next from 'i18next';
 
@@ -33,11 +32,8 @@ export function formatCoins(coins) {
   return i18next.t('money.coins', { count: coins });
 }
 
-/** `currencyNames` in the locale replaces ISO names that omit the country, such as "Naira". */
 export function getCurrencyName(currency) {
-  return i18next.t(`currencyNames.${currency}`, {
-    defaultValue: getIsoCurrencyName(currency),
-  });
+  return i18next.t(`currencyNames.${currency}`);
 }
 
 /** Returns picker options for `currencies`, sorted by name. */

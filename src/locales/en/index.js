@@ -17,6 +17,7 @@ import square from './square.json';
 import auth from './auth.json';
 import isoCountryNames from 'i18n-iso-countries/langs/en.json';
 import common from './common.json';
+import currencies from './currencies.json';
 import hiring from './hiring.json';
 import jobs from './jobs.json';
 import language from './language.json';
@@ -30,6 +31,7 @@ export const ENGLISH_BUNDLES = [
   auth,
   { isoCountryNames: isoCountryNames.countries },
   common,
+  currencies,
   hiring,
   jobs,
   language,

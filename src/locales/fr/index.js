@@ -1,8 +1,56 @@
 import 'dayjs/locale/fr';
 import isoCountryNames from 'i18n-iso-countries/langs/fr.json';
+import assessments from './assessments.json';
+import auth from './auth.json';
+import bookings from './bookings.json';
+import businesses from './businesses.json';
+import call from './call.json';
+import common from './common.json';
+import content from './content.json';
+import currencies from './currencies.json';
+import finance from './finance.json';
+import hiring from './hiring.json';
+import jobs from './jobs.json';
 import language from './language.json';
+import me from './me.json';
+import mentors from './mentors.json';
+import messages from './messages.json';
+import orders from './orders.json';
+import payments from './payments.json';
+import pitches from './pitches.json';
+import profile from './profile.json';
+import programmes from './programmes.json';
+import rooms from './rooms.json';
+import safety from './safety.json';
+import shop from './shop.json';
+import square from './square.json';
+import wallet from './wallet.json';
 
 export const FRENCH_BUNDLES = [
   { isoCountryNames: isoCountryNames.countries },
+  assessments,
+  auth,
+  bookings,
+  businesses,
+  call,
+  common,
+  content,
+  currencies,
+  finance,
+  hiring,
+  jobs,
   language,
+  me,
+  mentors,
+  messages,
+  orders,
+  payments,
+  pitches,
+  profile,
+  programmes,
+  rooms,
+  safety,
+  shop,
+  square,
+  wallet,
 ];
