@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { COMMUNITY_TAB } from '../screens/Community';
 import { JOBS_TAB } from '../screens/Jobs';
 import { ME_TAB } from '../screens/Me';
 import { SHOP_TAB } from '../screens/Shop';
@@ -7,7 +8,7 @@ import { SQUARE_TAB } from '../screens/Square';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
-const TABS = [SQUARE_TAB, JOBS_TAB, SHOP_TAB, ME_TAB].filter(Boolean);
+const TABS = [SQUARE_TAB, JOBS_TAB, SHOP_TAB, COMMUNITY_TAB, ME_TAB];
 
 function renderTabBar(props) {
   return <TabBar {...props} />;

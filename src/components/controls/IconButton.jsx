@@ -1,11 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS, TOUCH_TARGET } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
+import { CountBadge } from '../content/CountBadge';
 import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
-
-const MAX_BADGE_COUNT = 99;
 
 /** `label` is read by screen readers. `isOutlined` gives the box that sits beside a search field. */
 export function IconButton({
@@ -29,13 +27,7 @@ export function IconButton({
       {...props}
     >
       <Icon name={icon} size={24} color={color} />
-      {badgeCount > 0 ? (
-        <View style={[styles.badge, { backgroundColor: colors.badge }]}>
-          <Text variant="tag" color="onHero" allowFontScaling={false}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
-        </View>
-      ) : null}
+      <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -53,14 +45,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
-  badge: {
-    position: 'absolute',
-    top: 4,
-    right: 3,
-    minWidth: 18,
-    paddingVertical: 1,
-    paddingHorizontal: 4,
-    alignItems: 'center',
-    borderRadius: RADIUS.pill,
-  },
+  badge: { top: 4, right: 3 },
 });

@@ -1,3 +1,4 @@
+import community from './community.json';
 import programmes from './programmes.json';
 import assessments from './assessments.json';
 import businesses from './businesses.json';
@@ -28,6 +29,7 @@ import profile from './profile.json';
 import wallet from './wallet.json';
 
 export const ENGLISH_BUNDLES = [
+  community,
   auth,
   { isoCountryNames: isoCountryNames.countries },
   common,

@@ -11,6 +11,7 @@ import currencies from './currencies.json';
 import finance from './finance.json';
 import hiring from './hiring.json';
 import jobs from './jobs.json';
+import community from './community.json';
 import language from './language.json';
 import me from './me.json';
 import mentors from './mentors.json';
@@ -27,6 +28,7 @@ import square from './square.json';
 import wallet from './wallet.json';
 
 export const FRENCH_BUNDLES = [
+  community,
   { isoCountryNames: isoCountryNames.countries },
   assessments,
   auth,

@@ -9,7 +9,7 @@ import { MENTOR_ROUTES } from '../../utils/routes/mentors';
 import { formatSessionStart } from '../../utils/sessionTimes';
 import { MentorSummary } from './MentorSummary';
 
-function MentorPrice({ mentor }) {
+export function MentorPrice({ mentor }) {
   const { t } = useTranslation();
   if (isFreeSession(mentor)) {
     return (

@@ -58,11 +58,13 @@ function MentorFilters({ filters, onChange }) {
   );
 }
 
-export function MentorsScreen({ navigation }) {
+export function MentorsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const isMentor = useAccount().data?.roles.includes('mentor');
   const search = useSearchText();
-  const [filters, setFilters] = useState({});
+  const [filters, setFilters] = useState({
+    beginnerFriendly: route.params?.beginnerFriendly,
+  });
   const params = { ...filters, q: search.searchQuery };
   const query = useMentors(params);
   const isFiltered = Object.values(params).some(value => value !== undefined);

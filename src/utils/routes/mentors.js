@@ -1,5 +1,5 @@
 export const MENTOR_ROUTES = {
-  list: 'Mentors',
+  list: 'Mentors', // { beginnerFriendly? }
   detail: 'Mentor', // { mentorId }
   setup: 'MentorSetup',
 };

@@ -36,6 +36,7 @@ export function listContents(
     kind,
     period,
     cursor,
+    pageSize,
     q: searchText,
     mine: isOwnOnly,
     going: isGoingOnly,
@@ -53,6 +54,7 @@ export function listContents(
   }
   return fetchPage(query, {
     cursor,
+    pageSize,
     sortColumn: kind === 'event' ? 'contents.startsAt' : 'contents.createdAt',
     idColumn: 'contents.id',
     direction: period === 'upcoming' ? 'asc' : 'desc',

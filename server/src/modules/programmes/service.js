@@ -13,7 +13,7 @@ import { serializeProgramme } from './serializers.js';
 /** Lists open programmes, nearest deadline first. `filters` holds equality conditions on `kind` and `verified`. */
 export function listProgrammes(
   { db, clock },
-  { viewerId, cursor, q: searchText, closingWithinDays, ...filters },
+  { viewerId, cursor, pageSize, q: searchText, closingWithinDays, ...filters },
 ) {
   const currentTime = clock.getCurrentTime();
   const query = selectProgrammesWithViewerState(db, viewerId)
@@ -27,6 +27,7 @@ export function listProgrammes(
   return fetchPage(query, {
     ...DEADLINE_ORDER,
     cursor,
+    pageSize,
     serializeRow: row => serializeProgramme(row, clock),
   });
 }

@@ -50,7 +50,8 @@ function DetailLine({ icon, text }) {
   );
 }
 
-export function EventCard({ event }) {
+/** `isCompact` omits the cover. */
+export function EventCard({ event, isCompact }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -61,7 +62,7 @@ export function EventCard({ event }) {
         navigation.navigate(CONTENT_ROUTES.event, { contentId: event.id })
       }
     >
-      {event.coverUrl ? (
+      {event.coverUrl && !isCompact ? (
         <RemoteImage url={event.coverUrl} variant="feed" style={styles.cover} />
       ) : null}
       <Row gap={12} align="flex-start" style={styles.details}>

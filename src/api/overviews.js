@@ -1,0 +1,38 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useApiQuery } from './hooks';
+
+/**
+ * A tab stays mounted while other screens change the data that it summarizes. Its query is therefore
+ * always stale and subscribed only while `isFocused`: it refetches on focus, and never while covered.
+ */
+function useTabQuery({ isFocused, ...options }) {
+  const queryClient = useQueryClient();
+  const query = useApiQuery({
+    subscribed: isFocused,
+    staleTime: 0,
+    meta: { isPinned: true },
+    ...options,
+  });
+  const { refetch } = query;
+
+  // A write of the screen that just closed, such as a chat's read position, can finish after the focus refetch.
+  useEffect(
+    () =>
+      queryClient.getMutationCache().subscribe(({ action }) => {
+        if (isFocused && action?.type === 'success') {
+          refetch();
+        }
+      }),
+    [queryClient, isFocused, refetch],
+  );
+  return query;
+}
+
+export function useCommunityOverview({ isFocused }) {
+  return useTabQuery({
+    queryKey: ['community'],
+    path: '/community',
+    isFocused,
+  });
+}
