@@ -6,6 +6,7 @@ import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { LOG_SERIALIZERS } from './lib/logging.js';
 import authentication from './plugins/authentication.js';
+import deletedMemberNames from './plugins/deletedMemberNames.js';
 import errorHandling from './plugins/errorHandling.js';
 import openApi from './plugins/openApi.js';
 import pages from './plugins/pages.js';
@@ -68,6 +69,7 @@ export async function buildApp({
   });
 
   await app.register(helmet);
+  await app.register(deletedMemberNames);
   await app.register(etag, { weak: true });
   await app.register(compress, { globalDecompression: false });
   await app.register(errorHandling);

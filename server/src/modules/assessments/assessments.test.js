@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TRACKS } from '@dandali/common/assessments.js';
+import { LANGUAGES } from '@dandali/common/languages.js';
 import {
   buildTestAnswers,
   completeTestAttempt,
   createAssessedUser,
   startTestAttempt,
 } from '@dandali/dev/testing/fixtures/assessments.js';
+import { callApiInLanguage } from '@dandali/dev/testing/fixtures/languages.js';
 import { runPeriodicTasks } from '@dandali/dev/testing/fixtures/server.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
@@ -20,10 +22,10 @@ const app = await createSharedTestApp();
 const { clock } = app.context;
 const START_TIME = '2027-03-01T09:00:00Z';
 
-async function startAttemptForNewUser(track) {
+async function startAttemptForNewUser() {
   clock.setTime(START_TIME);
   const user = await createTestUser(app);
-  const attempt = await startTestAttempt(app, user, track);
+  const attempt = await startTestAttempt(app, user);
   return { user, attempt, url: `/assessment-attempts/${attempt.id}` };
 }
 
@@ -42,40 +44,58 @@ test('offers six tracks in a new database', async () => {
   );
 });
 
-for (const track of TRACKS) {
-  test(`gives each of the 20 ${track} questions four distinct options`, async () => {
-    const { attempt } = await startAttemptForNewUser(track);
-
-    assert.deepEqual(
-      attempt.questions.map(({ options }) => new Set(options).size),
-      Array(20).fill(4),
-    );
-  });
-
-  test(`makes the longest ${track} option correct in under 40% of questions, ties included`, async () => {
-    const { questions } = await app.context
-      .db('assessments')
-      .where({ track })
-      .first();
-
-    const matches = questions.filter(({ correctOption, wrongOptions }) =>
-      wrongOptions.every(option => option.length <= correctOption.length),
-    );
-
-    assert.ok(matches.length < 8, `${matches.length} of 20 questions match`);
-  });
+async function listSourceQuestions(track, language) {
+  const { questions } = await app.context
+    .db('assessments')
+    .where({ track })
+    .first();
+  return questions.map(question => question[language]);
 }
 
-for (const optionIndex of [0, 1, 2, 3]) {
-  test(`scores 25% for always choosing option ${optionIndex}`, async () => {
-    const { user, url } = await startAttemptForNewUser();
+for (const language of LANGUAGES) {
+  for (const track of TRACKS) {
+    test(`gives each of the 20 ${track} questions four distinct options in ${language}`, async () => {
+      const questions = await listSourceQuestions(track, language);
 
-    const response = await user.client.post(`${url}/submit`, {
-      answers: Array(20).fill(optionIndex),
+      assert.deepEqual(
+        questions.map(
+          ({ correctOption, wrongOptions }) =>
+            new Set([correctOption, ...wrongOptions]).size,
+        ),
+        Array(20).fill(4),
+      );
     });
 
-    assert.equal(response.json().score, 25);
-  });
+    test(`makes the longest ${track} option correct in under 40% of questions in ${language}, ties included`, async () => {
+      const questions = await listSourceQuestions(track, language);
+
+      const matches = questions.filter(({ correctOption, wrongOptions }) =>
+        wrongOptions.every(option => option.length <= correctOption.length),
+      );
+
+      assert.ok(matches.length < 8, `${matches.length} of 20 questions match`);
+    });
+  }
+
+  for (const optionIndex of [0, 1, 2, 3]) {
+    test(`scores 25% for always choosing option ${optionIndex} in ${language}`, async () => {
+      const user = await createTestUser(app);
+      const { id } = await callApiInLanguage(app, user, {
+        language,
+        method: 'POST',
+        url: '/assessments/design/attempts',
+      });
+
+      const response = await user.client.post(
+        `/assessment-attempts/${id}/submit`,
+        {
+          answers: Array(20).fill(optionIndex),
+        },
+      );
+
+      assert.equal(response.json().score, 25);
+    });
+  }
 }
 
 test('orders the questions differently in each attempt', async () => {

@@ -22,11 +22,13 @@ function mergeAnswers(savedAnswers, answers = []) {
   );
 }
 
-/** Starts an attempt, or returns the running one. */
-export async function startAttempt({ db, clock }, { userId, track }) {
+/** Starts an attempt with its questions in `language`, or returns the running one. */
+export async function startAttempt({ db, clock }, { userId, track, language }) {
   const takenAt = clock.getCurrentTime();
   const assessment = await db('assessments').where({ track }).first();
-  const { questions, answerKey } = shuffleQuestions(assessment.questions);
+  const { questions, answerKey } = shuffleQuestions(
+    assessment.questions.map(question => question[language]),
+  );
   // The exclusion constraint skips the insert within the retake interval of another attempt.
   await db('assessmentAttempts')
     .insert({

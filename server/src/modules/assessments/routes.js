@@ -2,6 +2,7 @@ import { answersSchema, trackSchema } from '@dandali/common/assessments.js';
 import { z } from 'zod';
 import { createPageSchema } from '../../lib/pagination.js';
 import { idParamsSchema, noContentResponse } from '../../lib/schemas.js';
+import { getRequestLanguage } from '../../lib/translation.js';
 import {
   getAttempt,
   saveAnswers,
@@ -59,6 +60,7 @@ export function registerAssessmentRoutes(app) {
       return startAttempt(context, {
         userId: request.user.id,
         track: request.params.track,
+        language: getRequestLanguage(request),
       });
     },
   );

@@ -2,6 +2,7 @@ import { roomSchema } from '@dandali/common/rooms.js';
 import { z } from 'zod';
 import { createPageSchema } from '../../lib/pagination.js';
 import { idParamsSchema } from '../../lib/schemas.js';
+import { getRequestLanguage } from '../../lib/translation.js';
 import { threadSummaryShape } from '../messaging/serializers.js';
 import {
   createRoom,
@@ -32,19 +33,35 @@ export function registerRoomRoutes(app) {
   app.get(
     '/rooms',
     { schema: { response: { 200: createPageSchema(roomResponseSchema) } } },
-    request => listRooms(context, { viewerId: request.user.id }),
+    request =>
+      listRooms(context, {
+        viewerId: request.user.id,
+        language: getRequestLanguage(request),
+      }),
   );
 
   app.get('/rooms/:id', { schema: roomRouteSchema }, request =>
-    getRoom(context, { viewerId: request.user.id, roomId: request.params.id }),
+    getRoom(context, {
+      viewerId: request.user.id,
+      roomId: request.params.id,
+      language: getRequestLanguage(request),
+    }),
   );
 
   app.put('/rooms/:id/membership', { schema: roomRouteSchema }, request =>
-    joinRoom(context, { userId: request.user.id, roomId: request.params.id }),
+    joinRoom(context, {
+      userId: request.user.id,
+      roomId: request.params.id,
+      language: getRequestLanguage(request),
+    }),
   );
 
   app.delete('/rooms/:id/membership', { schema: roomRouteSchema }, request =>
-    leaveRoom(context, { userId: request.user.id, roomId: request.params.id }),
+    leaveRoom(context, {
+      userId: request.user.id,
+      roomId: request.params.id,
+      language: getRequestLanguage(request),
+    }),
   );
 
   app.post(
@@ -73,6 +90,7 @@ export function registerRoomRoutes(app) {
         staffId: request.user.id,
         roomId: request.params.id,
         values: request.body,
+        language: getRequestLanguage(request),
       }),
   );
 }

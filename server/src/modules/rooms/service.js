@@ -16,8 +16,12 @@ function selectRooms(db, viewerId) {
     });
 }
 
-function serializeRoom(row) {
-  return { ...row, ...serializeThreadSummary(row) };
+function serializeRoom(row, language) {
+  return {
+    ...row,
+    ...row.translations[language],
+    ...serializeThreadSummary(row),
+  };
 }
 
 function throwNameConflict(error) {
@@ -36,42 +40,45 @@ function logRoomChange(context, trx, { action, staffId, roomId, values }) {
 }
 
 /** Lists joined rooms by activity, then the others by size. Only staff add rooms, so one page holds them all. */
-export async function listRooms({ db }, { viewerId }) {
+export async function listRooms({ db }, { viewerId, language }) {
   const rows = await selectRooms(db, viewerId)
     .orderByRaw(
       'CASE WHEN thread_members.user_id IS NOT NULL THEN threads.last_activity_at END DESC NULLS LAST',
     )
     .orderBy('rooms.memberCount', 'desc')
     .orderBy('rooms.id');
-  return { items: rows.map(serializeRoom), nextCursor: null };
+  return {
+    items: rows.map(row => serializeRoom(row, language)),
+    nextCursor: null,
+  };
 }
 
-export async function getRoom({ db }, { viewerId, roomId }) {
+export async function getRoom({ db }, { viewerId, roomId, language }) {
   const row = await selectRooms(db, viewerId).where('rooms.id', roomId).first();
   if (!row) {
     throw new NotFoundError(`Room ${roomId} not found`);
   }
-  return serializeRoom(row);
+  return serializeRoom(row, language);
 }
 
-export async function joinRoom(context, { userId, roomId }) {
+export async function joinRoom(context, { userId, roomId, language }) {
   await getRoom(context, { viewerId: userId, roomId });
   await context.db.transaction(async trx => {
     if (await addThreadMember(trx, { threadId: roomId, userId })) {
       await trx('rooms').where({ id: roomId }).increment('memberCount');
     }
   });
-  return getRoom(context, { viewerId: userId, roomId });
+  return getRoom(context, { viewerId: userId, roomId, language });
 }
 
-export async function leaveRoom(context, { userId, roomId }) {
+export async function leaveRoom(context, { userId, roomId, language }) {
   await getRoom(context, { viewerId: userId, roomId });
   await context.db.transaction(async trx => {
     if (await removeThreadMember(context, trx, { threadId: roomId, userId })) {
       await trx('rooms').where({ id: roomId }).decrement('memberCount');
     }
   });
-  return getRoom(context, { viewerId: userId, roomId });
+  return getRoom(context, { viewerId: userId, roomId, language });
 }
 
 export async function createRoom(context, { staffId, values }) {
@@ -91,11 +98,20 @@ export async function createRoom(context, { staffId, values }) {
   return getRoom(context, { viewerId: staffId, roomId });
 }
 
-export async function updateRoom(context, { staffId, roomId, values }) {
-  await getRoom(context, { viewerId: staffId, roomId });
+/** A changed name or topic replaces the text of every language, so that no translation is left stale. */
+export async function updateRoom(
+  context,
+  { staffId, roomId, values, language },
+) {
+  const room = await getRoom(context, { viewerId: staffId, roomId, language });
+  const isTextChanged =
+    values.name !== room.name || values.topic !== room.topic;
+  const changes = isTextChanged
+    ? { ...values, translations: {} }
+    : { icon: values.icon };
   await context.db
     .transaction(async trx => {
-      await trx('rooms').where({ id: roomId }).update(values);
+      await trx('rooms').where({ id: roomId }).update(changes);
       await logRoomChange(context, trx, {
         action: 'room_updated',
         staffId,
@@ -104,5 +120,5 @@ export async function updateRoom(context, { staffId, roomId, values }) {
       });
     })
     .catch(throwNameConflict);
-  return getRoom(context, { viewerId: staffId, roomId });
+  return getRoom(context, { viewerId: staffId, roomId, language });
 }
