@@ -26,8 +26,8 @@ export class UnauthorizedError extends ApiError {
 }
 
 export class ForbiddenError extends ApiError {
-  constructor(code, message) {
-    super(403, code, message);
+  constructor(code, message, details) {
+    super(403, code, message, details);
   }
 }
 

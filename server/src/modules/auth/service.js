@@ -11,6 +11,7 @@ import {
   generateReferralCode,
   resolveReferrerId,
 } from '../referrals/service.js';
+import { findLatestStaffAction } from '../users/staff.js';
 import { createSession } from './sessions.js';
 import { consumeSignInCode, createSignInCode } from './signInCodes.js';
 
@@ -91,9 +92,14 @@ export async function signInUser(
     email ? { email } : { phone },
   );
   if (user.suspendedAt) {
+    const suspension = await findLatestStaffAction(trx, {
+      action: 'member_suspended',
+      targetId: user.id,
+    });
     throw new ForbiddenError(
       'ACCOUNT_SUSPENDED',
       `User ${user.id} is suspended`,
+      { note: suspension?.reason },
     );
   }
   const isProfileComplete = user.profileCompletedAt !== null;

@@ -9,6 +9,8 @@ export default async function registerBusinessesModule(app) {
     authorColumn: 'ownerId',
     titleColumn: 'name',
     textColumn: 'description',
+    detailColumns: ['city', 'openingHours'],
+    imageColumn: 'logoId',
     canView: (db, { row }) => row.published,
   });
 }

@@ -91,6 +91,15 @@ export async function notifyEventCancellation(context, trx, event) {
   }
 }
 
+/** The `onStatusChange` hook of the report target. Hiding or restoring an event only refreshes reminders. */
+export async function notifyEventModeration(context, trx, content) {
+  if (content.kind !== 'event' || hasEventEnded(context.clock, content)) {
+    return;
+  }
+  const types = content.moderationStatus === 'removed' ? ['event_removed'] : [];
+  await notifyAttendees(context, trx, { event: content, types });
+}
+
 /** The reminder source for the events that `userId` hosts or attends. */
 export async function listEventReminders({ db, clock }, { userId, limit }) {
   const hostedEventIds = db('contents')

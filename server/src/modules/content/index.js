@@ -1,7 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import { deleteUnusedAudio } from './audio.js';
 import { registerAudioRoutes } from './audioRoutes.js';
-import { listEventReminders } from './events.js';
+import { listEventReminders, notifyEventModeration } from './events.js';
 import { registerContentRoutes } from './routes.js';
 
 export default async function registerContentModule(app) {
@@ -13,6 +13,12 @@ export default async function registerContentModule(app) {
     authorColumn: 'authorId',
     titleColumn: 'title',
     textColumn: 'plainText',
+    kindColumn: 'kind',
+    detailColumns: ['location', 'onlineUrl'],
+    imageColumn: 'coverId',
+    audioColumn: 'audioId',
+    getHtml: row => (row.kind === 'article' ? row.body : null),
+    onStatusChange: notifyEventModeration,
   });
   app.context.reminderSources.set('event_reminder', listEventReminders);
   app.periodicTasks.push(deleteUnusedAudio);

@@ -89,6 +89,7 @@ export function resolveDispute(
       actorId: staffId,
       action: `dispute_${outcome}`,
       targetId: purchaseId,
+      memberId: purchase.payeeId,
       reason: note,
     });
     for (const userId of partyIds) {

@@ -1,3 +1,4 @@
+import { USD_RATE_MICROS } from '@dandali/common/exchange.js';
 import { addMilliseconds, DAY_MS } from '../../lib/time.js';
 import { notifyStaff } from '../notifications/staff.js';
 import { saveExchangeRates } from '../payments/rates.js';
@@ -32,6 +33,14 @@ export async function listExchangeRates(context) {
   };
 }
 
+/** "1 USD = 1550 → 1600 NGN". Staff read the log in any language, so the text has no words. */
+function formatRateChange(currency, ratesMicros) {
+  const rates = ratesMicros
+    .filter(Boolean)
+    .map(rateMicros => rateMicros / USD_RATE_MICROS);
+  return `1 USD = ${rates.join(' → ')} ${currency}`;
+}
+
 export function updateExchangeRate(context, { staffId, currency, rateMicros }) {
   return context.db.transaction(async trx => {
     const previousRate = await trx('exchangeRates').where({ currency }).first();
@@ -40,7 +49,10 @@ export function updateExchangeRate(context, { staffId, currency, rateMicros }) {
       actorId: staffId,
       action: 'exchange_rate_updated',
       targetId: currency,
-      reason: `rateMicros from ${previousRate?.rateMicros ?? 'none'} to ${rateMicros}`,
+      reason: formatRateChange(currency, [
+        previousRate?.rateMicros,
+        rateMicros,
+      ]),
     });
   });
 }

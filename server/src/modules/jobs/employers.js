@@ -2,6 +2,7 @@ import { insertIdempotently } from '../../lib/database.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { resolveOwnMediaId } from '../media/service.js';
 import { getImageUrl } from '../media/urls.js';
+import { findUser } from '../users/queries.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import {
   buildJobSearchVector,
@@ -31,6 +32,25 @@ export async function getCompany({ db }, { userId }) {
   return { name: companyName, logoUrl: getImageUrl(logoId) };
 }
 
+async function reindexJobs(trx, company) {
+  const jobs = await trx('jobs')
+    .where({ employerId: company.userId })
+    .select('id', 'title', 'skills', 'description');
+  for (const job of jobs) {
+    await trx('jobs')
+      .where({ id: job.id })
+      .update({ searchVector: buildJobSearchVector(job, company) });
+  }
+}
+
+async function saveCompany(trx, userId, changes) {
+  const [company] = await trx('employerProfiles')
+    .where({ userId })
+    .update(changes)
+    .returning('*');
+  await reindexJobs(trx, company);
+}
+
 export async function updateCompany(context, { userId, name, logoUrl }) {
   await context.db.transaction(async trx => {
     const logoId = await resolveOwnMediaId(trx, {
@@ -38,19 +58,27 @@ export async function updateCompany(context, { userId, name, logoUrl }) {
       kind: 'image',
       url: logoUrl,
     });
-    await trx('employerProfiles')
-      .where({ userId })
-      .update({ companyName: name, logoId });
-    const jobs = await trx('jobs')
-      .where({ employerId: userId })
-      .select('id', 'title', 'skills', 'description');
-    for (const job of jobs) {
-      await trx('jobs')
-        .where({ id: job.id })
-        .update({ searchVector: buildJobSearchVector(job, name) });
-    }
+    await saveCompany(trx, userId, {
+      companyName: name,
+      logoId,
+      moderationStatus: buildEditedModerationStatus(trx),
+    });
   });
   return getCompany(context, { userId });
+}
+
+/** The `onStatusChange` hook of the report target. An employer has one company, so a removal resets it. */
+export async function applyCompanyModeration(context, trx, company) {
+  if (company.moderationStatus !== 'removed') {
+    await reindexJobs(trx, company);
+    return;
+  }
+  const employer = await findUser(trx, company.userId);
+  await saveCompany(trx, employer.id, {
+    companyName: employer.deletedAt ? '' : employer.name,
+    logoId: null,
+    moderationStatus: 'visible',
+  });
 }
 
 export async function listOwnJobs(context, { userId, cursor }) {
@@ -73,14 +101,14 @@ export async function listOwnJobs(context, { userId, cursor }) {
 
 export async function createJob(context, { userId, values }) {
   const { row: job } = await context.db.transaction(async trx => {
-    const { companyName } = await lockEmployerProfile(trx, userId);
+    const company = await lockEmployerProfile(trx, userId);
     return insertIdempotently(trx, {
       table: 'jobs',
       ownerColumn: 'employerId',
       values: {
         ...values,
         employerId: userId,
-        searchVector: buildJobSearchVector(values, companyName),
+        searchVector: buildJobSearchVector(values, company),
         createdAt: context.clock.getCurrentTime(),
       },
     });
@@ -90,7 +118,7 @@ export async function createJob(context, { userId, values }) {
 
 export async function updateJob(context, { userId, jobId, changes }) {
   await context.db.transaction(async trx => {
-    const { companyName } = await lockEmployerProfile(trx, userId);
+    const company = await lockEmployerProfile(trx, userId);
     const job = await fetchJob(
       selectVisibleJobs(trx, userId)
         .select('jobs.description')
@@ -101,7 +129,7 @@ export async function updateJob(context, { userId, jobId, changes }) {
       .where({ id: jobId })
       .update({
         ...changes,
-        searchVector: buildJobSearchVector({ ...job, ...changes }, companyName),
+        searchVector: buildJobSearchVector({ ...job, ...changes }, company),
         moderationStatus: buildEditedModerationStatus(trx),
       });
   });

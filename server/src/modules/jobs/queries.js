@@ -5,18 +5,28 @@ import { applyVisibilityFilter } from '../visibility/filter.js';
 
 export const JOB_ORDER = { sortColumn: 'jobs.createdAt', idColumn: 'jobs.id' };
 
+// While reports hide a company, its jobs show the employer's own name and no logo.
+const COMPANY_NAME_SQL = `CASE WHEN employer_profiles.moderation_status = 'hidden'
+  THEN employer.name ELSE employer_profiles.company_name END`;
+const COMPANY_LOGO_SQL = `CASE WHEN employer_profiles.moderation_status <> 'hidden'
+  THEN employer_profiles.logo_id END`;
+
 export function buildJobSearchVector(
   { title, skills, description },
-  companyName,
+  { companyName, moderationStatus },
 ) {
-  return buildSearchVector([title, companyName, ...skills, description]);
+  const visibleName = moderationStatus === 'hidden' ? '' : companyName;
+  return buildSearchVector([title, visibleName, ...skills, description]);
 }
 
 /** Selects the input of `serializeCompany`. `query` must include the jobs table. */
 export function joinCompany(query) {
   query
     .join('employerProfiles', 'employerProfiles.userId', 'jobs.employerId')
-    .select('employerProfiles.companyName', 'employerProfiles.logoId')
+    .select({
+      companyName: query.client.raw(COMPANY_NAME_SQL),
+      logoId: query.client.raw(COMPANY_LOGO_SQL),
+    })
     .modify(joinAuthor, 'jobs.employerId', 'employer');
 }
 

@@ -1,4 +1,7 @@
-import { refundOrdersIfRemoved } from '../orders/listingRemoval.js';
+import {
+  lockSellerListings,
+  refundOrdersIfRemoved,
+} from '../orders/listingRemoval.js';
 import { registerListingRoutes } from './routes.js';
 import { refreshListingSortPrices } from './sortPrices.js';
 
@@ -10,6 +13,9 @@ export default async function registerListingsModule(app) {
     authorColumn: 'sellerId',
     titleColumn: 'title',
     textColumn: 'description',
+    detailColumns: ['city'],
+    imageColumn: 'imageIds',
+    lockRelatedRows: lockSellerListings,
     onStatusChange: refundOrdersIfRemoved,
   });
 }

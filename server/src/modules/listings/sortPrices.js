@@ -25,11 +25,13 @@ export async function refreshListingSortPrices(context) {
       continue;
     }
     // Matching the price and currency skips a listing that was edited after the SELECT.
+    // Waiting for a locked row could deadlock with `lockListings`, so such a row is left to the next run.
     await db.raw(
       `UPDATE listings SET sort_price = batch.sort_price, sort_rate_micros = :rateMicros
        FROM unnest(CAST(:ids AS uuid[]), CAST(:prices AS bigint[]), CAST(:sortPrices AS bigint[]))
          AS batch (id, price_minor, sort_price)
-       WHERE listings.id = batch.id AND listings.price_minor = batch.price_minor AND listings.currency = :currency`,
+       WHERE listings.id = batch.id AND listings.price_minor = batch.price_minor AND listings.currency = :currency
+         AND listings.id IN (SELECT id FROM listings WHERE id = ANY(CAST(:ids AS uuid[])) FOR NO KEY UPDATE SKIP LOCKED)`,
       {
         rateMicros,
         currency,

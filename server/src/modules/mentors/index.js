@@ -15,6 +15,7 @@ export default async function registerMentorsModule(app) {
     table: 'mentorProfiles',
     authorColumn: 'id',
     textColumn: 'about',
+    detailColumns: ['topics'],
     onStatusChange: handleModerationChange,
   });
 }

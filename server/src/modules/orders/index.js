@@ -18,6 +18,13 @@ export default async function registerOrdersModule(app) {
     completeShippedOrders,
   );
   app.context.directThreadReasons.set('order', getOrderCounterpartyId);
+  app.context.reportTargets.set('trackingNote', {
+    table: 'orders',
+    authorColumn: 'sellerId',
+    textColumn: 'trackingNote',
+    canView: (db, { viewerId, row }) =>
+      row.buyerId === viewerId && row.trackingNote !== '',
+  });
   app.context.purchaseTypes.set('order', {
     lockTarget: lockOrder,
     confirm: confirmOrder,

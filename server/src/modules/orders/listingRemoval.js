@@ -1,9 +1,21 @@
 import { fetchColumnValues } from '../../lib/database.js';
+import { lockListings } from '../listings/stock.js';
 import { lockPurchase } from '../payments/queries.js';
 import { voidOrder } from './lifecycle.js';
 import { lockOrder } from './queries.js';
 
 const OPEN_PURCHASE_STATUSES = ['unpaid', 'paid'];
+
+/**
+ * The orders of a listing can hold any other listing of its seller. Locking all of them first, in the id order
+ * that `lockOrder` uses, keeps a removal from deadlocking with a payment or cancellation of such an order.
+ */
+export async function lockSellerListings(trx, { authorId }) {
+  await lockListings(
+    trx,
+    trx('listings').select('id').where({ sellerId: authorId }),
+  );
+}
 
 /** Once staff have removed `listing`, voids each of its orders for which the seller has not been paid. */
 export async function refundOrdersIfRemoved(context, trx, listing) {

@@ -67,6 +67,7 @@ export function serializeOrder(row, role) {
   const order = {
     ...row,
     role,
+    trackingNote: row.moderationStatus === 'removed' ? '' : row.trackingNote,
     items: row.items.map(item => ({
       ...item,
       imageUrl: getImageUrl(item.imageId),

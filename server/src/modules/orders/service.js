@@ -133,7 +133,11 @@ export async function shipOrder(context, { userId, orderId, trackingNote }) {
   await context.db.transaction(async trx => {
     const order = await lockOrder(trx, orderId);
     if (order.status === 'shipped') {
-      await trx('orders').where({ id: orderId }).update({ trackingNote });
+      // A different note is not covered by the staff decision on the previous one.
+      await trx('orders')
+        .where({ id: orderId })
+        .whereNot({ trackingNote })
+        .update({ trackingNote, moderationStatus: 'visible' });
     } else {
       await markOrderShipped(context, trx, order, trackingNote);
     }

@@ -31,6 +31,7 @@ export default async function registerPitchesModule(app) {
     authorColumn: 'founderId',
     titleColumn: 'title',
     textColumn: 'summary',
+    imageColumn: 'coverId',
     canView: (db, { row }) => row.status !== 'draft',
     onStatusChange: closePitchIfRemoved,
   });

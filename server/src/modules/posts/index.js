@@ -7,6 +7,10 @@ export default async function registerPostsModule(app) {
   registerCommentRoutes(app);
   registerFeedEvents(app);
   const columns = { authorColumn: 'authorId', textColumn: 'body' };
-  app.context.reportTargets.set('post', { table: 'posts', ...columns });
+  app.context.reportTargets.set('post', {
+    table: 'posts',
+    imageColumn: 'imageIds',
+    ...columns,
+  });
   app.context.reportTargets.set('comment', { table: 'comments', ...columns });
 }

@@ -11,5 +11,12 @@ export default async function registerProgrammesModule(app) {
     authorColumn: 'providerId',
     titleColumn: 'title',
     textColumn: 'eligibility',
+    detailColumns: [
+      'organisationName',
+      'award',
+      'description',
+      'requiredDocuments',
+    ],
+    imageColumn: 'logoId',
   });
 }

@@ -10,7 +10,7 @@ import {
   programmeSummarySchema,
 } from './serializers.js';
 import { getProgramme, listProgrammes } from './service.js';
-import { verifyProgramme } from './verification.js';
+import { decideVerification, listVerificationQueue } from './verification.js';
 
 const programmeQuerySchema = pageQuerySchema
   .extend({
@@ -22,6 +22,7 @@ const programmeQuerySchema = pageQuerySchema
   .partial();
 
 const verificationSchema = z.object({
+  verified: z.boolean().default(true),
   revision: z.int(),
   reason: createTextSchema({ min: 1, max: 500 }),
 });
@@ -64,10 +65,9 @@ export function registerProgrammeRoutes(app) {
       },
     },
     request =>
-      listProgrammes(context, {
-        viewerId: request.user.id,
+      listVerificationQueue(context, {
+        staffId: request.user.id,
         cursor: request.query.cursor,
-        verified: false,
       }),
   );
 
@@ -78,7 +78,7 @@ export function registerProgrammeRoutes(app) {
       schema: { ...detailRouteSchema, body: verificationSchema },
     },
     request =>
-      verifyProgramme(context, {
+      decideVerification(context, {
         staffId: request.user.id,
         programmeId: request.params.id,
         ...request.body,

@@ -1,10 +1,38 @@
+import { getUtcDate } from '@dandali/common/deadlines.js';
+import { countRows } from '../../lib/database.js';
 import { ConflictError } from '../../lib/errors.js';
+import { fetchPage } from '../../lib/pagination.js';
 import { sendNotification } from '../notifications/service.js';
 import { assertNoConflictOfInterest, logStaffAction } from '../users/staff.js';
-import { fetchProgramme, selectVisibleProgrammes } from './queries.js';
+import {
+  DEADLINE_ORDER,
+  fetchProgramme,
+  selectVisibleProgrammes,
+} from './queries.js';
+import { serializeProgramme } from './serializers.js';
 import { getProgramme } from './service.js';
 
-function assertCanVerify(programme, { staffId, revision }) {
+function selectVerificationQueue({ db, clock }, staffId) {
+  return selectVisibleProgrammes(db, staffId)
+    .where({ verified: false })
+    .whereRaw('declined_revision IS DISTINCT FROM revision')
+    .where('deadline', '>=', getUtcDate(clock.getCurrentTime()));
+}
+
+export function countVerificationQueue(context, { staffId }) {
+  return countRows(selectVerificationQueue(context, staffId).clearSelect());
+}
+
+/** Lists the open programmes whose current revision staff have not decided, nearest deadline first. */
+export function listVerificationQueue(context, { staffId, cursor }) {
+  return fetchPage(selectVerificationQueue(context, staffId), {
+    ...DEADLINE_ORDER,
+    cursor,
+    serializeRow: row => serializeProgramme(row, context.clock),
+  });
+}
+
+function assertCanDecide(programme, { staffId, revision }) {
   assertNoConflictOfInterest(staffId, [programme.providerId]);
   if (programme.revision !== revision) {
     throw new ConflictError(
@@ -14,33 +42,42 @@ function assertCanVerify(programme, { staffId, revision }) {
   }
 }
 
-/** `revision` is the one that the moderator read, so an edit made since then cannot receive the mark. */
-export async function verifyProgramme(
+/**
+ * Gives or declines the verified mark. A repeat changes nothing.
+ * `revision` is the one that the moderator read, so an edit made since then cannot receive the mark.
+ */
+export async function decideVerification(
   context,
-  { staffId, programmeId, revision, reason },
+  { staffId, programmeId, verified, revision, reason },
 ) {
+  const changes = { verified, declinedRevision: verified ? null : revision };
+  const action = verified ? 'programme_verified' : 'verification_declined';
   await context.db.transaction(async trx => {
     const programme = await fetchProgramme(
-      selectVisibleProgrammes(trx, staffId).forNoKeyUpdate('programmes'),
+      selectVisibleProgrammes(trx, staffId)
+        .select('programmes.declinedRevision')
+        .forNoKeyUpdate('programmes'),
       programmeId,
     );
-    assertCanVerify(programme, { staffId, revision });
-    if (programme.verified) {
+    assertCanDecide(programme, { staffId, revision });
+    if (
+      verified ? programme.verified : programme.declinedRevision === revision
+    ) {
       return;
     }
-    await trx('programmes')
-      .where({ id: programmeId })
-      .update({ verified: true });
+    await trx('programmes').where({ id: programmeId }).update(changes);
     await logStaffAction(context, trx, {
       actorId: staffId,
-      action: 'programme_verified',
+      action,
       targetId: programmeId,
+      memberId: programme.providerId,
       reason,
     });
+    const params = { programmeId, programmeTitle: programme.title };
     await sendNotification(context, trx, {
       userId: programme.providerId,
-      type: 'programme_verified',
-      params: { programmeId, programmeTitle: programme.title },
+      type: action,
+      params: verified ? params : { ...params, note: reason },
     });
   });
   return getProgramme(context, { viewerId: staffId, programmeId });

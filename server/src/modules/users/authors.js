@@ -12,13 +12,18 @@ export const authorSchema = z.object({
   isDeleted: z.boolean(),
 });
 
-/** Joins the user that `column` references and selects `row[alias]`, the input of `serializeAuthor`. */
+/**
+ * Joins the user that `column` references and selects `row[alias]`, the input of `serializeAuthor`.
+ * A profile that reports have hidden yields no headline or avatar.
+ */
 export function joinAuthor(query, column, alias = 'author') {
   query.leftJoin({ [alias]: 'users' }, `${alias}.id`, column).select(
     query.client.raw(
       `json_build_object(
-        'id', :alias:.id, 'name', :alias:.name, 'headline', :alias:.headline, 'country', :alias:.country,
-        'avatarId', :alias:.avatar_id, 'isDeleted', :alias:.deleted_at IS NOT NULL
+        'id', :alias:.id, 'name', :alias:.name, 'country', :alias:.country,
+        'headline', CASE WHEN :alias:.moderation_status <> 'hidden' THEN :alias:.headline ELSE '' END,
+        'avatarId', CASE WHEN :alias:.moderation_status <> 'hidden' THEN :alias:.avatar_id END,
+        'isDeleted', :alias:.deleted_at IS NOT NULL
       ) AS :alias:`,
       { alias },
     ),

@@ -13,19 +13,25 @@ export function revokeStaffRole(db, userId) {
     .update({ roles: db.raw('array_remove(roles, ?)', [STAFF_ROLE]) });
 }
 
-/** Appends to the audit log, in the transaction of the action itself. */
+/** Appends to the audit log, in the transaction of the action itself. `memberId` is the member whom it concerns. */
 export async function logStaffAction(
   { clock },
   trx,
-  { actorId, action, targetId, reason },
+  { actorId, action, targetType, targetId, memberId, reason },
 ) {
   await trx('staffActions').insert({
     actorId,
     action,
+    targetType,
     targetId,
+    memberId,
     reason,
     createdAt: clock.getCurrentTime(),
   });
+}
+
+export function findLatestStaffAction(db, conditions) {
+  return db('staffActions').where(conditions).orderBy('id', 'desc').first();
 }
 
 export function assertNoConflictOfInterest(staffId, involvedUserIds) {

@@ -3,21 +3,21 @@ import {
   BusinessRuleError,
   NotFoundError,
   RateLimitError,
-  ValidationError,
 } from '../../lib/errors.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
 import { sendNotification } from '../notifications/service.js';
+import { notifyStaff } from '../notifications/staff.js';
+import { findLatestStaffAction } from '../users/staff.js';
 import { applyVisibilityFilter } from './filter.js';
+import {
+  findTargetRow,
+  getReportTarget,
+  serializeReportedContent,
+  updateModerationStatus,
+} from './targets.js';
 
 const HIDING_REPORT_COUNT = 3;
 const MAX_DAILY_REPORT_COUNT = 20;
-
-function getReportTarget({ reportTargets }, targetType) {
-  if (!reportTargets.has(targetType)) {
-    throw new ValidationError([{ path: 'targetType', code: 'INVALID_FORMAT' }]);
-  }
-  return { type: targetType, idColumn: 'id', ...reportTargets.get(targetType) };
-}
 
 // An advisory lock: locking users rows would deadlock two members who report each other's profiles.
 function lockReporter(trx, reporterId) {
@@ -43,12 +43,10 @@ async function assertReportQuota({ clock }, trx, reporterId) {
 
 // The row lock makes concurrent reporters count each other's reports.
 async function lockVisibleRow(trx, { target, targetId, viewerId }) {
-  const { table, idColumn, authorColumn, canView = () => true } = target;
-  const row = await trx(table)
-    .where(idColumn, targetId)
+  const { table, authorColumn, canView = () => true } = target;
+  const row = await findTargetRow(trx, target, targetId)
     .modify(applyVisibilityFilter, { viewerId, table, authorColumn })
-    .forNoKeyUpdate()
-    .first();
+    .forNoKeyUpdate();
   if (!row || !(await canView(trx, { viewerId, row }))) {
     throw new NotFoundError(
       `Report target ${target.type} ${targetId} not found for viewerId ${viewerId}`,
@@ -57,14 +55,14 @@ async function lockVisibleRow(trx, { target, targetId, viewerId }) {
   return row;
 }
 
-async function hideRow(context, trx, { target, targetId }) {
-  const [row] = await trx(target.table)
-    .where(target.idColumn, targetId)
-    .update({ moderationStatus: 'hidden' })
-    .returning('*');
-  await target.onStatusChange?.(context, trx, row);
+async function hideRow(context, trx, { target, targetId, authorId }) {
+  await updateModerationStatus(context, trx, {
+    target,
+    targetId,
+    moderationStatus: 'hidden',
+  });
   await sendNotification(context, trx, {
-    userId: row[target.authorColumn],
+    userId: authorId,
     type: 'content_hidden',
     params: { targetType: target.type, targetId },
   });
@@ -114,29 +112,36 @@ export async function createReport(
     const shouldHide =
       row.moderationStatus === 'visible' && reportCount >= HIDING_REPORT_COUNT;
     if (shouldHide) {
-      await hideRow(context, trx, { target, targetId });
+      await hideRow(context, trx, { target, targetId, authorId });
+    }
+    if (reportCount === 1) {
+      await notifyStaff(context, trx, { type: 'report_queued' });
     }
     return { ...report, hasHiddenTarget: shouldHide };
   });
 }
 
-/** Returns the text and `moderationStatus` of an item to its author. */
+/** Returns an item to its author, with its `moderationStatus` and the `note` of the decision on it. */
 export async function getOwnContent(context, { userId, targetType, targetId }) {
-  const { table, idColumn, authorColumn, titleColumn, textColumn } =
-    getReportTarget(context, targetType);
-  const row = await context
-    .db(table)
-    .where({ [idColumn]: targetId, [authorColumn]: userId })
-    .first();
-  if (!row) {
+  const { db } = context;
+  const target = getReportTarget(context, targetType);
+  const row = await findTargetRow(db, target, targetId);
+  if (row?.[target.authorColumn] !== userId) {
     throw new NotFoundError(
       `Content ${targetType} ${targetId} not found for userId ${userId}`,
     );
   }
+  const content = serializeReportedContent(target, row);
+  const decision = await findLatestStaffAction(db, { targetType, targetId });
+  if (!decision || row.moderationStatus === 'hidden') {
+    return { ...content, note: null };
+  }
+  // A removed profile or company is reset to 'visible', so the log is the only record of its removal.
+  const isRemoved = decision.action === 'content_removed';
   return {
-    title: row[titleColumn] ?? '',
-    text: row[textColumn] ?? '',
-    moderationStatus: row.moderationStatus,
+    ...content,
+    moderationStatus: isRemoved ? 'removed' : row.moderationStatus,
+    note: decision.reason,
   };
 }
 

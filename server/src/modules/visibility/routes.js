@@ -1,14 +1,11 @@
 import { reportSchema } from '@dandali/common/reports.js';
-import { idSchema } from '@dandali/common/schemas.js';
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { idParamsSchema } from '../../lib/schemas.js';
 import { authorSchema } from '../users/authors.js';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks.js';
-import { moderationStatusSchema } from './filter.js';
 import { createReport, getOwnContent } from './reports.js';
-
-const targetSchema = z.object({ targetType: z.string(), targetId: idSchema });
+import { reportedContentSchema, targetKeySchema } from './targets.js';
 
 const reportResponseSchema = z.object({
   id: z.string(),
@@ -16,11 +13,9 @@ const reportResponseSchema = z.object({
   hasHiddenTarget: z.boolean(),
 });
 
-const ownContentSchema = z.object({
-  title: z.string(),
-  text: z.string(),
-  moderationStatus: moderationStatusSchema,
-});
+const ownContentSchema = reportedContentSchema
+  .pick({ title: true, text: true, images: true, moderationStatus: true })
+  .extend({ note: z.string().nullable() });
 
 const blockRouteSchema = {
   params: idParamsSchema,
@@ -32,7 +27,7 @@ export function registerReportRoutes(app) {
     '/reports',
     {
       schema: {
-        body: reportSchema.extend(targetSchema.shape),
+        body: reportSchema.extend(targetKeySchema.shape),
         response: { 201: reportResponseSchema },
       },
     },
@@ -47,7 +42,9 @@ export function registerReportRoutes(app) {
 
   app.get(
     '/me/moderation/:targetType/:targetId',
-    { schema: { params: targetSchema, response: { 200: ownContentSchema } } },
+    {
+      schema: { params: targetKeySchema, response: { 200: ownContentSchema } },
+    },
     request =>
       getOwnContent(app.context, {
         userId: request.user.id,

@@ -43,6 +43,7 @@ export function decideWithdrawal(
       actorId: staffId,
       action: `withdrawal_${status}`,
       targetId: withdrawalId,
+      memberId: userId,
       reason: note ?? 'Coin sources and flags reviewed',
     });
     await sendNotification(context, trx, {

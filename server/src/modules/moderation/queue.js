@@ -1,0 +1,69 @@
+import { fetchPage } from '../../lib/pagination.js';
+import { joinAuthor, serializeAuthor } from '../users/authors.js';
+import {
+  getReportTarget,
+  serializeReportedContent,
+} from '../visibility/targets.js';
+import { selectCaseReports, selectOpenCases } from './queries.js';
+import { getModerationSummary } from './summary.js';
+
+const EXCERPT_LENGTH = 200;
+
+function serializePreview(target, row) {
+  const { text, images, ...content } = serializeReportedContent(target, row);
+  return {
+    ...content,
+    excerpt: Array.from(text).slice(0, EXCERPT_LENGTH).join(''),
+    imageUrl: images[0] ?? null,
+  };
+}
+
+/** Returns a map from case id to preview. It runs one query for each target type among `cases`. */
+async function fetchPreviews(context, cases) {
+  const previews = new Map();
+  for (const type of new Set(cases.map(item => item.targetType))) {
+    const target = getReportTarget(context, type);
+    const typeCases = cases.filter(item => item.targetType === type);
+    const rows = await context.db(target.table).whereIn(
+      target.idColumn,
+      typeCases.map(item => item.targetId),
+    );
+    for (const { id, targetId } of typeCases) {
+      const targetRow = rows.find(row => row[target.idColumn] === targetId);
+      previews.set(id, targetRow ? serializePreview(target, targetRow) : null);
+    }
+  }
+  return previews;
+}
+
+/** Lists the targets that have open reports, longest waiting first. */
+export async function listOpenCases(context, { staffId, cursor }) {
+  const { db } = context;
+  const query = selectOpenCases(db, staffId)
+    .select('reports.id', 'targetType', 'targetId', 'reports.createdAt', {
+      reportCount: selectCaseReports(db).count(),
+      reasons: selectCaseReports(db).select(
+        db.raw('array_agg(DISTINCT case_reports.reason)'),
+      ),
+    })
+    .modify(joinAuthor, 'reports.authorId');
+  const [page, counts] = await Promise.all([
+    fetchPage(query, {
+      cursor,
+      sortColumn: 'reports.createdAt',
+      idColumn: 'reports.id',
+      direction: 'asc',
+      serializeRow: row => ({ ...row, author: serializeAuthor(row.author) }),
+    }),
+    getModerationSummary(context, { staffId }),
+  ]);
+  const previews = await fetchPreviews(context, page.items);
+  return {
+    ...page,
+    counts,
+    items: page.items.map(item => ({
+      ...item,
+      preview: previews.get(item.id),
+    })),
+  };
+}

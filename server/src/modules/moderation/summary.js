@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { countRows } from '../../lib/database.js';
+import { countVerificationQueue } from '../programmes/verification.js';
+import { selectOpenCases } from './queries.js';
+
+export const moderationSummarySchema = z.object({
+  reportCount: z.int(),
+  programmeCount: z.int(),
+});
+
+/** Counts the reported items and the programmes that wait for the moderator `staffId`. */
+export async function getModerationSummary(context, { staffId }) {
+  const [reportCount, programmeCount] = await Promise.all([
+    countRows(selectOpenCases(context.db, staffId)),
+    countVerificationQueue(context, { staffId }),
+  ]);
+  return { reportCount, programmeCount };
+}

@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  createTestProgramme,
+  verifyTestProgramme,
+} from '@dandali/dev/testing/fixtures/programmes.js';
+import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
+import {
+  createSharedTestApp,
+  getItemIds,
+} from '@dandali/dev/testing/serverTest.js';
+
+const app = await createSharedTestApp();
+const moderator = await createTestModerator(app);
+
+function declineVerification({ id, revision }) {
+  return moderator.client.post(`/staff/programmes/${id}/verify`, {
+    verified: false,
+    revision,
+    reason: 'Name the organisation.',
+  });
+}
+
+async function isQueued({ id }) {
+  return getItemIds(await moderator.client.get('/staff/programmes')).includes(
+    id,
+  );
+}
+
+test('takes a declined programme out of the queue', async () => {
+  const { programme } = await createTestProgramme(app);
+
+  await declineVerification(programme);
+
+  assert.equal(await isQueued(programme), false);
+});
+
+test('tells the provider once why verification was declined', async () => {
+  const { programme, provider } = await createTestProgramme(app);
+
+  await declineVerification(programme);
+  await declineVerification(programme);
+
+  const { items } = (await provider.client.get('/notifications')).json();
+  assert.deepEqual(
+    items.map(({ type, params }) => [type, params.note]),
+    [['verification_declined', 'Name the organisation.']],
+  );
+});
+
+test('queues a declined programme again after an edit', async () => {
+  const { programme, provider } = await createTestProgramme(app);
+  await declineVerification(programme);
+
+  await provider.client.patch(`/programmes/${programme.id}`, {
+    title: 'Izuba Solar Scholarship',
+  });
+
+  assert.equal(await isQueued(programme), true);
+});
+
+test('revokes the mark of a verified programme', async () => {
+  const { programme } = await createTestProgramme(app);
+  await verifyTestProgramme(app, programme, moderator);
+
+  const response = await declineVerification(programme);
+
+  assert.equal(response.json().verified, false);
+});
