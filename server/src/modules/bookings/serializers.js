@@ -1,6 +1,7 @@
 import { BOOKING_STATUSES, PAY_METHODS } from '@dandali/common/bookings.js';
 import { z } from 'zod';
 import { purchaseSchema } from '../payments/summaries.js';
+import { purchaseReviewShape } from '../reviews/serializers.js';
 import { authorSchema, serializeAuthor } from '../users/authors.js';
 import { getBookingDeadlines } from './deadlines.js';
 
@@ -31,6 +32,7 @@ export const bookingDetailSchema = bookingSummarySchema.extend({
   refundEndsAt: z.date(),
   purchase: purchaseSchema,
   serverTime: z.date(),
+  ...purchaseReviewShape,
 });
 
 /** The mentor sees no note of an unpaid hold, which would be a free way to message them. */

@@ -1,6 +1,7 @@
 import { fetchPage } from '../../lib/pagination.js';
 import { addMilliseconds, HOUR_MS } from '../../lib/time.js';
 import { getPurchaseSummary } from '../payments/summaries.js';
+import { getPurchaseReviewState } from '../reviews/purchases.js';
 import {
   fetchOwnBooking,
   getOtherParticipantId,
@@ -18,12 +19,11 @@ export async function getBooking({ db, clock }, { userId, bookingId }) {
     userId,
     bookingId,
   });
+  const purchaseParams = { purchaseId: bookingId, viewerId: userId };
   return {
     ...serializeBooking(booking, userId),
-    purchase: await getPurchaseSummary(db, {
-      purchaseId: bookingId,
-      viewerId: userId,
-    }),
+    ...(await getPurchaseReviewState(db, purchaseParams)),
+    purchase: await getPurchaseSummary(db, purchaseParams),
     serverTime: clock.getCurrentTime(),
   };
 }

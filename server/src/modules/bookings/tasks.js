@@ -71,6 +71,10 @@ async function finalizeBooking(context, trx, booking) {
     await trx('mentorProfiles')
       .where({ id: booking.mentorId })
       .increment('sessionCount');
+    await notifyParticipants(context, trx, booking, {
+      type: 'booking_review_requested',
+      userIds: [booking.menteeId],
+    });
   } else {
     await notifyParticipants(context, trx, booking, { type: 'booking_missed' });
   }

@@ -2,6 +2,8 @@ import { BUSINESS_LISTING_KINDS } from '@dandali/common/businesses.js';
 import { z } from 'zod';
 import { listingSummarySchema } from '../listings/serializers.js';
 import { listListings } from '../listings/service.js';
+import { listLatestReviews } from '../reviews/queries.js';
+import { reviewResponseSchema } from '../reviews/serializers.js';
 import { authorSchema, joinAuthor, serializeAuthor } from '../users/authors.js';
 import { fetchBusiness, selectVisibleBusinesses } from './queries.js';
 import { businessDetailSchema, serializeBusiness } from './serializers.js';
@@ -10,6 +12,7 @@ const SECTION_LISTING_COUNT = 4;
 
 export const businessProfileSchema = businessDetailSchema.extend({
   owner: authorSchema,
+  latestReviews: z.array(reviewResponseSchema),
   sections: z.array(
     z.object({
       kind: z.enum(BUSINESS_LISTING_KINDS),
@@ -42,10 +45,19 @@ export async function getBusinessProfile(context, { viewerId, businessId }) {
     'owner',
   );
   const business = await fetchBusiness(query, businessId);
+  const [sections, latestReviews] = await Promise.all([
+    listSections(context, { viewerId, businessId }),
+    listLatestReviews(context.db, {
+      viewerId,
+      subjectType: 'business',
+      subjectId: businessId,
+    }),
+  ]);
   return {
     ...serializeBusiness(business),
     owner: serializeAuthor(business.owner),
-    sections: await listSections(context, { viewerId, businessId }),
+    sections,
+    latestReviews,
   };
 }
 

@@ -1,4 +1,5 @@
 import { NotFoundError } from '../../lib/errors.js';
+import { selectRating } from '../reviews/ratings.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 
 /** Selects the published businesses that `viewerId` may see, and the viewer's own draft. */
@@ -18,6 +19,7 @@ export function selectVisibleBusinesses(db, viewerId) {
       'businesses.moderationStatus',
       'businesses.createdAt',
     )
+    .modify(selectRating, 'business', 'businesses.id')
     .where(condition =>
       condition
         .where('businesses.published', true)

@@ -2,6 +2,7 @@ import { BUSINESS_CATEGORIES } from '@dandali/common/businesses.js';
 import { normalizeLine } from '@dandali/common/text.js';
 import { z } from 'zod';
 import { getImageUrl } from '../media/urls.js';
+import { ratingSchema } from '../reviews/ratings.js';
 import { moderationStatusSchema } from '../visibility/filter.js';
 
 const EXCERPT_LENGTH = 140;
@@ -13,6 +14,7 @@ const businessBaseSchema = z.object({
   country: z.string(),
   city: z.string(),
   logoUrl: z.string().nullable(),
+  rating: ratingSchema,
 });
 
 export const businessSummarySchema = businessBaseSchema.extend({

@@ -7,10 +7,12 @@ import {
 import { z } from 'zod';
 import { businessSummarySchema } from '../businesses/serializers.js';
 import { getImageUrl } from '../media/urls.js';
+import { ratingSchema } from '../reviews/ratings.js';
+import { reviewResponseSchema } from '../reviews/serializers.js';
 import { authorSchema } from '../users/authors.js';
 import { moderationStatusSchema } from '../visibility/filter.js';
 
-export const listingSummarySchema = z.object({
+const listingBaseSchema = z.object({
   id: z.string(),
   kind: z.enum(LISTING_KINDS),
   title: z.string(),
@@ -24,12 +26,16 @@ export const listingSummarySchema = z.object({
   city: z.string(),
 });
 
-export const ownListingSchema = listingSummarySchema.extend({
+export const listingSummarySchema = listingBaseSchema.extend({
+  rating: ratingSchema,
+});
+
+export const ownListingSchema = listingBaseSchema.extend({
   moderationStatus: moderationStatusSchema,
 });
 
 /** What a buyer needs to place an order. */
-export const listingOfferSchema = listingSummarySchema.extend({
+export const listingOfferSchema = listingBaseSchema.extend({
   seller: authorSchema,
   offersDelivery: z.boolean(),
   deliveryFeeMinor: z.int(),
@@ -45,6 +51,8 @@ export const listingDetailSchema = listingOfferSchema.extend({
   images: z.array(z.string()),
   moderationStatus: moderationStatusSchema,
   createdAt: z.date(),
+  rating: ratingSchema,
+  latestReviews: z.array(reviewResponseSchema),
   relatedListings: z.array(listingSummarySchema),
 });
 

@@ -4,6 +4,8 @@ import { applySearchFilter } from '../../lib/search.js';
 import { selectVisibleBusinesses } from '../businesses/queries.js';
 import { serializeBusiness } from '../businesses/serializers.js';
 import { listBusinesses } from '../businesses/service.js';
+import { listLatestReviews } from '../reviews/queries.js';
+import { selectRating } from '../reviews/ratings.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import {
   fetchListing,
@@ -30,6 +32,7 @@ export function listListings(
 ) {
   const query = selectPublicListings(db, viewerId)
     .select(LISTING_COLUMNS)
+    .modify(selectRating, 'listing', 'listings.id')
     .modify(applySearchFilter, 'listings.searchVector', searchText);
   for (const [column, value] of Object.entries(filters)) {
     if (value !== undefined) {
@@ -88,17 +91,24 @@ export async function getListing(context, { viewerId, listingId }) {
   const listing = await fetchListing(
     selectVisibleListings(db, viewerId)
       .select('listings.description')
+      .modify(selectRating, 'listing', 'listings.id')
       .modify(joinAuthor, 'listings.sellerId', 'seller'),
     listingId,
   );
-  const [business, relatedListings] = await Promise.all([
+  const [business, relatedListings, latestReviews] = await Promise.all([
     findPublishedBusiness(db, { viewerId, businessId: listing.businessId }),
     listRelatedListings(context, { viewerId, listing }),
+    listLatestReviews(db, {
+      viewerId,
+      subjectType: 'listing',
+      subjectId: listingId,
+    }),
   ]);
   return {
     ...serializeListing(listing),
     seller: serializeAuthor(listing.seller),
     business,
     relatedListings,
+    latestReviews,
   };
 }

@@ -2,6 +2,7 @@ import { PAYMENT_HOLD_MINUTES } from '@dandali/common/bookings.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { extractSearchTokens } from '../../lib/search.js';
 import { getCutoffTime, MINUTE_MS } from '../../lib/time.js';
+import { selectRating } from '../reviews/ratings.js';
 import { joinAuthor } from '../users/authors.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 
@@ -13,6 +14,7 @@ export function getTopicKey(topic) {
 export function selectVisibleMentors(db, viewerId) {
   return db('mentorProfiles')
     .select('mentorProfiles.*')
+    .modify(selectRating, 'mentor', 'mentorProfiles.id')
     .modify(joinAuthor, 'mentorProfiles.id', 'member')
     .modify(applyVisibilityFilter, {
       viewerId,

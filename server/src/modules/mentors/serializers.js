@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { ratingSchema } from '../reviews/ratings.js';
+import { reviewResponseSchema } from '../reviews/serializers.js';
 import { authorSchema } from '../users/authors.js';
 import { moderationStatusSchema } from '../visibility/filter.js';
 
@@ -14,6 +16,7 @@ const mentorBaseSchema = z.object({
 export const mentorSummarySchema = mentorBaseSchema.extend({
   member: authorSchema,
   sessionCount: z.int(),
+  rating: ratingSchema,
   nextSlotAt: z.date().nullable(),
 });
 
@@ -21,6 +24,7 @@ export const mentorDetailSchema = mentorSummarySchema.extend({
   userId: z.string(),
   about: z.string(),
   durationsMin: z.array(z.int()),
+  latestReviews: z.array(reviewResponseSchema),
   moderationStatus: moderationStatusSchema,
   freeSlots: z.array(
     z.object({

@@ -1,6 +1,7 @@
 import { SESSION_DURATIONS_MIN } from '@dandali/common/mentors.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { applySearchFilter, extractSearchTokens } from '../../lib/search.js';
+import { listLatestReviews } from '../reviews/queries.js';
 import { serializeAuthor } from '../users/authors.js';
 import {
   fetchMentor,
@@ -117,9 +118,14 @@ export async function listMentors(context, { viewerId, cursor, ...filters }) {
 }
 
 export async function getMentor(context, { viewerId, mentorId }) {
-  const [row, busyPeriods] = await Promise.all([
+  const [row, busyPeriods, latestReviews] = await Promise.all([
     fetchMentor(selectVisibleMentors(context.db, viewerId), mentorId),
     listBusyPeriods(context, [viewerId, mentorId]),
+    listLatestReviews(context.db, {
+      viewerId,
+      subjectType: 'mentor',
+      subjectId: mentorId,
+    }),
   ]);
   const freeSlots = [
     ...generateFreeSlots(context, row, { viewerId, busyPeriods }),
@@ -127,6 +133,7 @@ export async function getMentor(context, { viewerId, mentorId }) {
   return {
     ...serializeMentor(row, freeSlots),
     userId: row.id,
+    latestReviews,
     freeSlots,
     durationsMin: SESSION_DURATIONS_MIN.filter(durationMin =>
       row.slots.some(weeklyWindow => weeklyWindow.durationMin === durationMin),

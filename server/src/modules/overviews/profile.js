@@ -5,12 +5,18 @@ import { badgeListSchema, selectBadges } from '../assessments/badges.js';
 import { jobSummarySchema } from '../jobs/serializers.js';
 import { listJobs } from '../jobs/service.js';
 import { getProfilePosts, profilePostsShape } from '../posts/profilePosts.js';
+import { listLatestReviews } from '../reviews/queries.js';
+import { reviewResponseSchema } from '../reviews/serializers.js';
 import { canContactTalent } from '../talent/service.js';
 import { authorSchema, joinAuthor, serializeAuthor } from '../users/authors.js';
 import {
   applyVisibilityFilter,
   moderationStatusSchema,
 } from '../visibility/filter.js';
+import {
+  getPublicTrackRecord,
+  publicTrackRecordSchema,
+} from './trackRecord.js';
 
 const profileSchema = authorSchema.extend({
   bio: z.string(),
@@ -18,6 +24,8 @@ const profileSchema = authorSchema.extend({
   createdAt: z.date(),
   moderationStatus: moderationStatusSchema,
   badges: badgeListSchema,
+  trackRecord: publicTrackRecordSchema,
+  latestReviews: z.array(reviewResponseSchema),
   canMessage: z.boolean(),
   openJobs: z.array(jobSummarySchema),
   ...profilePostsShape,
@@ -43,16 +51,26 @@ async function getPublicProfile(context, { viewerId, userId }) {
       `User ${userId} not found for viewerId ${viewerId}`,
     );
   }
-  const [jobPage, posts, canMessage] = await Promise.all([
+  const [jobPage, posts, canMessage, trackRecord] = await Promise.all([
     listJobs(context, { viewerId, employerId: userId }),
     getProfilePosts(context, { viewerId, userId }),
     canContactTalent(context.db, { viewerId, userId }),
+    getPublicTrackRecord(context, { userId }),
   ]);
+  const latestReviews = trackRecord.rating
+    ? await listLatestReviews(context.db, {
+        viewerId,
+        subjectType: 'member',
+        subjectId: userId,
+      })
+    : [];
   return {
     ...user,
     ...serializeAuthor(user.author),
     ...posts,
     badges: user.talentVisible || userId === viewerId ? user.badges : [],
+    trackRecord,
+    latestReviews,
     canMessage,
     openJobs: jobPage.items,
   };

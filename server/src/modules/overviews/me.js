@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { selectOwnBookings } from '../bookings/queries.js';
+import {
+  bookingSummarySchema,
+  serializeBooking,
+} from '../bookings/serializers.js';
+import { selectBlockedUserIds } from '../messaging/queries.js';
+import { findUnreviewedPurchase } from '../reviews/purchases.js';
+import { authorSchema } from '../users/authors.js';
+import { getRoleSummaries, roleSummariesSchema } from './roleSummaries.js';
+import { getOwnTrackRecord, ownTrackRecordSchema } from './trackRecord.js';
+
+const meOverviewSchema = z.object({
+  unreadMessageCount: z.int(),
+  unreadEnquiryReplyCount: z.int(),
+  unpaidBookingCount: z.int(),
+  unpaidOrderCount: z.int(),
+  trackRecord: ownTrackRecordSchema,
+  nextBooking: bookingSummarySchema
+    .pick({ id: true, otherMember: true, startAt: true })
+    .nullable(),
+  unreviewedPurchase: z
+    .object({
+      id: z.string(),
+      type: z.enum(['order', 'booking']),
+      payee: authorSchema,
+    })
+    .nullable(),
+  roles: roleSummariesSchema,
+});
+
+/** Sums the unread messages in the private threads `threadIds`, except those with a blocked member. */
+function selectUnreadCount(db, { userId, threadIds }) {
+  const blockedMember = db({ other: 'threadMembers' })
+    .where('other.threadId', db.ref('own.threadId'))
+    .whereRaw('other.user_id = ANY(?)', [selectBlockedUserIds(db, userId)]);
+  return db({ own: 'threadMembers' })
+    .join('threads', 'threads.id', 'own.threadId')
+    .where('own.userId', userId)
+    .whereIn('own.threadId', threadIds)
+    .whereNotExists(blockedMember)
+    .select(
+      db.raw(
+        'coalesce(sum(threads.last_sequence - own.last_read_sequence), 0)',
+      ),
+    );
+}
+
+function getAttentionCounts({ db }, userId) {
+  return db.first({
+    unreadMessageCount: selectUnreadCount(db, {
+      userId,
+      threadIds: db('threads').select('id').where({ kind: 'direct' }),
+    }),
+    unreadEnquiryReplyCount: selectUnreadCount(db, {
+      userId,
+      threadIds: db('enquiries')
+        .select('threadId')
+        .where({ fromUserId: userId }),
+    }),
+    unpaidBookingCount: db('bookings')
+      .where({ menteeId: userId, status: 'pending_payment' })
+      .count(),
+    unpaidOrderCount: db('orders')
+      .where({ buyerId: userId, status: 'pending_payment' })
+      .count(),
+  });
+}
+
+async function findNextBooking({ db }, userId) {
+  const booking = await selectOwnBookings(db, { userId, isActive: true })
+    .where('bookings.status', 'confirmed')
+    .orderBy('own.startAt')
+    .first();
+  return booking ? serializeBooking(booking, userId) : null;
+}
+
+async function getMeOverview(context, { userId, roles }) {
+  const [counts, trackRecord, nextBooking, unreviewedPurchase, roleSummaries] =
+    await Promise.all([
+      getAttentionCounts(context, userId),
+      getOwnTrackRecord(context, { userId }),
+      findNextBooking(context, userId),
+      findUnreviewedPurchase(context, userId),
+      getRoleSummaries(context, { userId, roles }),
+    ]);
+  return {
+    ...counts,
+    trackRecord,
+    nextBooking,
+    unreviewedPurchase,
+    roles: roleSummaries,
+  };
+}
+
+export function registerMeRoutes(app) {
+  app.get(
+    '/me/overview',
+    { schema: { response: { 200: meOverviewSchema } } },
+    ({ user }) =>
+      getMeOverview(app.context, { userId: user.id, roles: user.roles }),
+  );
+}

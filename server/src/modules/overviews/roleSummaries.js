@@ -1,0 +1,138 @@
+import { getUtcDate } from '@dandali/common/deadlines.js';
+import { z } from 'zod';
+import { selectVisibleApplications } from '../applicants/queries.js';
+import { countReceivedEnquiries } from '../enquiries/lists.js';
+import { financeSummarySchema, getFinanceSummary } from '../finance/summary.js';
+import { moderationStatusSchema } from '../visibility/filter.js';
+
+/** Has a key for each role that the member has enabled. */
+export const roleSummariesSchema = z
+  .object({
+    seller: z.object({
+      businessName: z.string(),
+      isPublished: z.boolean(),
+      moderationStatus: moderationStatusSchema,
+      activeListingCount: z.int(),
+      openEnquiryCount: z.int(),
+      latestEnquiryAt: z.date().nullable(),
+      unshippedOrderCount: z.int(),
+    }),
+    employer: z.object({ openJobCount: z.int(), newApplicantCount: z.int() }),
+    mentor: z.object({
+      isBookable: z.boolean(),
+      moderationStatus: moderationStatusSchema,
+      upcomingSessionCount: z.int(),
+    }),
+    founder: z.object({ openPitchCount: z.int(), draftCount: z.int() }),
+    provider: z.object({
+      openProgrammeCount: z.int(),
+      newApplicantCount: z.int(),
+    }),
+    moderator: financeSummarySchema,
+  })
+  .partial();
+
+async function getSellerSummary({ db }, userId) {
+  const [business, enquiryCounts] = await Promise.all([
+    db('businesses')
+      .where({ ownerId: userId })
+      .first('moderationStatus', {
+        businessName: 'name',
+        isPublished: 'published',
+        activeListingCount: db('listings')
+          .where({ sellerId: userId, status: 'active' })
+          .whereNot({ moderationStatus: 'removed' })
+          .count(),
+        latestEnquiryAt: db('enquiries')
+          .where('businessId', db.ref('businesses.id'))
+          .max('lastMessageAt'),
+        unshippedOrderCount: db('orders')
+          .where({ sellerId: userId, status: 'paid' })
+          .count(),
+      }),
+    countReceivedEnquiries(db, userId),
+  ]);
+  return { ...business, openEnquiryCount: enquiryCounts.open };
+}
+
+function selectNewApplications(db, { table, viewerId }) {
+  return selectVisibleApplications(db, { table, viewerId }).where({
+    status: 'submitted',
+  });
+}
+
+function getEmployerSummary({ db }, userId) {
+  const ownJobs = db('jobs')
+    .where({ employerId: userId })
+    .whereNot({ moderationStatus: 'removed' });
+  return db.first({
+    openJobCount: ownJobs.clone().where({ status: 'open' }).count(),
+    newApplicantCount: selectNewApplications(db, {
+      table: 'applications',
+      viewerId: userId,
+    })
+      .whereIn('jobId', ownJobs.clone().select('id'))
+      .count(),
+  });
+}
+
+function getMentorSummary({ db }, userId) {
+  return db('mentorProfiles')
+    .where({ id: userId })
+    .first('isBookable', 'moderationStatus', {
+      upcomingSessionCount: db('bookings')
+        .where({ mentorId: userId, status: 'confirmed' })
+        .count(),
+    });
+}
+
+function getFounderSummary({ db, clock }, userId) {
+  const ownPitches = db('pitches')
+    .where({ founderId: userId })
+    .whereNot({ moderationStatus: 'removed' });
+  return db.first({
+    openPitchCount: ownPitches
+      .clone()
+      .whereIn('status', ['live', 'funded'])
+      .where('deadline', '>=', getUtcDate(clock.getCurrentTime()))
+      .count(),
+    draftCount: ownPitches.clone().where({ status: 'draft' }).count(),
+  });
+}
+
+function getProviderSummary({ db, clock }, userId) {
+  const ownProgrammes = db('programmes')
+    .where({ providerId: userId })
+    .whereNot({ moderationStatus: 'removed' });
+  return db.first({
+    openProgrammeCount: ownProgrammes
+      .clone()
+      .where('deadline', '>=', getUtcDate(clock.getCurrentTime()))
+      .count(),
+    newApplicantCount: selectNewApplications(db, {
+      table: 'programmeApplications',
+      viewerId: userId,
+    })
+      .whereIn('programmeId', ownProgrammes.clone().select('id'))
+      .count(),
+  });
+}
+
+const SUMMARY_GETTERS = {
+  seller: getSellerSummary,
+  employer: getEmployerSummary,
+  mentor: getMentorSummary,
+  founder: getFounderSummary,
+  provider: getProviderSummary,
+  moderator: getFinanceSummary,
+};
+
+export async function getRoleSummaries(context, { userId, roles }) {
+  const entries = await Promise.all(
+    roles.map(async role => [
+      role,
+      await SUMMARY_GETTERS[role](context, userId),
+    ]),
+  );
+  return Object.fromEntries(entries);
+}
