@@ -12,6 +12,7 @@ export const DEVELOPMENT_ENVIRONMENT = {
   PORT: port,
   PUBLIC_URL: `http://localhost:${port}`,
   MAIL_FROM: 'Dandali <hello@dandali.example>',
+  SUPPORT_EMAIL: 'support@dandali.example',
   // Calls on loopback need no STUN server.
   STUN_URL: 'none',
   MEDIA_DIRECTORY: path.join(PROJECT_DIRECTORY, '.data/media'),

@@ -39,6 +39,7 @@ const configSchema = z.object({
     .regex(/^(stuns?:\S+|none)$/, 'expected stun:host:port')
     .transform(url => (url === 'none' ? null : url)),
   MEDIA_DIRECTORY: z.string().transform(directory => path.resolve(directory)),
+  SUPPORT_EMAIL: z.email().optional(),
   SMS_SENDER_MODULE: z.string().optional(),
   PAYMENT_GATEWAY_MODULE: z.string().optional(),
   TURN_URL: z

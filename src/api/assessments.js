@@ -3,8 +3,8 @@ import { PROFILES_KEY } from './account';
 import { updateCachedItem, useApiMutation, useApiQuery } from './hooks';
 import { JOB_DETAILS_KEY } from './jobs';
 
-const ASSESSMENTS_KEY = ['assessments'];
-const ATTEMPTS_KEY = ['assessmentAttempts'];
+export const ASSESSMENTS_KEY = ['assessments'];
+export const ATTEMPTS_KEY = ['assessmentAttempts'];
 /** The queries that show the member's badges. */
 export const BADGE_DEPENDENT_KEYS = [
   ASSESSMENTS_KEY,

@@ -1,8 +1,14 @@
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+  PaperProvider,
+  useTheme,
+} from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS } from '../assets/theme';
 
-export { useTheme } from 'react-native-paper';
+// Paper's Babel plugin does not rewrite `export ... from`, which would bundle the library a second time.
+export { useTheme };
 
 /** Assigns every Material colour role, so that none of Paper's default palette shows. */
 function createTheme(baseTheme, colors) {

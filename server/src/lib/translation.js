@@ -22,7 +22,13 @@ await translations.init({
 });
 for (const language of LANGUAGES) {
   const directoryUrl = new URL(`../../locales/${language}/`, import.meta.url);
-  for (const bundle of readBundles(directoryUrl)) {
+  const sharedDirectoryUrl = new URL(
+    `locales/${language}/`,
+    import.meta.resolve('@dandali/common/package.json'),
+  );
+  for (const bundle of [directoryUrl, sharedDirectoryUrl].flatMap(
+    readBundles,
+  )) {
     translations.addResourceBundle(language, 'translation', bundle, true);
   }
 }

@@ -16,6 +16,7 @@ import payments from './payments.json';
 import safety from './safety.json';
 import square from './square.json';
 import auth from './auth.json';
+import notificationTypes from '@dandali/common/locales/en/notificationTypes.json';
 import isoCountryNames from 'i18n-iso-countries/langs/en.json';
 import common from './common.json';
 import currencies from './currencies.json';
@@ -58,4 +59,5 @@ export const ENGLISH_BUNDLES = [
   assessments,
   programmes,
   wallet,
+  notificationTypes,
 ];

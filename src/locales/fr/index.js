@@ -1,4 +1,5 @@
 import 'dayjs/locale/fr';
+import notificationTypes from '@dandali/common/locales/fr/notificationTypes.json';
 import isoCountryNames from 'i18n-iso-countries/langs/fr.json';
 import assessments from './assessments.json';
 import auth from './auth.json';
@@ -12,6 +13,7 @@ import finance from './finance.json';
 import hiring from './hiring.json';
 import jobs from './jobs.json';
 import community from './community.json';
+import notifications from './notifications.json';
 import language from './language.json';
 import me from './me.json';
 import mentors from './mentors.json';
@@ -55,4 +57,6 @@ export const FRENCH_BUNDLES = [
   shop,
   square,
   wallet,
+  notifications,
+  notificationTypes,
 ];

@@ -16,5 +16,6 @@ export const BOOKING_NOTIFICATION_TYPES = {
   booking_cancelled: createType('calendar-remove-outline', 'error'),
   booking_expired: createType('timer-off-outline', 'neutral'),
   booking_missed: createType('video-off-outline', 'warning'),
+  call_waiting: createType('video-outline', 'success'),
   booking_reminder: createType('alarm', 'primary'),
 };

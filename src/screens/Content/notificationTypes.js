@@ -16,6 +16,12 @@ export const CONTENT_NOTIFICATION_TYPES = {
     route: CONTENT_ROUTES.events,
     invalidatedKeys: [CONTENTS_KEY],
   },
+  rsvp_received: {
+    icon: 'calendar-account-outline',
+    tone: 'success',
+    route: CONTENT_ROUTES.attendees,
+    invalidatedKeys: [CONTENTS_KEY],
+  },
   event_reminder: {
     icon: 'bell-ring-outline',
     tone: 'primary',

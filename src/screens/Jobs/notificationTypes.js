@@ -13,6 +13,12 @@ export const JOB_NOTIFICATION_TYPES = {
     route: HIRING_ROUTES.applicant,
     invalidatedKeys: APPLICATION_DEPENDENT_KEYS,
   },
+  application_withdrawn: {
+    icon: 'account-minus-outline',
+    tone: 'neutral',
+    route: HIRING_ROUTES.applicants,
+    invalidatedKeys: APPLICATION_DEPENDENT_KEYS,
+  },
   application_viewed: { ...statusChange, icon: 'eye-outline', tone: 'warning' },
   application_shortlisted: {
     ...statusChange,

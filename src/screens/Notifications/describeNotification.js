@@ -1,3 +1,4 @@
+import { translateNotification } from '@dandali/common/notifications.js';
 import i18next from 'i18next';
 import { ACCOUNT_ROUTES } from '../../utils/routes/account';
 import { NOTIFICATION_TYPES } from './notificationTypes';
@@ -11,12 +12,14 @@ const UNKNOWN_TYPE = {
 };
 
 /** Returns the entry of NOTIFICATION_TYPES for `notification`, with its translated `title` and `body`. */
-export function describeNotification({ type, params, actor }) {
-  const textKey = `notificationTypes.${type in NOTIFICATION_TYPES ? type : 'unknown'}`;
-  const values = { ...params, actorName: actor?.name };
-  return {
-    ...(NOTIFICATION_TYPES[type] ?? UNKNOWN_TYPE),
-    title: i18next.t(`${textKey}.title`, values),
-    body: i18next.t(`${textKey}.body`, values),
-  };
+export function describeNotification(notification) {
+  const definition = NOTIFICATION_TYPES[notification.type];
+  if (!definition) {
+    return {
+      ...UNKNOWN_TYPE,
+      title: i18next.t('notifications.unknown.title'),
+      body: i18next.t('notifications.unknown.body'),
+    };
+  }
+  return { ...definition, ...translateNotification(i18next.t, notification) };
 }

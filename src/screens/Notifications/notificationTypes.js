@@ -1,3 +1,4 @@
+import { ASSESSMENT_NOTIFICATION_TYPES } from '../Assessments/notificationTypes';
 import { PROGRAMME_NOTIFICATION_TYPES } from '../Programmes/notificationTypes';
 import { BUSINESS_NOTIFICATION_TYPES } from '../Businesses/notificationTypes';
 import { PITCH_NOTIFICATION_TYPES } from '../IdeaBox/notificationTypes';
@@ -14,9 +15,10 @@ import { WALLET_NOTIFICATION_TYPES } from '../Wallet/notificationTypes';
 
 /**
  * Maps each notification type to `{ icon, tone, route, invalidatedKeys }`. Opening a notification passes its
- * `params` to `route`. Its text is under `notificationTypes.<type>` in the feature's locale file.
+ * `params` to `route`. Its text is in common/locales, and its category in common/notifications.js.
  */
 export const NOTIFICATION_TYPES = {
+  ...ASSESSMENT_NOTIFICATION_TYPES,
   ...JOB_NOTIFICATION_TYPES,
   ...SQUARE_NOTIFICATION_TYPES,
   ...SAFETY_NOTIFICATION_TYPES,

@@ -6,6 +6,11 @@ const statusChange = {
   invalidatedKeys: [ORDERS_KEY],
   tone: 'primary',
 };
+const deadlineWarning = {
+  ...statusChange,
+  icon: 'clock-alert-outline',
+  tone: 'warning',
+};
 const stockChange = {
   route: ORDER_ROUTES.order,
   invalidatedKeys: ORDER_DEPENDENT_KEYS,
@@ -25,6 +30,8 @@ export const ORDER_NOTIFICATION_TYPES = {
   order_shipped: { ...statusChange, icon: 'truck-outline' },
   order_handed_over: { ...statusChange, icon: 'handshake-outline' },
   order_delivered: { ...statusChange, icon: 'package-variant-closed-check' },
+  order_shipping_due: deadlineWarning,
+  order_confirmation_due: deadlineWarning,
   order_sold_out: cancellation,
   order_cancelled: cancellation,
   sale_cancelled: cancellation,

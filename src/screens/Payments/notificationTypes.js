@@ -9,6 +9,11 @@ const purchaseChange = {
 const disputeChange = { ...purchaseChange, icon: 'scale-balance' };
 
 export const PAYMENT_NOTIFICATION_TYPES = {
+  payment_failed: {
+    ...purchaseChange,
+    icon: 'credit-card-off-outline',
+    tone: 'error',
+  },
   refund_completed: { ...purchaseChange, icon: 'cash-refund', tone: 'success' },
   payout_released: {
     ...purchaseChange,
@@ -16,6 +21,7 @@ export const PAYMENT_NOTIFICATION_TYPES = {
     tone: 'success',
   },
   dispute_opened: { ...disputeChange, tone: 'warning' },
+  dispute_answered: { ...disputeChange, tone: 'warning' },
   dispute_refunded: { ...disputeChange, tone: 'primary' },
   dispute_released: { ...disputeChange, tone: 'primary' },
 };

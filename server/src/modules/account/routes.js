@@ -1,3 +1,4 @@
+import { notificationPreferencesSchema } from '@dandali/common/notifications.js';
 import { profileUpdateSchema } from '@dandali/common/profile.js';
 import { z } from 'zod';
 import { enableRole, getAccount, updateProfile } from './service.js';
@@ -22,6 +23,7 @@ const accountSchema = z.object({
   currency: z.string(),
   paymentCurrency: z.string().nullable(),
   exchangeRates: z.record(z.string(), z.int()),
+  notificationPreferences: notificationPreferencesSchema,
   unreadNotificationCount: z.int(),
   createdAt: z.date(),
 });

@@ -116,6 +116,12 @@ export async function withdrawApplication(context, { userId, applicationId }) {
       currentTime: context.clock.getCurrentTime(),
     });
     await revokeDocumentAccess(trx, applicationId);
+    await sendNotification(context, trx, {
+      userId: application.reviewerId,
+      actorId: userId,
+      type: 'application_withdrawn',
+      params: { jobId: application.jobId, jobTitle: application.jobTitle },
+    });
   });
   return getApplication(context, { userId, applicationId });
 }

@@ -1,3 +1,4 @@
+import { sendNotification } from '../notifications/service.js';
 import { grantBadge } from './badges.js';
 import { lockOwnAttempt } from './queries.js';
 
@@ -25,15 +26,28 @@ export async function gradeAttempt(trx, attempt) {
   return { ...attempt, score, passed };
 }
 
+async function gradeExpiredAttempt(context, trx, { userId, attemptId }) {
+  const attempt = await lockOwnAttempt(trx, { userId, attemptId });
+  if (attempt.score === null) {
+    await gradeAttempt(trx, attempt);
+    await sendNotification(context, trx, {
+      userId,
+      type: 'assessment_graded',
+      params: { attemptId },
+    });
+  }
+}
+
 /** Grades each expired attempt as it stands. `conditions` restricts the attempts, for example to one userId. */
-export async function gradeExpiredAttempts({ db, clock }, conditions = {}) {
+export async function gradeExpiredAttempts(context, conditions = {}) {
+  const { db, clock } = context;
   const expiredAttempts = await db('assessmentAttempts')
     .where({ ...conditions, score: null })
     .where('expiresAt', '<=', clock.getCurrentTime())
     .select('id', 'userId');
   for (const { id: attemptId, userId } of expiredAttempts) {
-    await db.transaction(async trx =>
-      gradeAttempt(trx, await lockOwnAttempt(trx, { userId, attemptId })),
+    await db.transaction(trx =>
+      gradeExpiredAttempt(context, trx, { userId, attemptId }),
     );
   }
 }

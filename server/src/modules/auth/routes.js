@@ -78,4 +78,15 @@ export function registerAuthRoutes(app) {
       return reply.code(204).send();
     },
   );
+
+  app.post(
+    '/auth/sign-out-all',
+    { schema: { response: noContentResponse } },
+    async (request, reply) => {
+      await context.db.transaction(trx =>
+        revokeSessions(context, trx, { userId: request.user.id }),
+      );
+      return reply.code(204).send();
+    },
+  );
 }

@@ -5,13 +5,13 @@ import {
   ServiceUnavailableError,
   UnauthorizedError,
 } from '../../lib/errors.js';
-import { computeHmac } from '../../lib/hmac.js';
 import { getTranslator } from '../../lib/translation.js';
 import {
   generateReferralCode,
   resolveReferrerId,
 } from '../referrals/service.js';
 import { findLatestStaffAction } from '../users/staff.js';
+import { recordDevice } from './devices.js';
 import { createSession } from './sessions.js';
 import { consumeSignInCode, createSignInCode } from './signInCodes.js';
 
@@ -109,13 +109,7 @@ export async function signInUser(
       .update({ referredBy: referrerId });
   }
   if (deviceId) {
-    await trx('userDevices')
-      .insert({
-        userId: user.id,
-        deviceHmac: computeHmac(context.config, 'device', deviceId),
-      })
-      .onConflict()
-      .ignore();
+    await recordDevice(context, trx, { user, deviceId });
   }
   const tokens = await createSession(context, trx, user.id);
   return { ...tokens, userId: user.id, isProfileComplete };

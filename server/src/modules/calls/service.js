@@ -1,6 +1,7 @@
 import { BusinessRuleError } from '../../lib/errors.js';
 import { getBookingDeadlines } from '../bookings/deadlines.js';
 import { fetchOwnBooking, getOtherParticipantId } from '../bookings/queries.js';
+import { sendDeduplicatedNotification } from '../notifications/service.js';
 import { listIceServers } from './iceServers.js';
 
 /** The channel of the one socket through which `userId` takes part in the call. */
@@ -34,6 +35,26 @@ async function fetchJoinableBooking({ db, clock }, { userId, bookingId }) {
   return booking;
 }
 
+async function notifyAbsentPeer(context, { booking, userId }) {
+  const { db } = context;
+  const bookingId = booking.id;
+  const peerId = getOtherParticipantId(booking, userId);
+  const peer = await db('bookingParticipants')
+    .where({ bookingId, userId: peerId })
+    .first('joinedAt');
+  if (!peer.joinedAt) {
+    await db.transaction(trx =>
+      sendDeduplicatedNotification(context, trx, {
+        userId: peerId,
+        actorId: userId,
+        type: 'call_waiting',
+        params: { bookingId },
+        sourceId: bookingId,
+      }),
+    );
+  }
+}
+
 export async function joinCall(context, socket, { bookingId }) {
   const { db, clock, config } = context;
   const userId = socket.data.user.id;
@@ -41,6 +62,7 @@ export async function joinCall(context, socket, { bookingId }) {
   await db('bookingParticipants')
     .where({ bookingId, userId, joinedAt: null })
     .update({ joinedAt: clock.getCurrentTime() });
+  await notifyAbsentPeer(context, { booking, userId });
 
   const channel = getCallChannel(booking, userId);
   const otherDevices = socket.to(channel);

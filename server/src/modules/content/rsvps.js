@@ -1,5 +1,6 @@
 import { BusinessRuleError } from '../../lib/errors.js';
 import { fetchPage } from '../../lib/pagination.js';
+import { sendDeduplicatedNotification } from '../notifications/service.js';
 import { emitRemindersChanged } from '../reminders/service.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
@@ -35,10 +36,20 @@ export async function addRsvp(context, { userId, contentId }) {
         `User ${userId} hosts event ${contentId}`,
       );
     }
-    await trx('rsvps')
+    const insertedRows = await trx('rsvps')
       .insert({ userId, contentId, createdAt: context.clock.getCurrentTime() })
       .onConflict()
-      .ignore();
+      .ignore()
+      .returning('userId');
+    if (insertedRows.length > 0) {
+      await sendDeduplicatedNotification(context, trx, {
+        userId: event.authorId,
+        actorId: userId,
+        type: 'rsvp_received',
+        params: { contentId, title: event.title },
+        sourceId: contentId,
+      });
+    }
     emitRemindersChanged(context, trx, [userId]);
   });
   return getContent(context, { viewerId: userId, contentId });

@@ -1,7 +1,13 @@
+import {
+  notificationChannelsSchema,
+  notificationPreferencesSchema,
+  OPTIONAL_CATEGORY_NAMES,
+} from '@dandali/common/notifications.js';
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { idParamsSchema } from '../../lib/schemas.js';
 import { authorSchema } from '../users/authors.js';
+import { updateNotificationPreferences } from './preferences.js';
 import {
   listNotifications,
   markAllNotificationsRead,
@@ -46,6 +52,27 @@ export function registerNotificationRoutes(app) {
       markNotificationRead(context, {
         userId: request.user.id,
         notificationId: request.params.id,
+      }),
+  );
+
+  app.patch(
+    '/me/notification-preferences/:category',
+    {
+      schema: {
+        params: z.object({ category: z.enum(OPTIONAL_CATEGORY_NAMES) }),
+        body: notificationChannelsSchema,
+        response: {
+          200: z.object({
+            notificationPreferences: notificationPreferencesSchema,
+          }),
+        },
+      },
+    },
+    request =>
+      updateNotificationPreferences(context, {
+        userId: request.user.id,
+        category: request.params.category,
+        channels: request.body,
       }),
   );
 }

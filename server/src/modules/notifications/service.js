@@ -10,7 +10,20 @@ function selectNotifications(db) {
     .modify(joinAuthor, 'notifications.actorId', 'actor');
 }
 
-function serializeNotification({ id, type, params, actor, readAt, createdAt }) {
+export function fetchNotifications(db, notificationIds) {
+  return selectNotifications(db)
+    .whereRaw('notifications.id = ANY(?)', [notificationIds])
+    .orderBy(['notifications.createdAt', 'notifications.id']);
+}
+
+export function serializeNotification({
+  id,
+  type,
+  params,
+  actor,
+  readAt,
+  createdAt,
+}) {
   return {
     id,
     type,
@@ -27,6 +40,17 @@ export function emitNotification(io, row) {
     'notification:new',
     serializeNotification(row),
   );
+}
+
+async function emitAfterCommit(io, trx, insertedRows) {
+  if (insertedRows.length === 0) {
+    return;
+  }
+  const rows = await fetchNotifications(
+    trx,
+    insertedRows.map(row => row.id),
+  );
+  runAfterCommit(trx, () => rows.forEach(row => emitNotification(io, row)));
 }
 
 /**
@@ -46,15 +70,29 @@ export async function sendNotifications(
     )
     .transacting(trx)
     .returning('id');
-  const rows = await selectNotifications(trx).whereRaw(
-    'notifications.id = ANY(?)',
-    [insertedRows.map(row => row.id)],
-  );
-  runAfterCommit(trx, () => rows.forEach(row => emitNotification(io, row)));
+  await emitAfterCommit(io, trx, insertedRows);
 }
 
 export function sendNotification(context, trx, { userId, ...values }) {
   return sendNotifications(context, trx, { userIds: [userId], ...values });
+}
+
+/**
+ * Like `sendNotification`, for an event that can repeat. It sends nothing if the recipient has a notification with
+ * the same `type` and `sourceId` that is unread or has the same `actorId`. Two unique indexes enforce this.
+ */
+export async function sendDeduplicatedNotification(
+  { clock, io },
+  trx,
+  { userId, actorId, type, params, sourceId },
+) {
+  const createdAt = clock.getCurrentTime();
+  const insertedRows = await trx('notifications')
+    .insert({ userId, actorId, type, params, sourceId, createdAt })
+    .onConflict()
+    .ignore()
+    .returning('id');
+  await emitAfterCommit(io, trx, insertedRows);
 }
 
 export function listNotifications({ db }, { userId, cursor }) {

@@ -1,4 +1,5 @@
 import { registerCartRoutes } from './cartRoutes.js';
+import { warnOfOrderDeadlines } from './deadlineWarnings.js';
 import { applyDisputeOutcome, confirmOrder } from './lifecycle.js';
 import { hasHiddenListing, lockOrder } from './queries.js';
 import { registerOrderRoutes } from './routes.js';
@@ -16,6 +17,7 @@ export default async function registerOrdersModule(app) {
     cancelUnpaidOrders,
     refundUnshippedOrders,
     completeShippedOrders,
+    warnOfOrderDeadlines,
   );
   app.context.directThreadReasons.set('order', getOrderCounterpartyId);
   app.context.reportTargets.set('trackingNote', {

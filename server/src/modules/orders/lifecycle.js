@@ -29,7 +29,7 @@ async function updateOrderStatus({ clock }, trx, order, changes) {
   return updatedOrder;
 }
 
-function buildNotificationParams({ id, number, items }) {
+export function buildNotificationParams({ id, number, items }) {
   return { orderId: id, number, title: items[0].title };
 }
 

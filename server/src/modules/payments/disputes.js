@@ -1,5 +1,8 @@
 import { ConflictError, NotFoundError } from '../../lib/errors.js';
-import { sendNotification } from '../notifications/service.js';
+import {
+  sendDeduplicatedNotification,
+  sendNotification,
+} from '../notifications/service.js';
 import { notifyStaff } from '../notifications/staff.js';
 import {
   assertBuyer,
@@ -87,6 +90,13 @@ export async function respondToDispute(
       );
     }
     await trx('disputes').where({ id: purchaseId }).update({ response });
+    await sendDeduplicatedNotification(context, trx, {
+      userId: purchase.buyerId,
+      actorId: userId,
+      type: 'dispute_answered',
+      params: { purchaseId },
+      sourceId: purchaseId,
+    });
     emitPurchaseChange(context, trx, purchase);
   });
   return getPurchaseSummary(context.db, { purchaseId, viewerId: userId });

@@ -1,6 +1,7 @@
 import { idSchema } from '@dandali/common/schemas.js';
 import { UnauthorizedError } from '../../lib/errors.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
+import { sendDeduplicatedNotification } from '../notifications/service.js';
 import { callGateway } from './gateway.js';
 import { fundPurchase } from './purchases.js';
 import {
@@ -17,9 +18,18 @@ async function recordFailure(context, trx, payment) {
   const rowCount = await trx('payments')
     .where({ id: payment.id, status: 'pending' })
     .update({ status: 'failed' });
-  if (rowCount > 0) {
-    const purchase = await findPurchase(trx, payment.purchaseId);
-    emitPurchaseChange(context, trx, purchase);
+  if (rowCount === 0) {
+    return;
+  }
+  const purchase = await findPurchase(trx, payment.purchaseId);
+  emitPurchaseChange(context, trx, purchase);
+  if (purchase.status === 'unpaid') {
+    await sendDeduplicatedNotification(context, trx, {
+      userId: purchase.buyerId,
+      type: 'payment_failed',
+      params: { purchaseId: purchase.id },
+      sourceId: purchase.id,
+    });
   }
 }
 

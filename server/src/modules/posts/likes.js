@@ -1,4 +1,10 @@
+import { sendDeduplicatedNotification } from '../notifications/service.js';
 import { fetchPost, queryVisiblePosts, selectParentPost } from './queries.js';
+
+const INSERT_LIKE_SQL = `
+  INSERT INTO post_likes (post_id, user_id) SELECT id, :viewerId FROM post
+  ON CONFLICT DO NOTHING
+  RETURNING post_id`;
 
 async function getLikeCount(db, { viewerId, postId }) {
   const post = await fetchPost(
@@ -8,11 +14,30 @@ async function getLikeCount(db, { viewerId, postId }) {
   return post.likeCount;
 }
 
-export async function addLike({ db }, { viewerId, postId }) {
-  await db.raw(
-    'INSERT INTO post_likes (post_id, user_id) SELECT id, :viewerId FROM :post AS post ON CONFLICT DO NOTHING',
-    { viewerId, post: selectParentPost(db, { viewerId, postId }) },
-  );
+/** Yields the `authorId` of the post, or no row if the post is not visible or the like exists. */
+function insertLike(db, { viewerId, postId }) {
+  return db
+    .with('post', selectParentPost(db, { viewerId, postId }))
+    .with('inserted', db.raw(INSERT_LIKE_SQL, { viewerId }))
+    .from('inserted')
+    .join('post', 'post.id', 'inserted.postId')
+    .first('post.authorId');
+}
+
+export async function addLike(context, { viewerId, postId }) {
+  const { db } = context;
+  const likedPost = await insertLike(db, { viewerId, postId });
+  if (likedPost && likedPost.authorId !== viewerId) {
+    await db.transaction(trx =>
+      sendDeduplicatedNotification(context, trx, {
+        userId: likedPost.authorId,
+        actorId: viewerId,
+        type: 'post_liked',
+        params: { postId },
+        sourceId: postId,
+      }),
+    );
+  }
   return {
     isLiked: true,
     likeCount: await getLikeCount(db, { viewerId, postId }),

@@ -6,6 +6,7 @@ const clientConfigSchema = z.object({
   isPhoneSignInAvailable: z.boolean(),
   isCardPaymentAvailable: z.boolean(),
   referralRewardCoins: z.int(),
+  supportEmail: z.string().nullable(),
 });
 
 async function checkHealth({ db }) {
@@ -25,6 +26,7 @@ async function getClientConfig({ config, smsSender, paymentGateway }) {
     isPhoneSignInAvailable: Boolean(smsSender),
     isCardPaymentAvailable: Boolean(paymentGateway),
     referralRewardCoins: config.REFERRAL_REWARD_COINS,
+    supportEmail: config.SUPPORT_EMAIL ?? null,
   };
 }
 

@@ -1,0 +1,266 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  createTestDirectThread,
+  sendTestMessage,
+} from '@dandali/dev/testing/fixtures/messaging.js';
+import {
+  listInboxTypes,
+  sendTestNotification,
+  setNotificationChannels,
+} from '@dandali/dev/testing/fixtures/notifications.js';
+import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
+import {
+  assertApiError,
+  connectTestSocket,
+  createSharedTestApp,
+  waitForEvent,
+} from '@dandali/dev/testing/serverTest.js';
+import { MINUTE_MS } from '../../lib/time.js';
+import { emailUnreadNotifications } from './emails.js';
+
+const app = await createSharedTestApp();
+
+async function createNotifiedUser(notification, userOptions) {
+  const user = await createTestUser(app, userOptions);
+  await sendTestNotification(app, user, notification);
+  return user;
+}
+
+function runEmailTask({ afterMinutes = 10 } = {}) {
+  app.context.clock.advanceTime(afterMinutes * MINUTE_MS);
+  return emailUnreadNotifications(app.context);
+}
+
+function listEmails(user) {
+  return app.inbox.messages.filter(message => message.to === user.email);
+}
+
+async function runFailingEmailTask(testContext, errorFields) {
+  const { mock } = testContext.mock.method(app.context.mailer, 'sendMail', () =>
+    Promise.reject(Object.assign(new Error('SMTP failure'), errorFields)),
+  );
+  await runEmailTask();
+  mock.restore();
+}
+
+test('emails an important notification that is unread after ten minutes', async () => {
+  const user = await createNotifiedUser();
+
+  await runEmailTask();
+
+  const [email] = listEmails(user);
+  assert.equal(email.subject, "Dandali: You're shortlisted");
+  assert.match(email.text, /Kijani Labs shortlisted you for Product Designer/);
+});
+
+test('sends no email after nine minutes', async () => {
+  const user = await createNotifiedUser();
+
+  await runEmailTask({ afterMinutes: 9 });
+
+  assert.deepEqual(listEmails(user), []);
+});
+
+test('sends one email across concurrent and repeated runs', async () => {
+  const user = await createNotifiedUser();
+
+  await Promise.all([runEmailTask(), runEmailTask()]);
+  await runEmailTask();
+
+  assert.equal(listEmails(user).length, 1);
+});
+
+test('emails an unread private message without its text', async () => {
+  const { threadId, sender, recipient } = await createTestDirectThread(app);
+  await sendTestMessage(app, sender, threadId, 'My account is 0040000017');
+
+  await runEmailTask();
+
+  const [{ text }] = listEmails(recipient);
+  assert.match(text, /Kofi Mensah wrote to you/);
+  assert.doesNotMatch(text, /0040000017/);
+});
+
+test('lists ten notifications in one email and counts the rest', async () => {
+  const user = await createTestUser(app);
+  for (let index = 0; index < 12; index++) {
+    await sendTestNotification(app, user);
+  }
+
+  await runEmailTask();
+
+  const [email] = listEmails(user);
+  assert.equal(email.subject, "Dandali: 12 updates you haven't seen");
+  assert.match(email.text, /There are 2 more in the app/);
+});
+
+test("writes the email in the member's language", async () => {
+  const user = await createNotifiedUser({ type: 'device_signed_in' });
+  await app.context
+    .db('users')
+    .where({ id: user.id })
+    .update({ language: 'fr' });
+
+  await runEmailTask();
+
+  assert.match(
+    listEmails(user)[0].text,
+    /^Bonjour Amina Bello,\n\nNouvelle connexion à votre compte/,
+  );
+});
+
+test("keeps markup and template syntax in members' text as plain text", async testContext => {
+  const jobTitle = '<b>R&D</b> {{companyName}} $t(notificationEmail.action)';
+  const user = await createNotifiedUser({
+    params: { companyName: 'Kijani Labs', jobTitle },
+  });
+  const { mock } = testContext.mock.method(app.context.mailer, 'sendMail');
+
+  await runEmailTask();
+
+  assert.ok(listEmails(user)[0].text.includes(jobTitle));
+  assert.equal(mock.calls.at(-1).arguments[0].html, undefined);
+});
+
+const EMAIL_SUPPRESSORS = {
+  'has read the notification': user => user.client.post('/notifications/read'),
+  'has disabled email for the category': user =>
+    setNotificationChannels(app, user, 'applications', { email: false }),
+  'is deleted': user =>
+    app.context
+      .db('users')
+      .where({ id: user.id })
+      .update({ deletedAt: new Date() }),
+};
+
+for (const [condition, suppressEmail] of Object.entries(EMAIL_SUPPRESSORS)) {
+  test(`sends no email to a member who ${condition}`, async () => {
+    const user = await createNotifiedUser();
+    await suppressEmail(user);
+
+    await runEmailTask();
+
+    assert.deepEqual(listEmails(user), []);
+  });
+}
+
+test('continues past a member who has no email address', async () => {
+  const phoneUser = await createNotifiedUser();
+  await app.context
+    .db('users')
+    .where({ id: phoneUser.id })
+    .update({ email: null });
+  const user = await createNotifiedUser();
+
+  await runEmailTask();
+
+  assert.equal(listEmails(user).length, 1);
+});
+
+test('sends no email for a type that is not important', async () => {
+  const user = await createNotifiedUser({ type: 'application_viewed' });
+
+  await runEmailTask();
+
+  assert.deepEqual(listEmails(user), []);
+});
+
+test('sends no email for a notification older than one day', async () => {
+  const user = await createNotifiedUser();
+
+  await runEmailTask({ afterMinutes: 24 * 60 + 1 });
+
+  assert.deepEqual(listEmails(user), []);
+});
+
+test('retries an email after an SMTP connection failure', async testContext => {
+  const user = await createNotifiedUser();
+  await runFailingEmailTask(testContext, { code: 'ECONNECTION' });
+
+  await runEmailTask();
+
+  assert.equal(listEmails(user).length, 1);
+});
+
+test('does not retry an email whose recipient is permanently rejected', async testContext => {
+  const user = await createNotifiedUser();
+  await runFailingEmailTask(testContext, {
+    code: 'EENVELOPE',
+    responseCode: 550,
+  });
+
+  await runEmailTask();
+
+  assert.deepEqual(listEmails(user), []);
+});
+
+test('keeps concurrent changes to the preferences', async () => {
+  const user = await createTestUser(app);
+
+  await Promise.all([
+    setNotificationChannels(app, user, 'orders', { alert: false }),
+    setNotificationChannels(app, user, 'orders', { email: false }),
+    setNotificationChannels(app, user, 'posts', { alert: false }),
+  ]);
+
+  assert.deepEqual(
+    (await user.client.get('/me')).json().notificationPreferences,
+    {
+      orders: { alert: false, email: false },
+      posts: { alert: false },
+    },
+  );
+});
+
+test("emits changed preferences to the member's devices", async testContext => {
+  const user = await createTestUser(app);
+  const socket = await connectTestSocket(testContext, app, user);
+  const event = waitForEvent(socket, 'preferences:changed');
+
+  await setNotificationChannels(app, user, 'events', { alert: false });
+
+  assert.deepEqual(await event, {
+    notificationPreferences: { events: { alert: false } },
+  });
+});
+
+test('rejects a preference for the mandatory account category', async () => {
+  const user = await createTestUser(app);
+
+  const response = await user.client.patch(
+    '/me/notification-preferences/account',
+    { email: false },
+  );
+
+  assertApiError(response, 400, 'VALIDATION_FAILED');
+});
+
+test('keeps a notification of a disabled category in the inbox', async () => {
+  const user = await createTestUser(app);
+  await setNotificationChannels(app, user, 'applications', {
+    alert: false,
+    email: false,
+  });
+
+  await sendTestNotification(app, user);
+
+  assert.deepEqual(await listInboxTypes(app, user), [
+    'application_shortlisted',
+  ]);
+});
+
+test("notification:sync returns the member's own types since the previous sync", async testContext => {
+  const user = await createNotifiedUser({ type: 'application_viewed' });
+  const socket = await connectTestSocket(testContext, app, user);
+  app.context.clock.advanceTime(1);
+  const { data: firstSync } = await socket.emitWithAck('notification:sync', {});
+  await sendTestNotification(app, user);
+  await createNotifiedUser({ type: 'application_hired' });
+
+  const { data } = await socket.emitWithAck('notification:sync', {
+    syncedAt: firstSync.syncedAt,
+  });
+
+  assert.deepEqual(data.types, ['application_shortlisted']);
+});
