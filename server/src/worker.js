@@ -14,6 +14,8 @@ export function startWorker({ context, periodicTasks, log }) {
     concurrency: 2,
     maxPoolSize: 3,
     noHandleSignals: true,
+    // Only batched job updates are retried after a lost connection; unbatched ones end in an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(
       () => (level, message) => log[LOG_METHODS[level]](message),
     ),

@@ -3,8 +3,13 @@ import { buildErrorResponse } from '../lib/errorResponse.js';
 import { NotFoundError } from '../lib/errors.js';
 
 export default fastifyPlugin(async function registerErrorHandling(app) {
-  app.setErrorHandler((error, request, reply) => {
-    const { statusCode, body } = buildErrorResponse(error, request.log);
+  app.setErrorHandler(async (error, request, reply) => {
+    // A request that fails authentication or matches no route has not reached the rate limiter yet.
+    const reportedError = await app.assertRequestRate(request, reply).then(
+      () => error,
+      rateLimitError => rateLimitError,
+    );
+    const { statusCode, body } = buildErrorResponse(reportedError, request.log);
     return reply.code(statusCode).send(body);
   });
 

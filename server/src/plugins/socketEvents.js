@@ -1,7 +1,5 @@
 import fastifyPlugin from 'fastify-plugin';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { buildErrorResponse } from '../lib/errorResponse.js';
-import { RateLimitError } from '../lib/errors.js';
 import { validateInput } from '../lib/validation.js';
 
 /**
@@ -9,20 +7,11 @@ import { validateInput } from '../lib/validation.js';
  * the validated payload, and `socket.data.user` is the sender. The acknowledgement is `{ data }` or `{ error }`.
  */
 export default fastifyPlugin(async function registerSocketEvents(app) {
-  const { config, io } = app.context;
-  const rateLimiter = new RateLimiterMemory({
-    points: config.USER_REQUESTS_PER_MINUTE,
-    duration: 60,
-  });
+  const { io } = app.context;
   app.decorate('socketEvents', new Map());
 
   async function handleEvent(socket, { schema, handler }, payload) {
-    await rateLimiter.consume(socket.data.user.id).catch(() => {
-      throw new RateLimitError(
-        'RATE_LIMITED',
-        `More than ${config.USER_REQUESTS_PER_MINUTE} socket events in one minute`,
-      );
-    });
+    await app.assertSocketRate(socket.data.user.id);
     const { value, error } = validateInput(schema, payload);
     if (error) {
       throw error;
@@ -46,7 +35,11 @@ export default fastifyPlugin(async function registerSocketEvents(app) {
     let queue = Promise.resolve();
     for (const [eventName, definition] of app.socketEvents) {
       socket.on(eventName, (...args) => {
-        queue = queue.then(() => respondToEvent(socket, definition, args));
+        queue = queue
+          .then(() => respondToEvent(socket, definition, args))
+          .catch(error =>
+            app.log.error({ err: error }, `Cannot acknowledge ${eventName}`),
+          );
       });
     }
   });

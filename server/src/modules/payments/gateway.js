@@ -4,6 +4,7 @@ import {
   BusinessRuleError,
   ServiceUnavailableError,
 } from '../../lib/errors.js';
+import { applyTimeout } from '../../lib/timeout.js';
 
 const GATEWAY_TIMEOUT_MS = 10000;
 
@@ -30,17 +31,6 @@ export function assertGatewayAccepts({ gatewayCurrencies }, currency) {
       `No payment gateway accepts ${currency}`,
     );
   }
-}
-
-function applyTimeout(promise, timeoutMs) {
-  let timer;
-  const timeout = new Promise((resolve, reject) => {
-    timer = setTimeout(
-      () => reject(new Error(`Timed out after ${timeoutMs} ms`)),
-      timeoutMs,
-    );
-  });
-  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
 }
 
 /**

@@ -30,15 +30,20 @@ export async function processDueRows(
   context,
   { table, conditions, processRow },
 ) {
-  let rows;
+  async function tryProcessRow(row) {
+    try {
+      await processRow(row);
+      return true;
+    } catch (error) {
+      context.log.warn({ err: error }, `Cannot process ${table} ${row.id}`);
+      return false;
+    }
+  }
+
+  let results;
+  // A batch that fails whole ends the run: waiting out an unresponsive gateway would starve all other tasks.
   do {
-    rows = await claimDueRows(context, { table, conditions });
-    await Promise.all(
-      rows.map(row =>
-        processRow(row).catch(error =>
-          context.log.warn({ err: error }, `Cannot process ${table} ${row.id}`),
-        ),
-      ),
-    );
-  } while (rows.length >= BATCH_SIZE);
+    const rows = await claimDueRows(context, { table, conditions });
+    results = await Promise.all(rows.map(tryProcessRow));
+  } while (results.length >= BATCH_SIZE && results.includes(true));
 }
