@@ -8,7 +8,7 @@ const REQUEST_TIMEOUT_MS = 20000;
  * Returns `client`, an axios instance whose methods resolve with the response body or reject with an
  * AppError, and `refreshTokens`. Only a 401 from the refresh route ends the session.
  */
-export function createApiClient({ apiUrl, sessionStore }) {
+export function createApiClient({ apiUrl, sessionStore, eraseDeviceData }) {
   const defaults = {
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -18,10 +18,10 @@ export function createApiClient({ apiUrl, sessionStore }) {
   let pendingRefresh = null;
 
   async function exchangeRefreshToken() {
-    const refreshToken = sessionStore.getSession()?.refreshToken;
+    const { refreshToken, userId } = sessionStore.getSession() ?? {};
     const response = await axios.post(
       '/auth/refresh',
-      { refreshToken },
+      { refreshToken, userId },
       {
         ...defaults,
         validateStatus: status => status === 200 || status === 401,
@@ -33,6 +33,9 @@ export function createApiClient({ apiUrl, sessionStore }) {
     }
     if (response.status === 401) {
       await sessionStore.setSession(null);
+      if (response.data.code === 'ACCOUNT_DELETED') {
+        await eraseDeviceData(userId);
+      }
       return false;
     }
     await sessionStore.updateSession(response.data);

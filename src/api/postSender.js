@@ -10,6 +10,11 @@ function isRejection(error) {
   );
 }
 
+/** The server deletes an upload that stays unused, so the URL from an earlier attempt can expire. */
+function hasExpiredUpload(post, error) {
+  return error.code === 'MEDIA_INVALID' && post.images.some(photo => photo.url);
+}
+
 async function sendPost({ queue, client, signal }, post) {
   const { id, type, body, roomId } = post;
   const images = [...post.images];
@@ -56,6 +61,13 @@ export function startPostSender({ queue, client, onSent }) {
   }
 
   async function handleFailure(post, error) {
+    if (hasExpiredUpload(post, error)) {
+      await queue.updatePost(post.id, {
+        status: 'queued',
+        images: post.images.map(({ fileName }) => ({ fileName })),
+      });
+      return;
+    }
     if (isRejection(error)) {
       const { code, details } = error;
       await queue.updatePost(post.id, {

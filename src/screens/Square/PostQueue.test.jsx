@@ -1,4 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import {
+  getAccountStorageKey,
+  listStorageKeys,
+} from '../../api/accountStorage';
 import { fillField, pressButton, selectTab } from '../../test/actions';
 import { countStoredFiles } from '../../test/fakeFileStorage';
 import { createPickedFile, createPickedImage } from '../../test/files';
@@ -70,6 +75,21 @@ test('acceptance 11: exactly one post results when the reply to the first send i
   await device.setOnline(true);
 
   await screen.findByText('Posted');
+  expect(await listSentPosts(user)).toEqual([[POST_BODY, 1]]);
+});
+
+test('a queued post uploads its photo again once the server has deleted the unused upload', async () => {
+  const { user } = await queuePostOffline();
+  const [key] = await listStorageKeys(
+    getAccountStorageKey(user.id, 'queuedPost:'),
+  );
+  const post = JSON.parse(await AsyncStorage.getItem(key));
+  post.images[0].url = '/media/image/00000000-0000-4000-8000-000000000000';
+  await AsyncStorage.setItem(key, JSON.stringify(post));
+
+  await restartApp(server);
+
+  await screen.findByText(SENT_MESSAGE);
   expect(await listSentPosts(user)).toEqual([[POST_BODY, 1]]);
 });
 

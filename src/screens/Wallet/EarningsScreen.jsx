@@ -1,33 +1,17 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { useUnreleasedEarnings } from '../../api/wallet';
 import {
-  CoinAmount,
   EmptyState,
   GroupedItem,
   Header,
-  ListRow,
   Notice,
   PagedList,
   RowListSkeleton,
   Screen,
 } from '../../components';
-import { formatLongDate } from '../../utils/dates';
-import { openPurchaseSource, PURCHASE_ICONS } from '../../utils/purchases';
+import { EarningRow } from './EarningRow';
 
-function describeRelease(t, { type, payoutDueAt, isDisputed }) {
-  if (isDisputed) {
-    return t('earnings.disputed');
-  }
-  if (!payoutDueAt) {
-    return t(`earnings.conditions.${type}`);
-  }
-  return dayjs().isAfter(payoutDueAt)
-    ? t('earnings.held')
-    : t('earnings.dueOn', { date: formatLongDate(payoutDueAt) });
-}
-
-export function EarningsScreen({ navigation }) {
+export function EarningsScreen() {
   const { t } = useTranslation();
   const query = useUnreleasedEarnings();
   return (
@@ -43,18 +27,7 @@ export function EarningsScreen({ navigation }) {
         }
         renderItem={(earning, position) => (
           <GroupedItem {...position}>
-            <ListRow
-              icon={PURCHASE_ICONS[earning.type]}
-              tone={earning.isDisputed ? 'warning' : 'primary'}
-              title={t(`earnings.titles.${earning.type}`, {
-                title: earning.title,
-                name: earning.counterparty.name,
-              })}
-              subtitle={describeRelease(t, earning)}
-              trailing={<CoinAmount coins={earning.payoutCoins} />}
-              hasChevron={false}
-              onPress={() => openPurchaseSource(navigation, earning)}
-            />
+            <EarningRow earning={earning} />
           </GroupedItem>
         )}
         skeleton={<RowListSkeleton />}

@@ -2,13 +2,14 @@ import {
   codeRequestSchema,
   codeVerificationSchema,
 } from '@dandali/common/auth.js';
+import { idSchema } from '@dandali/common/schemas.js';
 import { z } from 'zod';
 import { noContentResponse } from '../../lib/schemas.js';
 import { getRequestLanguage } from '../../lib/translation.js';
 import { requestSignInCode, verifySignInCode } from './service.js';
 import { refreshSession, revokeSessions } from './sessions.js';
 
-const CODE_REQUESTS_PER_IP_PER_MINUTE = 300;
+export const CODE_REQUESTS_PER_IP_PER_MINUTE = 300;
 
 const tokenPairSchema = z.object({
   accessToken: z.string(),
@@ -58,7 +59,10 @@ export function registerAuthRoutes(app) {
     {
       config: { isPublic: true },
       schema: {
-        body: z.object({ refreshToken: z.string().max(200) }),
+        body: z.object({
+          refreshToken: z.string().max(200),
+          userId: idSchema.optional(),
+        }),
         response: { 200: tokenPairSchema },
       },
     },

@@ -3,6 +3,7 @@ import { getSessionChannel } from '../../lib/channels.js';
 import { runAfterCommit } from '../../lib/database.js';
 import { UnauthorizedError } from '../../lib/errors.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
+import { findUser } from '../users/queries.js';
 
 export const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 
@@ -76,7 +77,19 @@ async function rotateRefreshToken(context, trx, tokenHash) {
   });
 }
 
-export async function refreshSession(context, { refreshToken }) {
+/** The distinct code tells the app to erase the drafts and queued posts that otherwise outlast a session. */
+async function assertNotDeleted(db, userId) {
+  const user = await findUser(db, userId);
+  if (user?.deletedAt) {
+    throw new UnauthorizedError('ACCOUNT_DELETED', `User ${userId} is deleted`);
+  }
+}
+
+/** The optional `userId` is the account that the client holds data for. It only selects the error code. */
+export async function refreshSession(context, { refreshToken, userId }) {
+  if (userId) {
+    await assertNotDeleted(context.db, userId);
+  }
   const tokens = await context.db.transaction(trx =>
     rotateRefreshToken(context, trx, hashToken(refreshToken)),
   );

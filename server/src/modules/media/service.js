@@ -9,8 +9,10 @@ export async function resolveOwnMediaId(db, { ownerId, kind, url }) {
   if (!url) {
     return url;
   }
+  // An array column has no foreign key, so only this lock stops a concurrent deletion of the unused upload.
   const media = await db('media')
     .where({ id: parseMediaId(url), ownerId, kind })
+    .forKeyShare()
     .first('id');
   if (!media) {
     throw new BusinessRuleError(

@@ -40,15 +40,17 @@ export async function getPost({ db }, { viewerId, postId }) {
   );
 }
 
-async function buildImageColumns(db, { ownerId, urls }) {
+async function buildImageColumns(trx, { ownerId, urls }) {
   if (urls.length === 0) {
     return { imageIds: [], imageAspectRatio: null };
   }
   const imageIds = [...new Set(urls.map(parseMediaId))];
-  const images = await db('media')
+  // The lock stops a concurrent deletion of an upload that is unused until `trx` commits.
+  const images = await trx('media')
     .select('id', 'width', 'height')
     .where({ ownerId, kind: 'image' })
-    .whereIn('id', imageIds);
+    .whereIn('id', imageIds)
+    .forKeyShare();
   if (images.length < imageIds.length) {
     throw new BusinessRuleError(
       'MEDIA_INVALID',
@@ -61,11 +63,11 @@ async function buildImageColumns(db, { ownerId, urls }) {
 
 export async function createPost(context, { authorId, images, ...values }) {
   const { db, clock } = context;
-  const imageColumns = await buildImageColumns(db, {
-    ownerId: authorId,
-    urls: images,
-  });
   const { postId, earnedCoins } = await db.transaction(async trx => {
+    const imageColumns = await buildImageColumns(trx, {
+      ownerId: authorId,
+      urls: images,
+    });
     const createdAt = clock.getCurrentTime();
     const { row: post, isNew } = await insertIdempotently(trx, {
       table: 'posts',

@@ -28,7 +28,7 @@ const walletSchema = createPageSchema(ledgerEntrySchema).extend({
   activityWeeklyCapCoins: z.int(),
 });
 
-const earningSchema = purchaseLinkSchema.extend({
+export const earningSchema = purchaseLinkSchema.extend({
   id: z.string(),
   counterparty: authorSchema,
   payoutCoins: z.int(),

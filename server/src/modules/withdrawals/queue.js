@@ -25,6 +25,7 @@ const RECENT_CARD_COINS_SQL = `(
     AND coin_ledger.created_at > ? AND coin_ledger.created_at <= withdrawals.created_at
 ) AS recent_card_coins`;
 
+// An empty account_number has been erased, and links nobody.
 const LINKED_USER_IDS_SQL = `
   ARRAY(
     SELECT DISTINCT other.user_id FROM user_devices AS own JOIN user_devices AS other USING (device_hmac)
@@ -34,6 +35,7 @@ const LINKED_USER_IDS_SQL = `
   ARRAY(
     SELECT DISTINCT other.user_id FROM withdrawals AS other
     WHERE other.account_number = withdrawals.account_number AND other.user_id <> withdrawals.user_id
+      AND withdrawals.account_number <> ''
     LIMIT :limit
   ) AS same_account_user_ids`;
 
