@@ -8,6 +8,7 @@ import { useConfirm } from '../overlays/OverlayHost';
 import { useSheet } from '../overlays/Sheet';
 import { showErrorToast, showToast } from '../overlays/toast';
 import { ReportSheet } from './ReportSheet';
+import { useStaffMenuActions } from './useStaffMenuActions';
 
 /**
  * Returns the controller of a ContentMenuSheet. `open({ targetType, targetId, author, title?, actions?, onBlocked? })`
@@ -33,6 +34,7 @@ function TargetSheets({ sheet, target }) {
   const confirm = useConfirm();
   const reportSheet = useSheet();
   const blockMember = useBlockMember();
+  const staffActions = useStaffMenuActions(target);
   const { targetType, targetId, author, title, onBlocked } = target;
   const { name } = author;
 
@@ -53,7 +55,7 @@ function TargetSheets({ sheet, target }) {
     }
   }
 
-  const actions = [...(target.actions ?? [])];
+  const actions = [...(target.actions ?? []), ...staffActions];
   if (author.id !== userId) {
     actions.push({
       icon: 'flag-outline',

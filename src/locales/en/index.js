@@ -9,6 +9,7 @@ import mentors from './mentors.json';
 import content from './content.json';
 import rooms from './rooms.json';
 import messages from './messages.json';
+import moderation from './moderation.json';
 import orders from './orders.json';
 import shop from './shop.json';
 import finance from './finance.json';
@@ -47,6 +48,7 @@ export const ENGLISH_BUNDLES = [
   payments,
   finance,
   shop,
+  moderation,
   orders,
   messages,
   rooms,

@@ -18,6 +18,7 @@ import language from './language.json';
 import me from './me.json';
 import mentors from './mentors.json';
 import messages from './messages.json';
+import moderation from './moderation.json';
 import orders from './orders.json';
 import payments from './payments.json';
 import pitches from './pitches.json';
@@ -47,6 +48,7 @@ export const FRENCH_BUNDLES = [
   me,
   mentors,
   messages,
+  moderation,
   orders,
   payments,
   pitches,

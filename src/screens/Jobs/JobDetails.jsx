@@ -15,6 +15,7 @@ import {
   TagList,
   Text,
 } from '../../components';
+import { ContentMenu } from '../../components/safety/ContentMenu';
 import { LinkedText } from '../../components/content/LinkedText';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { getCountryName } from '../../utils/countries';
@@ -97,6 +98,29 @@ function BadgeSuggestion({
   );
 }
 
+function hasCompanyIdentity({ company, employer }) {
+  return company.name !== employer.name || company.logoUrl !== null;
+}
+
+function CompanyRow({ job: { company, employer } }) {
+  return (
+    <ListRow
+      leading={
+        <CompanyLogo name={company.name} url={company.logoUrl} size={40} />
+      }
+      title={company.name}
+      trailing={
+        <ContentMenu
+          targetType="company"
+          targetId={employer.id}
+          author={employer}
+          title={company.name}
+        />
+      }
+    />
+  );
+}
+
 export function JobDetails({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -144,6 +168,7 @@ export function JobDetails({ job }) {
       <Section title={t('jobs.postedBy')}>
         <ListGroup>
           <MemberRow member={job.employer} />
+          {hasCompanyIdentity(job) ? <CompanyRow job={job} /> : null}
         </ListGroup>
       </Section>
       <Notice

@@ -16,6 +16,12 @@ export const PROGRAMME_NOTIFICATION_TYPES = {
     route: PROGRAMME_ROUTES.detail,
     invalidatedKeys: [PROGRAMMES_KEY],
   },
+  verification_declined: {
+    icon: 'alert-decagram-outline',
+    tone: 'warning',
+    route: PROGRAMME_ROUTES.detail,
+    invalidatedKeys: [PROGRAMMES_KEY],
+  },
   programme_application_received: {
     icon: 'account-plus-outline',
     tone: 'primary',

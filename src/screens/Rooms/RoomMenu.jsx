@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useIsStaff } from '../../api/moderation';
 import { ROOM_LIST_KEY, useLeaveRoom } from '../../api/rooms';
 import {
   ActionSheet,
@@ -13,7 +14,6 @@ import {
 import { useMuteAction } from '../../components/chat/useMuteAction';
 import { ROOM_ROUTES } from '../../utils/routes/rooms';
 import { RoomOverview } from './RoomPreviewScreen';
-import { useIsStaff } from './useIsStaff';
 
 export function RoomMenu({ room, isMuted }) {
   const { t } = useTranslation();

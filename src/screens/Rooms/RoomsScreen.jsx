@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsStaff } from '../../api/moderation';
 import { ROOM_LIST_KEY, useRooms } from '../../api/rooms';
 import {
   Column,
@@ -17,7 +18,6 @@ import { ThreadRow } from '../../components/chat/ThreadRow';
 import { useLiveThreadList } from '../../components/chat/useLiveThreadList';
 import { ROOM_ROUTES } from '../../utils/routes/rooms';
 import { RoomIcon } from './RoomIcon';
-import { useIsStaff } from './useIsStaff';
 
 function RoomRow({ room, onPress }) {
   const { t } = useTranslation();

@@ -11,6 +11,8 @@ import {
   Section,
   Text,
 } from '../../components';
+import { DisputeStatement } from '../../components/money/DisputeStatement';
+import { ImageTiles } from '../../components/safety/ImageTiles';
 import { AUTH_ROUTES } from '../../utils/routes/auth';
 
 const VISIBLE_OUTCOME = {
@@ -30,7 +32,7 @@ export function ContentReviewScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useContentReview(route.params);
 
-  function renderContent({ title, text, moderationStatus }) {
+  function renderContent({ title, text, images, note, moderationStatus }) {
     const { name, icon, tone } = OUTCOMES_BY_STATUS[moderationStatus];
     return (
       <>
@@ -44,14 +46,20 @@ export function ContentReviewScreen({ navigation, route }) {
           <Text color="textSecondary">
             {t(`safety.review.${name}.message`)}
           </Text>
+          {note ? (
+            <DisputeStatement label={t('dispute.staffWrote')} text={note} />
+          ) : null}
         </Card>
-        {title || text ? (
+        {title || text || images.length > 0 ? (
           <Section title={t('safety.review.content')}>
-            <Card gap={4}>
+            <Card gap={8}>
               {title ? <Text variant="bodyStrong">{title}</Text> : null}
-              <Text selectable numberOfLines={12}>
-                {text}
-              </Text>
+              {text ? (
+                <Text selectable numberOfLines={12}>
+                  {text}
+                </Text>
+              ) : null}
+              <ImageTiles urls={images} />
             </Card>
           </Section>
         ) : null}

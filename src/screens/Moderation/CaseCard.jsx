@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Column,
+  RemoteImage,
+  Row,
+  Tag,
+  TagList,
+  Text,
+} from '../../components';
+import { formatElapsedTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/format';
+import { MODERATION_ROUTES } from '../../utils/routes/moderation';
+import { KindHeading } from './KindHeading';
+
+function Preview({ preview: { title, excerpt, imageUrl } }) {
+  return (
+    <Row gap={12} align="flex-start">
+      <Column flex={1} gap={2}>
+        {title ? (
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : null}
+        {excerpt ? <Text numberOfLines={title ? 2 : 3}>{excerpt}</Text> : null}
+      </Column>
+      {imageUrl ? (
+        <RemoteImage url={imageUrl} variant="avatar" style={styles.thumbnail} />
+      ) : null}
+    </Row>
+  );
+}
+
+export function CaseCard({ reportCase }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const {
+    targetType,
+    targetId,
+    author,
+    preview,
+    reportCount,
+    reasons,
+    createdAt,
+  } = reportCase;
+  return (
+    <Card
+      gap={10}
+      onPress={() =>
+        navigation.navigate(MODERATION_ROUTES.reportCase, {
+          targetType,
+          targetId,
+        })
+      }
+    >
+      <KindHeading
+        kind={preview?.kind ?? targetType}
+        moderationStatus={preview?.moderationStatus}
+        subtitle={joinDetails(author.name, formatElapsedTime(createdAt))}
+      />
+      {preview ? (
+        <Preview preview={preview} />
+      ) : (
+        <Text color="textSecondary">{t('moderation.case.deleted')}</Text>
+      )}
+      <TagList>
+        <Tag
+          tone="error"
+          icon="flag-outline"
+          label={t('moderation.reportCount', { count: reportCount })}
+        />
+        {reasons.map(reason => (
+          <Tag key={reason} label={t(`safety.reasons.${reason}.title`)} />
+        ))}
+      </TagList>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 64, height: 64, borderRadius: 8 },
+});
