@@ -6,6 +6,7 @@ import { OverlayHost } from './src/components/overlays/OverlayHost';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { DeviceProvider } from './src/providers/DeviceProvider';
 import { LanguageProvider } from './src/providers/LanguageProvider';
+import { LinkProvider } from './src/providers/LinkProvider';
 import { PlayerProvider } from './src/providers/PlayerProvider';
 import { SessionProvider } from './src/providers/SessionProvider';
 import { ThemeProvider } from './src/providers/ThemeProvider';
@@ -16,19 +17,21 @@ export function App({ deviceAdapters, apiUrl }) {
     <SafeAreaProvider>
       <DeviceProvider deviceAdapters={deviceAdapters}>
         <LanguageProvider>
-          <SessionProvider apiUrl={apiUrl}>
-            <GestureHandlerRootView style={styles.root}>
-              <KeyboardProvider>
-                <ThemeProvider>
-                  <OverlayHost>
-                    <PlayerProvider>
-                      <RootNavigator />
-                    </PlayerProvider>
-                  </OverlayHost>
-                </ThemeProvider>
-              </KeyboardProvider>
-            </GestureHandlerRootView>
-          </SessionProvider>
+          <LinkProvider apiUrl={apiUrl}>
+            <SessionProvider apiUrl={apiUrl}>
+              <GestureHandlerRootView style={styles.root}>
+                <KeyboardProvider>
+                  <ThemeProvider>
+                    <OverlayHost>
+                      <PlayerProvider>
+                        <RootNavigator />
+                      </PlayerProvider>
+                    </OverlayHost>
+                  </ThemeProvider>
+                </KeyboardProvider>
+              </GestureHandlerRootView>
+            </SessionProvider>
+          </LinkProvider>
         </LanguageProvider>
       </DeviceProvider>
     </SafeAreaProvider>

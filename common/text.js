@@ -35,3 +35,12 @@ export function normalizeIdentifier(text) {
     .replace(NON_ASCII_DIGIT_PATTERN, digit => String(digit.charCodeAt(0) % 16))
     .trim();
 }
+
+export function getInitials(name) {
+  return name
+    .split(' ')
+    .slice(0, 2)
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}

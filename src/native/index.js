@@ -4,6 +4,7 @@ import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { imagePicker } from './imagePicker';
+import { links } from './links';
 import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
@@ -25,6 +26,7 @@ export function createDeviceAdapters({ apiUrl }) {
     },
     documentPicker,
     imagePicker,
+    links,
     permissions,
     sharing,
     fileStorage,

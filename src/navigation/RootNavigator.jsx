@@ -6,6 +6,7 @@ import { useTheme } from '../providers/ThemeProvider';
 import { PROFILE_SETUP_SCREENS, SIGN_IN_SCREENS } from '../screens/Auth';
 import { ReminderScheduler } from '../screens/Reminders/ReminderScheduler';
 import { navigationRef } from '../utils/navigation';
+import { LinkOpener } from './LinkOpener';
 import { MemberNavigator } from './MemberNavigator';
 import { ScreenStack } from './ScreenStack';
 
@@ -31,6 +32,7 @@ function SessionNavigator() {
     return (
       <>
         <MemberNavigator />
+        <LinkOpener />
         <ReminderScheduler />
       </>
     );

@@ -6,14 +6,16 @@ import { FakeRichTextEditor } from './FakeRichTextEditor';
 import { FakeCheckoutView } from './FakeCheckoutView';
 import { createFakeFileStorage } from './fakeFileStorage';
 
-/** Returns fake device adapters, plus `setOnline` and `pressNotification` to drive them. */
-export function createFakeDevice({ isOnline = true } = {}) {
+/** Returns fake device adapters, plus `setOnline`, `pressNotification` and `openUrl` to drive them. */
+export function createFakeDevice({ isOnline = true, initialUrl } = {}) {
   let connectivityListener;
   let notificationPressListener;
+  let urlListener;
   return {
     setOnline: value => act(async () => connectivityListener(value)),
     pressNotification: payload =>
       act(async () => notificationPressListener(payload)),
+    openUrl: url => act(async () => urlListener(url)),
 
     connectivity: {
       subscribe(listener) {
@@ -34,6 +36,15 @@ export function createFakeDevice({ isOnline = true } = {}) {
     locale: {
       getCountryCode: () => 'NG',
       getLanguageTags: jest.fn(() => ['en-NG']),
+    },
+    links: {
+      subscribe(listener) {
+        urlListener = listener;
+        if (initialUrl) {
+          listener(initialUrl);
+        }
+        return jest.fn();
+      },
     },
     documentPicker: { pickFile: jest.fn().mockResolvedValue(null) },
     imagePicker: {

@@ -2,6 +2,7 @@ import { CachedImage } from './CachedImage';
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { documentPicker, imagePicker } from './filePickers';
+import { links } from './links';
 import { notifications } from './notifications';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
@@ -22,6 +23,7 @@ export const browserAdapters = {
   },
   documentPicker,
   imagePicker,
+  links,
   permissions,
   sharing,
   calls,

@@ -1,16 +1,8 @@
+import { getInitials } from '@dandali/common/text.js';
 import { StyleSheet, View } from 'react-native';
 import { MONOGRAM_COLORS } from '../../assets/theme';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
-
-function getInitials(name) {
-  return name
-    .split(' ')
-    .slice(0, 2)
-    .map(word => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
-}
 
 function getMonogramColor(name) {
   const checksum = Array.from(name).reduce(

@@ -1,7 +1,10 @@
+import { parseLinkUrl } from '@dandali/common/links.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Text as NativeText, StyleSheet } from 'react-native';
+import { useApi } from '../../api/context';
 import { useTheme } from '../../providers/ThemeProvider';
+import { hasLinkScreen, openLinkScreen } from '../../utils/linkScreens';
 import { getFoldIndex, splitTextSegments } from '../../utils/textSegments';
 import { showErrorToast } from '../overlays/toast';
 import { Text } from './Text';
@@ -16,6 +19,7 @@ export function openLink(href) {
 export function LinkedText({ text, isFoldable = false, onPress, ...props }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { apiUrl } = useApi();
   // Holds the text instead of a flag, so that a recycled list row starts folded.
   const [expandedText, setExpandedText] = useState(null);
   const endIndex =
@@ -25,6 +29,16 @@ export function LinkedText({ text, isFoldable = false, onPress, ...props }) {
     () => splitTextSegments(text, endIndex),
     [text, endIndex],
   );
+
+  // iOS opens an app's own universal links in the browser, so they are not passed to the system.
+  function handleLinkPress(href) {
+    const link = parseLinkUrl(href, apiUrl);
+    if (link && hasLinkScreen(link)) {
+      openLinkScreen(link);
+    } else {
+      openLink(href);
+    }
+  }
 
   return (
     <Text
@@ -37,7 +51,7 @@ export function LinkedText({ text, isFoldable = false, onPress, ...props }) {
           <NativeText
             key={segment.start}
             role="link"
-            onPress={() => openLink(segment.href)}
+            onPress={() => handleLinkPress(segment.href)}
             style={[styles.link, { color: colors[props.color ?? 'primary'] }]}
           >
             {segment.text}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Row, Text } from '../../components';
+import { Button, Row, Text } from '../../components';
+import { ShareButton } from '../../components/controls/ShareButton';
 import { ContentMenu } from '../../components/safety/ContentMenu';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { ApplicationStatusTag } from './ApplicationStatusTag';
 
 /** The Share button and the menu in the header of `posting`, a job or programme. */
@@ -12,15 +12,12 @@ export function PostingHeaderActions({
   author,
   shareMessage,
 }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sharing } = useDeviceAdapters();
   return (
     <>
-      <IconButton
-        icon="share-variant-outline"
-        label={t('common.share')}
-        onPress={() => sharing.shareText(shareMessage)}
+      <ShareButton
+        link={{ type: targetType, id: posting.id }}
+        message={shareMessage}
       />
       <ContentMenu
         targetType={targetType}

@@ -1,6 +1,6 @@
 import { codeRequestSchema } from '@dandali/common/auth.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRequestCode, useServerConfig } from '../../api/auth';
@@ -9,6 +9,7 @@ import {
   Column,
   Form,
   FormError,
+  Notice,
   OfflineBanner,
   PhoneField,
   SegmentedControl,
@@ -17,6 +18,7 @@ import {
   TextField,
   useApiForm,
 } from '../../components';
+import { usePendingLink } from '../../providers/LinkProvider';
 import { AUTH_ROUTES } from '../../utils/routes/auth';
 import { useDeviceCountry } from './useDeviceCountry';
 
@@ -42,6 +44,9 @@ export function SignInForm() {
     useServerConfig().data?.isPhoneSignInAvailable ?? true;
   const [selectedMethod, setSelectedMethod] = useState('phone');
   const [hasReferralCode, setHasReferralCode] = useState(false);
+  const { pendingLink } = usePendingLink();
+  const invitationCode =
+    pendingLink?.type === 'invitation' ? pendingLink.id : null;
   const method = isPhoneAvailable ? selectedMethod : 'email';
   const form = useApiForm({
     schema: SCHEMAS_BY_METHOD[method],
@@ -55,6 +60,15 @@ export function SignInForm() {
     onSuccess: (response, destination) =>
       navigation.navigate(AUTH_ROUTES.codeEntry, { destination }),
   });
+  const { setValue } = form.methods;
+
+  useEffect(() => {
+    if (invitationCode) {
+      setValue('referralCode', invitationCode);
+      setHasReferralCode(true);
+    }
+  }, [invitationCode, setValue]);
+
   const methodOptions = Object.keys(SCHEMAS_BY_METHOD).map(value => ({
     value,
     label: t(`auth.methods.${value}`),
@@ -81,6 +95,9 @@ export function SignInForm() {
           </Text>
         </Column>
         <OfflineBanner isInline />
+        {pendingLink && !invitationCode ? (
+          <Notice icon="link-variant" message={t('auth.linkNotice')} />
+        ) : null}
         {isPhoneAvailable ? (
           <SegmentedControl
             options={methodOptions}
@@ -105,7 +122,8 @@ export function SignInForm() {
             name="referralCode"
             label={t('auth.referralCode')}
             isOptional
-            autoFocus
+            hint={invitationCode && t('auth.invitationHint')}
+            autoFocus={!invitationCode}
             autoCapitalize="characters"
             autoCorrect={false}
             onSubmitEditing={form.submitForm}

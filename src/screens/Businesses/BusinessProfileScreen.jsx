@@ -7,13 +7,12 @@ import {
   Button,
   DetailScreen,
   Header,
-  IconButton,
   RowListSkeleton,
   SkeletonBlock,
 } from '../../components';
+import { ShareButton } from '../../components/controls/ShareButton';
 import { ContentMenu } from '../../components/safety/ContentMenu';
 import { hasContent } from '../../components/states/QueryFallback';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
 import { BusinessDetails } from './BusinessDetails';
 import { EnquireButton } from './EnquireButton';
@@ -22,17 +21,15 @@ import { SellerGate } from './SellerGate';
 function BusinessHeaderActions({ business }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sharing } = useDeviceAdapters();
   const { id, name, owner } = business;
   return (
     <>
-      <IconButton
-        icon="share-variant-outline"
-        label={t('common.share')}
-        onPress={() =>
-          sharing.shareText(t('businesses.profile.shareMessage', { name }))
-        }
-      />
+      {business.published ? (
+        <ShareButton
+          link={{ type: 'business', id }}
+          message={t('businesses.profile.shareMessage', { name })}
+        />
+      ) : null}
       <ContentMenu
         targetType="business"
         targetId={id}

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteContent } from '../../api/content';
 import { useUserId } from '../../api/context';
 import {
-  IconButton,
   showErrorToast,
   useCloseWithToast,
   useConfirm,
 } from '../../components';
+import { ShareButton } from '../../components/controls/ShareButton';
 import { ContentMenu } from '../../components/safety/ContentMenu';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { usePlayer, usePlayerState } from '../../providers/PlayerProvider';
 
 function useDeleteAction(content, confirmation) {
@@ -62,7 +61,6 @@ export function ContentHeaderActions({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sharing } = useDeviceAdapters();
   const isOwn = useUserId() === content.author.id;
   const deleteAction = useDeleteAction(content, deleteConfirmation);
   const editAction = {
@@ -73,10 +71,9 @@ export function ContentHeaderActions({
   };
   return (
     <>
-      <IconButton
-        icon="share-variant-outline"
-        label={t('common.share')}
-        onPress={() => sharing.shareText(shareMessage)}
+      <ShareButton
+        link={{ type: content.kind, id: content.id }}
+        message={shareMessage}
       />
       <ContentMenu
         targetType="content"

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useReceivedBackings } from '../../api/pitches';
 import {
-  Button,
   Column,
   EmptyState,
   GroupedItem,
@@ -12,7 +11,7 @@ import {
   Screen,
   Text,
 } from '../../components';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
+import { ShareButton } from '../../components/controls/ShareButton';
 import { formatElapsedTime } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { FundingCard } from './FundingCard';
@@ -42,7 +41,6 @@ function BackerRow({ backing }) {
 
 export function PitchBackersScreen({ route }) {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
   const query = useReceivedBackings(route.params.pitchId);
   const pitch = query.firstPage?.pitch;
   const listHeader = pitch && (
@@ -57,11 +55,14 @@ export function PitchBackersScreen({ route }) {
       title={t('pitches.backers.emptyTitle')}
       message={t('pitches.backers.emptyMessage')}
       action={
-        <Button
-          icon="share-variant-outline"
-          label={t('pitches.backers.share')}
-          onPress={() => sharing.shareText(formatShareMessage(t, pitch))}
-        />
+        pitch ? (
+          <ShareButton
+            variant="primary"
+            label={t('pitches.backers.share')}
+            link={{ type: 'pitch', id: pitch.id }}
+            message={formatShareMessage(t, pitch)}
+          />
+        ) : null
       }
     />
   );

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUserId } from '../../api/context';
 import { usePitch } from '../../api/pitches';
-import { ActionBar, DetailScreen, Header, IconButton } from '../../components';
+import { ActionBar, DetailScreen, Header } from '../../components';
+import { ShareButton } from '../../components/controls/ShareButton';
 import { ContentMenu } from '../../components/safety/ContentMenu';
 import { hasContent } from '../../components/states/QueryFallback';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { BackPitchButton } from './BackPitchButton';
 import { FounderButtons } from './FounderButtons';
 import { PitchDetails } from './PitchDetails';
@@ -17,15 +17,13 @@ import { useFounderActions } from './useFounderActions';
 function PitchHeaderActions({ pitch, isOwn }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sharing } = useDeviceAdapters();
   const founderActions = useFounderActions(pitch);
   return (
     <>
       {pitch.status === 'draft' ? null : (
-        <IconButton
-          icon="share-variant-outline"
-          label={t('common.share')}
-          onPress={() => sharing.shareText(formatShareMessage(t, pitch))}
+        <ShareButton
+          link={{ type: 'pitch', id: pitch.id }}
+          message={formatShareMessage(t, pitch)}
         />
       )}
       <ContentMenu

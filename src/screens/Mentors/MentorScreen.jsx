@@ -13,7 +13,6 @@ import {
   DetailScreen,
   FactList,
   Header,
-  IconButton,
   ListGroup,
   ListRow,
   MemberRow,
@@ -21,10 +20,10 @@ import {
   Section,
   Text,
 } from '../../components';
+import { ShareButton } from '../../components/controls/ShareButton';
 import { LinkedText } from '../../components/content/LinkedText';
 import { ContentMenu } from '../../components/safety/ContentMenu';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { formatNumber } from '../../utils/format';
 import { formatCoins, formatMoney } from '../../utils/money';
 import { BOOKING_ROUTES, MENTOR_ROUTES } from '../../utils/routes/mentors';
@@ -145,17 +144,13 @@ function MentorFooter({ mentor }) {
 
 export function MentorScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
   const query = useMentor(route.params.mentorId);
   const member = query.data?.member;
   const actions = member ? (
     <>
-      <IconButton
-        icon="share-variant-outline"
-        label={t('common.share')}
-        onPress={() =>
-          sharing.shareText(t('mentors.shareMessage', { name: member.name }))
-        }
+      <ShareButton
+        link={{ type: 'mentor', id: member.id }}
+        message={t('mentors.shareMessage', { name: member.name })}
       />
       <ContentMenu
         targetType="mentor"

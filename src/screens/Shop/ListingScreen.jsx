@@ -10,7 +10,6 @@ import {
   DetailScreen,
   Header,
   Icon,
-  IconButton,
   Notice,
   Row,
   showErrorToast,
@@ -18,9 +17,9 @@ import {
   SkeletonBlock,
   Text,
 } from '../../components';
+import { ShareButton } from '../../components/controls/ShareButton';
 import { ContentMenu } from '../../components/safety/ContentMenu';
 import { hasContent } from '../../components/states/QueryFallback';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { ORDER_ROUTES, SHOP_ROUTES } from '../../utils/routes/shop';
 import { EnquireButton } from '../Businesses/EnquireButton';
 import { CartButton } from './CartButton';
@@ -97,7 +96,6 @@ function ListingAction({ listing }) {
 
 function ListingHeaderActions({ listing, onClose }) {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
   const isOwn = listing.sellerId === useUserId();
   const ownActions = useOwnListingActions(listing, { onDeleted: onClose });
   const shareMessage = t('shop.detail.shareMessage', {
@@ -106,11 +104,12 @@ function ListingHeaderActions({ listing, onClose }) {
   });
   return (
     <>
-      <IconButton
-        icon="share-variant-outline"
-        label={t('common.share')}
-        onPress={() => sharing.shareText(shareMessage)}
-      />
+      {listing.status === 'hidden' ? null : (
+        <ShareButton
+          link={{ type: 'listing', id: listing.id }}
+          message={shareMessage}
+        />
+      )}
       {isShopKind(listing.kind) && !isOwn ? <CartButton /> : null}
       <ContentMenu
         targetType="listing"

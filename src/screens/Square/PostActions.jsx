@@ -2,22 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useToggleLike } from '../../api/posts';
 import { PAGE_MARGIN, TOUCH_TARGET } from '../../assets/theme';
-import {
-  Icon,
-  IconButton,
-  Row,
-  showErrorToast,
-  Text,
-  Touchable,
-} from '../../components';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
+import { Icon, Row, showErrorToast, Text, Touchable } from '../../components';
+import { ShareButton } from '../../components/controls/ShareButton';
 import { formatNumber } from '../../utils/format';
 
 export function PostActions({ post, onComment }) {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
   const toggleLike = useToggleLike();
-  const { author, body, type, isLiked, likeCount, commentCount } = post;
+  const { author, type, isLiked, likeCount, commentCount } = post;
   const likeLabel = t('posts.likeLabel', { count: likeCount });
 
   return (
@@ -43,19 +35,12 @@ export function PostActions({ post, onComment }) {
           {t('posts.commentCount', { count: commentCount, context: type })}
         </Text>
       </Touchable>
-      {body ? (
-        <IconButton
-          icon="share-variant-outline"
-          color="textSecondary"
-          label={t('common.share')}
-          onPress={() =>
-            sharing.shareText(
-              t('posts.shareMessage', { body, name: author.name }),
-            )
-          }
-          style={styles.shareButton}
-        />
-      ) : null}
+      <ShareButton
+        link={{ type: 'post', id: post.id }}
+        message={t('posts.shareMessage', { name: author.name })}
+        color="textSecondary"
+        style={styles.shareButton}
+      />
     </Row>
   );
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS } from '../../assets/theme';
 import {
-  Button,
   Card,
   Column,
   Icon,
@@ -12,6 +11,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
+import { ShareButton } from '../../components/controls/ShareButton';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { useTheme } from '../../providers/ThemeProvider';
 
@@ -47,15 +47,10 @@ export function ReferralCard({ referralCode, rewardCoins }) {
           </Text>
           <Icon name="content-copy" color="primary" />
         </Touchable>
-        <Button
+        <ShareButton
           variant="tonal"
-          icon="share-variant-outline"
-          label={t('common.share')}
-          onPress={() =>
-            sharing.shareText(
-              t('wallet.referral.shareMessage', { referralCode }),
-            )
-          }
+          link={{ type: 'invitation', id: referralCode }}
+          message={t('wallet.referral.shareMessage', { referralCode })}
         />
       </Row>
     </Card>
