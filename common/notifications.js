@@ -41,7 +41,7 @@ export const NOTIFICATION_CATEGORIES = {
       'order_cancelled',
       'sale_cancelled',
     ],
-    otherTypes: ['order_delivered'],
+    otherTypes: ['order_delivered', 'order_review_requested'],
   },
   bookings: {
     importantTypes: [
@@ -50,7 +50,12 @@ export const NOTIFICATION_CATEGORIES = {
       'booking_cancelled',
       'booking_missed',
     ],
-    otherTypes: ['booking_expired', 'booking_reminder', 'call_waiting'],
+    otherTypes: [
+      'booking_expired',
+      'booking_reminder',
+      'booking_review_requested',
+      'call_waiting',
+    ],
   },
   wallet: {
     importantTypes: [
@@ -83,6 +88,10 @@ export const NOTIFICATION_CATEGORIES = {
       'event_removed',
     ],
     otherTypes: ['event_reminder', 'rsvp_received'],
+  },
+  reviews: {
+    importantTypes: ['review_received'],
+    otherTypes: ['review_replied'],
   },
   posts: {
     importantTypes: [],

@@ -1,7 +1,7 @@
 import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 import { LISTINGS_KEY } from './listings';
 
-const BUSINESSES_KEY = ['businesses'];
+export const BUSINESSES_KEY = ['businesses'];
 // A profile holds listings, so it is invalidated with them.
 const PROFILES_KEY = [...LISTINGS_KEY, 'business'];
 

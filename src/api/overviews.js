@@ -1,6 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+import { useSocketEvent } from './context';
 import { useApiQuery } from './hooks';
+
+// One change often emits several events, such as a message and its notification.
+const REFETCH_DELAY_MS = 300;
 
 /**
  * A tab stays mounted while other screens change the data that it summarizes. Its query is therefore
@@ -35,4 +40,28 @@ export function useCommunityOverview({ isFocused }) {
     path: '/community',
     isFocused,
   });
+}
+
+export function useMeOverview({ isFocused }) {
+  const query = useTabQuery({
+    queryKey: ['meOverview'],
+    path: '/me/overview',
+    isFocused,
+  });
+  const scheduleRefetch = useDebouncedCallback(
+    () => {
+      if (isFocused) {
+        query.refetch();
+      }
+    },
+    REFETCH_DELAY_MS,
+    { maxWait: REFETCH_DELAY_MS },
+  );
+  useSocketEvent('notification:new', scheduleRefetch);
+  useSocketEvent('message:new', scheduleRefetch);
+  useSocketEvent('purchase:changed', scheduleRefetch);
+  useSocketEvent('reminders:changed', scheduleRefetch);
+  // Events emitted while the socket was down are not replayed.
+  useSocketEvent('connect', scheduleRefetch);
+  return query;
 }

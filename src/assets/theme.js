@@ -33,6 +33,7 @@ export const LIGHT_COLORS = {
   successContainer: '#E6F4EA',
   warning: '#8A5300',
   warningContainer: '#FFF4DC',
+  star: '#CC8200',
   error: '#C62828',
   errorContainer: '#FDECEA',
 };
@@ -53,6 +54,7 @@ export const DARK_COLORS = {
   successContainer: '#14301E',
   warning: '#F5C65B',
   warningContainer: '#3A2C0D',
+  star: '#F5B324',
   error: '#F2A09A',
   errorContainer: '#3D1A18',
 };

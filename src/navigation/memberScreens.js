@@ -20,6 +20,7 @@ import { JOB_SCREENS } from '../screens/Jobs';
 import { LEGAL_SCREENS } from '../screens/Legal';
 import { NOTIFICATION_SCREENS } from '../screens/Notifications';
 import { PROFILE_SCREENS } from '../screens/Profile';
+import { REVIEW_SCREENS } from '../screens/Reviews';
 import { WALLET_SCREENS } from '../screens/Wallet';
 import { HOME_ROUTE } from '../utils/routes/tabs';
 import { HomeTabs } from './HomeTabs';
@@ -48,5 +49,6 @@ export const MEMBER_SCREENS = {
   ...BUSINESS_SCREENS,
   ...ASSESSMENT_SCREENS,
   ...PROGRAMME_SCREENS,
+  ...REVIEW_SCREENS,
   ...WALLET_SCREENS,
 };

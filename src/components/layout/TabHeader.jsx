@@ -11,8 +11,8 @@ import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Row } from './Flex';
 
-/** The header of a tab: its title, the wallet chip and the notification bell. */
-export function TabHeader({ title }) {
+/** The header of a tab: its title, the wallet chip and the notification bell. `action` is an optional last control. */
+export function TabHeader({ title, action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: account } = useAccount();
@@ -44,6 +44,7 @@ export function TabHeader({ title }) {
         badgeCount={unreadCount}
         onPress={() => navigation.navigate(ACCOUNT_ROUTES.notifications)}
       />
+      {action}
     </Row>
   );
 }

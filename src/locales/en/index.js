@@ -7,6 +7,7 @@ import call from './call.json';
 import bookings from './bookings.json';
 import mentors from './mentors.json';
 import content from './content.json';
+import reviews from './reviews.json';
 import rooms from './rooms.json';
 import messages from './messages.json';
 import moderation from './moderation.json';
@@ -51,6 +52,7 @@ export const ENGLISH_BUNDLES = [
   moderation,
   orders,
   messages,
+  reviews,
   rooms,
   content,
   mentors,

@@ -24,6 +24,7 @@ import payments from './payments.json';
 import pitches from './pitches.json';
 import profile from './profile.json';
 import programmes from './programmes.json';
+import reviews from './reviews.json';
 import rooms from './rooms.json';
 import safety from './safety.json';
 import shop from './shop.json';
@@ -54,6 +55,7 @@ export const FRENCH_BUNDLES = [
   pitches,
   profile,
   programmes,
+  reviews,
   rooms,
   safety,
   shop,

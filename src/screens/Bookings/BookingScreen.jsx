@@ -23,6 +23,7 @@ import {
   formatSessionDate,
   formatSessionPeriod,
 } from '../../utils/sessionTimes';
+import { PurchaseReview } from '../Reviews/PurchaseReview';
 import { BookingActionBar } from './BookingActions';
 import { BookingStatusTag } from './BookingStatus';
 import { CancelBookingRow } from './CancelBookingRow';
@@ -96,6 +97,7 @@ function BookingDetails({ booking }) {
           })}
         />
       ) : null}
+      <PurchaseReview type="booking" target={booking} payee={otherMember} />
       <ListGroup>
         <MemberRow member={otherMember} avatarSize={48} />
         {booking.confirmedAt && !otherMember.isDeleted ? (

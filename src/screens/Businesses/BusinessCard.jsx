@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, CompanyLogo, Row, Text } from '../../components';
+import { RatingLine } from '../../components/content/Rating';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
 import { describeBusiness } from './businessLabels';
 
@@ -26,6 +27,7 @@ export const BusinessCard = memo(function BusinessCard({ business }) {
           <Text variant="secondary" numberOfLines={2}>
             {describeBusiness(t, business)}
           </Text>
+          <RatingLine rating={business.rating} />
         </Column>
       </Row>
       <Text numberOfLines={2}>{business.excerpt}</Text>

@@ -20,8 +20,11 @@ import { LinkedText } from '../../components/content/LinkedText';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { useTheme } from '../../providers/ThemeProvider';
 import { formatMonth } from '../../utils/dates';
+import { joinDetails } from '../../utils/format';
+import { formatRating } from '../../utils/ratings';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
 import { SHOP_ROUTES } from '../../utils/routes/shop';
+import { LatestReviews } from '../Reviews/LatestReviews';
 import { formatLocation } from '../Shop/listingLabels';
 import { ListingSection } from './ListingSection';
 
@@ -42,7 +45,7 @@ function HeroFact({ icon, text }) {
 function BusinessHero({ business }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { category, openingHours } = business;
+  const { category, openingHours, rating } = business;
   const name = business.name || t('businesses.profile.unnamed');
   return (
     <Hero>
@@ -67,6 +70,15 @@ function BusinessHero({ business }) {
         gap={8}
         style={[styles.facts, { backgroundColor: colors.heroShade }]}
       >
+        {rating ? (
+          <HeroFact
+            icon="star"
+            text={joinDetails(
+              formatRating(rating),
+              t('reviews.count', { count: rating.count }),
+            )}
+          />
+        ) : null}
         <HeroFact icon="map-marker-outline" text={formatLocation(business)} />
         {openingHours ? (
           <HeroFact icon="clock-outline" text={openingHours} />
@@ -136,6 +148,12 @@ export function BusinessDetails({ business, isOwn }) {
       {sections.length === 0 && !isOwn ? (
         <Notice tone="neutral" message={t('businesses.profile.noListings')} />
       ) : null}
+      <LatestReviews
+        reviews={business.latestReviews}
+        subjectType="business"
+        subjectId={business.id}
+        subjectName={business.name}
+      />
       <Section title={t('businesses.profile.owner')}>
         <ListGroup>
           <MemberRow member={business.owner} />

@@ -20,6 +20,7 @@ import {
   Section,
   Text,
 } from '../../components';
+import { RatingLine } from '../../components/content/Rating';
 import { ShareButton } from '../../components/controls/ShareButton';
 import { LinkedText } from '../../components/content/LinkedText';
 import { ContentMenu } from '../../components/safety/ContentMenu';
@@ -27,6 +28,7 @@ import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { formatNumber } from '../../utils/format';
 import { formatCoins, formatMoney } from '../../utils/money';
 import { BOOKING_ROUTES, MENTOR_ROUTES } from '../../utils/routes/mentors';
+import { LatestReviews } from '../Reviews/LatestReviews';
 import { NextSlot } from './MentorCard';
 import { MentorTags } from './MentorSummary';
 
@@ -79,6 +81,7 @@ function MentorDetails({ mentor }) {
         <Text color="textSecondary" isCentered>
           {describeMember(member)}
         </Text>
+        <RatingLine rating={mentor.rating} />
       </Column>
       <FactList facts={listFacts(t, mentor)} />
       <Card gap={10}>
@@ -88,6 +91,12 @@ function MentorDetails({ mentor }) {
         {mentor.about ? <LinkedText text={mentor.about} /> : null}
         <MentorTags mentor={mentor} />
       </Card>
+      <LatestReviews
+        reviews={mentor.latestReviews}
+        subjectType="mentor"
+        subjectId={mentor.id}
+        subjectName={member.name}
+      />
       <ListGroup>
         <MemberRow member={member} subtitle={t('mentors.viewProfile')} />
       </ListGroup>

@@ -9,6 +9,7 @@ import {
   TagList,
   Text,
 } from '../../components';
+import { RatingLine } from '../../components/content/Rating';
 
 export function MentorTags({ mentor, maxTopicCount }) {
   const { t } = useTranslation();
@@ -31,7 +32,8 @@ export function MentorTags({ mentor, maxTopicCount }) {
 /** The content of a mentor's card in the list and on the booking screen. */
 export function MentorSummary({ mentor }) {
   const { t } = useTranslation();
-  const { member, sessionCount } = mentor;
+  const { member, rating } = mentor;
+  const experience = t('mentors.sessionCount', { count: mentor.sessionCount });
   return (
     <>
       <Row gap={12}>
@@ -43,12 +45,14 @@ export function MentorSummary({ mentor }) {
           <Text variant="secondary" numberOfLines={1}>
             {describeMember(member)}
           </Text>
-          <Row gap={4}>
-            <Icon name="video-outline" size={16} />
-            <Text variant="secondary">
-              {t('mentors.sessionCount', { count: sessionCount })}
-            </Text>
-          </Row>
+          {rating ? (
+            <RatingLine rating={rating} caption={experience} />
+          ) : (
+            <Row gap={4}>
+              <Icon name="video-outline" size={16} />
+              <Text variant="secondary">{experience}</Text>
+            </Row>
+          )}
         </Column>
       </Row>
       <MentorTags

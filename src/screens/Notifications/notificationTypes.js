@@ -11,6 +11,7 @@ import { PAYMENT_NOTIFICATION_TYPES } from '../Payments/notificationTypes';
 import { SAFETY_NOTIFICATION_TYPES } from '../Safety/notificationTypes';
 import { SQUARE_NOTIFICATION_TYPES } from '../Square/notificationTypes';
 import { JOB_NOTIFICATION_TYPES } from '../Jobs/notificationTypes';
+import { REVIEW_NOTIFICATION_TYPES } from '../Reviews/notificationTypes';
 import { WALLET_NOTIFICATION_TYPES } from '../Wallet/notificationTypes';
 
 /**
@@ -31,5 +32,6 @@ export const NOTIFICATION_TYPES = {
   ...PITCH_NOTIFICATION_TYPES,
   ...BUSINESS_NOTIFICATION_TYPES,
   ...PROGRAMME_NOTIFICATION_TYPES,
+  ...REVIEW_NOTIFICATION_TYPES,
   ...WALLET_NOTIFICATION_TYPES,
 };

@@ -26,6 +26,7 @@ import { DisputeButton } from '../../components/money/DisputeButton';
 import { PurchaseSummary } from '../../components/money/PurchaseSummary';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { SHOP_ROUTES } from '../../utils/routes/shop';
+import { PurchaseReview } from '../Reviews/PurchaseReview';
 import { FULFILMENT_ICONS } from '../Shop/listingLabels';
 import { AddressCard, formatAddress } from './AddressCard';
 import { CancelOrderButton, renderOrderFooter } from './OrderActions';
@@ -150,6 +151,7 @@ function OrderDetails({ order }) {
   return (
     <>
       <OrderProgress order={order} />
+      <PurchaseReview type="order" target={order} payee={order.counterparty} />
       {isPurchaseFirst ? purchaseSummary : null}
       <OrderItems
         order={order}

@@ -25,9 +25,11 @@ import { formatMonth } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { ACCOUNT_ROUTES } from '../../utils/routes/account';
 import { JOB_ROUTES } from '../../utils/routes/jobs';
+import { LatestReviews } from '../Reviews/LatestReviews';
 import { ProfilePosts } from '../Square/ProfilePosts';
 import { HeroIdentity } from './HeroIdentity';
 import { ProfileBadges } from './ProfileBadges';
+import { ProfileTrackRecord } from './ProfileTrackRecord';
 
 function AboutCard({ profile, isOwnProfile }) {
   const { t } = useTranslation();
@@ -128,7 +130,17 @@ export function ProfileScreen({ navigation, route }) {
           />
         ) : null}
         <AboutCard profile={profile} isOwnProfile={isOwnProfile} />
+        <ProfileTrackRecord
+          trackRecord={profile.trackRecord}
+          isOwnProfile={isOwnProfile}
+        />
         <ProfileBadges badges={profile.badges} isOwnProfile={isOwnProfile} />
+        <LatestReviews
+          reviews={profile.latestReviews}
+          subjectType="member"
+          subjectId={userId}
+          subjectName={profile.name}
+        />
         <ProfilePosts profile={profile} />
         {profile.openJobs.length > 0 ? (
           <OpenJobs jobs={profile.openJobs} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePricing } from '../../api/pricing';
 import { Card, Column, Text } from '../../components';
+import { RatingLine } from '../../components/content/Rating';
 import { getCountryName } from '../../utils/countries';
 import { joinDetails } from '../../utils/format';
 import { formatEstimate } from '../../utils/money';
@@ -14,23 +15,26 @@ import {
   getPriceColor,
 } from './listingLabels';
 
-/** "Lagos, Nigeria", or "≈ £19.60 · Nigeria" for a price in another currency than the member's. */
+/**
+ * "Lagos, Nigeria", or "≈ £19.60 · Nigeria" for a price in another currency than the member's.
+ * Beside a rating there is room only for "Nigeria" or "≈ £19.60".
+ */
 function useCaption(listing) {
   const { t } = useTranslation();
-  const { priceMinor, currency, country } = listing;
+  const { priceMinor, currency, country, rating } = listing;
   const estimate = usePricing().estimatePrice({
     amountMinor: priceMinor,
     currency,
   });
   if (!estimate?.amountMinor || estimate.currency === currency) {
-    return formatLocation(listing);
+    return rating ? getCountryName(country) : formatLocation(listing);
   }
-  return joinDetails(
-    t('shop.shortEstimate', {
-      amount: formatEstimate(estimate.amountMinor, estimate.currency),
-    }),
-    getCountryName(country),
-  );
+  const estimateText = t('shop.shortEstimate', {
+    amount: formatEstimate(estimate.amountMinor, estimate.currency),
+  });
+  return rating
+    ? estimateText
+    : joinDetails(estimateText, getCountryName(country));
 }
 
 export function ListingCard({ listing, style }) {
@@ -58,9 +62,13 @@ export function ListingCard({ listing, style }) {
         <Text variant="heading" color={getPriceColor(listing)}>
           {formatListingPrice(t, listing)}
         </Text>
-        <Text variant="secondary" numberOfLines={1}>
-          {caption}
-        </Text>
+        {listing.rating ? (
+          <RatingLine rating={listing.rating} caption={caption} />
+        ) : (
+          <Text variant="secondary" numberOfLines={1}>
+            {caption}
+          </Text>
+        )}
       </Column>
     </Card>
   );

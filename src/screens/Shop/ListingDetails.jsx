@@ -17,11 +17,13 @@ import {
   Text,
 } from '../../components';
 import { LinkedText } from '../../components/content/LinkedText';
+import { RatingLine } from '../../components/content/Rating';
 import { PriceEstimate } from '../../components/money/PriceEstimate';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { formatElapsedTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { BusinessRow } from '../Businesses/BusinessRow';
+import { LatestReviews } from '../Reviews/LatestReviews';
 import { DraftBusinessNotice } from './DraftBusinessNotice';
 import { ListingCard } from './ListingCard';
 import { ListingGallery } from './ListingGallery';
@@ -53,6 +55,7 @@ function ListingHeading({ listing }) {
           />
         </Row>
       </Column>
+      <RatingLine rating={listing.rating} />
       <Row gap={4}>
         <Icon name="map-marker-outline" size={16} />
         <Text variant="secondary">
@@ -170,6 +173,12 @@ export function ListingDetails({ listing }) {
         <LinkedText text={listing.description} isFoldable />
       </Card>
       {isShopItem ? <PurchaseTerms listing={listing} /> : null}
+      <LatestReviews
+        reviews={listing.latestReviews}
+        subjectType="listing"
+        subjectId={listing.id}
+        subjectName={listing.title}
+      />
       <Section title={t('shop.detail.offeredBy')}>
         <ListGroup>
           {listing.business ? (

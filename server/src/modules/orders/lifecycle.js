@@ -134,6 +134,12 @@ export async function markOrderDelivered(context, trx, order) {
   await schedulePayout(context, trx, { purchaseId: order.id });
 }
 
+/** Completes an order that the buyer never confirmed. */
+export async function completeUnconfirmedOrder(context, trx, order) {
+  await markOrderDelivered(context, trx, order);
+  await notifyBuyer(context, trx, order, 'order_review_requested');
+}
+
 /** Sets the status only: the finance module moves the money and notifies both sides. */
 export async function applyDisputeOutcome(context, trx, order, outcome) {
   const changes =

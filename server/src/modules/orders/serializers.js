@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { listingOfferSchema } from '../listings/serializers.js';
 import { getImageUrl } from '../media/urls.js';
 import { purchaseSchema } from '../payments/summaries.js';
+import { purchaseReviewShape } from '../reviews/serializers.js';
 import { authorSchema, serializeAuthor } from '../users/authors.js';
 
 const addressResponseSchema = z.object({
@@ -61,6 +62,7 @@ export const orderSummarySchema = z.object({
 export const orderDetailSchema = orderSummarySchema.extend({
   paymentRef: z.string().nullable(),
   purchase: purchaseSchema,
+  ...purchaseReviewShape,
 });
 
 export function serializeOrder(row, role) {

@@ -11,6 +11,7 @@ import {
 import { fetchPage } from '../../lib/pagination.js';
 import { hasOpenDispute } from '../payments/disputes.js';
 import { getPurchaseSummary } from '../payments/summaries.js';
+import { getPurchaseReviewState } from '../reviews/purchases.js';
 import {
   markOrderDelivered,
   markOrderShipped,
@@ -52,12 +53,11 @@ async function assertOrderRole(db, { userId, orderId }, expectedRole) {
 export async function getOrder({ db }, { userId, orderId }) {
   const order = await selectOrders(db).where('orders.id', orderId).first();
   const role = getOrderRole(order, { userId, orderId });
+  const purchaseParams = { purchaseId: orderId, viewerId: userId };
   return {
     ...serializeOrder(order, role),
-    purchase: await getPurchaseSummary(db, {
-      purchaseId: orderId,
-      viewerId: userId,
-    }),
+    ...(await getPurchaseReviewState(db, purchaseParams)),
+    purchase: await getPurchaseSummary(db, purchaseParams),
   };
 }
 

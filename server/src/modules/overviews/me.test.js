@@ -169,7 +169,7 @@ test('counts the open withdrawals for a moderator', async () => {
   await createTestWithdrawal(app);
 
   assert.equal(
-    (await getOverview(moderator)).roles.moderator.withdrawalCount,
+    (await getOverview(moderator)).roles.moderator.financeCaseCount,
     1,
   );
 });

@@ -2,7 +2,8 @@ import { getUtcDate } from '@dandali/common/deadlines.js';
 import { z } from 'zod';
 import { selectVisibleApplications } from '../applicants/queries.js';
 import { countReceivedEnquiries } from '../enquiries/lists.js';
-import { financeSummarySchema, getFinanceSummary } from '../finance/summary.js';
+import { getFinanceSummary } from '../finance/summary.js';
+import { getModerationSummary } from '../moderation/summary.js';
 import { moderationStatusSchema } from '../visibility/filter.js';
 
 /** Has a key for each role that the member has enabled. */
@@ -28,7 +29,10 @@ export const roleSummariesSchema = z
       openProgrammeCount: z.int(),
       newApplicantCount: z.int(),
     }),
-    moderator: financeSummarySchema,
+    moderator: z.object({
+      moderationCaseCount: z.int(),
+      financeCaseCount: z.int(),
+    }),
   })
   .partial();
 
@@ -118,13 +122,28 @@ function getProviderSummary({ db, clock }, userId) {
   });
 }
 
+function sumCounts(counts) {
+  return Object.values(counts).reduce((sum, count) => sum + count, 0);
+}
+
+async function getModeratorSummary(context, staffId) {
+  const [moderationCounts, financeCounts] = await Promise.all([
+    getModerationSummary(context, { staffId }),
+    getFinanceSummary(context),
+  ]);
+  return {
+    moderationCaseCount: sumCounts(moderationCounts),
+    financeCaseCount: sumCounts(financeCounts),
+  };
+}
+
 const SUMMARY_GETTERS = {
   seller: getSellerSummary,
   employer: getEmployerSummary,
   mentor: getMentorSummary,
   founder: getFounderSummary,
   provider: getProviderSummary,
-  moderator: getFinanceSummary,
+  moderator: getModeratorSummary,
 };
 
 export async function getRoleSummaries(context, { userId, roles }) {

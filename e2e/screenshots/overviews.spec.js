@@ -1,0 +1,56 @@
+import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
+import { getControl, openScreen, selectTab } from '../support/actions.js';
+import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { test } from '../support/test.js';
+
+async function captureSection(page, heading, name) {
+  await getControl(page, 'heading', heading).evaluate(element =>
+    element.scrollIntoView(),
+  );
+  await captureScreen(page, name);
+}
+
+// This test comes first, because the database is seeded once a test uses `members`.
+test('new installation', async ({ app, openApp }) => {
+  const page = await openApp(await createTestUser(app));
+  await selectTab(page, 'Community');
+  await captureScreen(page, 'community/empty');
+  await captureSection(page, 'Start something', 'community/empty-end');
+  await selectTab(page, 'Me');
+  await captureScreen(page, 'me/new-member');
+  await openScreen(page, 'TrackRecord');
+  await captureScreen(page, 'me/track-record-empty');
+});
+
+test('Community tab', async ({ members, openApp }) => {
+  const page = await openApp(members.amara);
+  await captureQueryStates(page, 'community/tab', {
+    apiPath: '/community',
+    open: () => selectTab(page, 'Community'),
+  });
+  await captureSection(page, 'Coming up', 'community/events');
+  await captureSection(page, 'Open for applications', 'community/programmes');
+  await captureSection(page, 'Fresh reads', 'community/articles');
+});
+
+test('Me tab', async ({ members, openApp }) => {
+  const page = await openApp(members.amara);
+  await captureQueryStates(page, 'me/tab', {
+    apiPath: '/me/overview',
+    open: () => selectTab(page, 'Me'),
+  });
+  await captureSection(page, 'My business', 'me/roles');
+  await captureSection(page, 'Do more on Dandali', 'me/activity');
+});
+
+test('Me tab of staff', async ({ members, openApp }) => {
+  const page = await openApp(members.staff);
+  await selectTab(page, 'Me');
+  await captureScreen(page, 'me/staff');
+});
+
+test('Me tab of an employer and provider', async ({ members, openApp }) => {
+  const page = await openApp(members.claudine);
+  await selectTab(page, 'Me');
+  await captureScreen(page, 'me/employer');
+});
