@@ -1,7 +1,5 @@
-import { clearAccountStorage } from './accountStorage';
 import { useApi } from './context';
 import { useApiMutation, useApiQuery } from './hooks';
-import { usePostQueue } from './postQueue';
 import { getDeviceId } from './sessionStore';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
@@ -27,8 +25,7 @@ export function useVerifyCode() {
 }
 
 export function useSignOut() {
-  const { sessionStore } = useApi();
-  const postQueue = usePostQueue();
+  const { sessionStore, eraseDeviceData } = useApi();
   return useApiMutation({
     async sendRequest(client) {
       const { userId } = sessionStore.getSession();
@@ -37,8 +34,7 @@ export function useSignOut() {
         client.post('/auth/sign-out', {}, { timeout: SIGN_OUT_TIMEOUT_MS }),
       ]);
       await sessionStore.setSession(null);
-      await clearAccountStorage(userId);
-      await postQueue?.photoStore.deleteAllPhotos();
+      await eraseDeviceData(userId);
     },
   });
 }

@@ -8,7 +8,7 @@ import {
 
 export const ApiContext = createContext(null);
 
-/** Returns `{ apiUrl, client, socket, sessionStore, refreshTokens }`. */
+/** Returns `{ apiUrl, client, socket, sessionStore, refreshTokens, eraseDeviceData }`. */
 export function useApi() {
   return useContext(ApiContext);
 }

@@ -8,6 +8,7 @@ import { links } from './links';
 import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
+import { downloads } from './downloads';
 import { fileStorage } from './fileStorage';
 import { CheckoutView } from './CheckoutView';
 import { RichTextEditor } from './RichTextEditor';
@@ -30,6 +31,7 @@ export function createDeviceAdapters({ apiUrl }) {
     permissions,
     sharing,
     fileStorage,
+    downloads,
     CachedImage,
     DatePicker,
     // With Metro's inline requires, a getter defers evaluating a large library until its first use.

@@ -19,6 +19,7 @@ import { HIRING_SCREENS } from '../screens/Hiring';
 import { JOB_SCREENS } from '../screens/Jobs';
 import { LEGAL_SCREENS } from '../screens/Legal';
 import { NOTIFICATION_SCREENS } from '../screens/Notifications';
+import { PRIVACY_SCREENS } from '../screens/Privacy';
 import { PROFILE_SCREENS } from '../screens/Profile';
 import { REVIEW_SCREENS } from '../screens/Reviews';
 import { WALLET_SCREENS } from '../screens/Wallet';
@@ -32,6 +33,7 @@ export const MEMBER_SCREENS = {
   ...JOB_SCREENS,
   ...LEGAL_SCREENS,
   ...NOTIFICATION_SCREENS,
+  ...PRIVACY_SCREENS,
   ...PROFILE_SCREENS,
   ...SQUARE_SCREENS,
   ...SAFETY_SCREENS,

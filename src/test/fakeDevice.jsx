@@ -4,6 +4,7 @@ import { createFakeCalls } from './fakeCalls';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeRichTextEditor } from './FakeRichTextEditor';
 import { FakeCheckoutView } from './FakeCheckoutView';
+import { createFakeDownloads } from './fakeDownloads';
 import { createFakeFileStorage } from './fakeFileStorage';
 
 /** Returns fake device adapters, plus `setOnline`, `pressNotification` and `openUrl` to drive them. */
@@ -57,6 +58,7 @@ export function createFakeDevice({ isOnline = true, initialUrl } = {}) {
       openSettings: jest.fn(),
     },
     sharing: { copyText: jest.fn(), shareText: jest.fn() },
+    downloads: createFakeDownloads(),
     fileStorage: createFakeFileStorage(),
     CheckoutView: FakeCheckoutView,
     RichTextEditor: FakeRichTextEditor,

@@ -6,6 +6,7 @@ import { links } from './links';
 import { notifications } from './notifications';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
+import { downloads } from './downloads';
 import { fileStorage } from './fileStorage';
 import { CheckoutView } from './CheckoutView';
 import { RichTextEditor } from './RichTextEditor';
@@ -31,6 +32,7 @@ export const browserAdapters = {
   RichTextEditor,
   CheckoutView,
   fileStorage,
+  downloads,
   CachedImage,
   DatePicker,
   PdfView,

@@ -28,6 +28,8 @@ import language from './language.json';
 import legal from './legal.json';
 import me from './me.json';
 import notifications from './notifications.json';
+import deletion from '@dandali/common/locales/en/deletion.json';
+import privacy from './privacy.json';
 import profile from './profile.json';
 import wallet from './wallet.json';
 
@@ -43,6 +45,8 @@ export const ENGLISH_BUNDLES = [
   legal,
   me,
   notifications,
+  deletion,
+  privacy,
   profile,
   square,
   safety,

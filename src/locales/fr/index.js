@@ -22,6 +22,8 @@ import moderation from './moderation.json';
 import orders from './orders.json';
 import payments from './payments.json';
 import pitches from './pitches.json';
+import deletion from '@dandali/common/locales/fr/deletion.json';
+import privacy from './privacy.json';
 import profile from './profile.json';
 import programmes from './programmes.json';
 import reviews from './reviews.json';
@@ -53,6 +55,8 @@ export const FRENCH_BUNDLES = [
   orders,
   payments,
   pitches,
+  deletion,
+  privacy,
   profile,
   programmes,
   reviews,
