@@ -1,0 +1,9 @@
+import { registerAppAssociationRoutes } from './appAssociation.js';
+import { registerPreviewImageRoutes } from './previewImages.js';
+import { registerPageRoutes } from './routes.js';
+
+export default async function registerPublicPagesModule(app) {
+  registerAppAssociationRoutes(app);
+  await app.register(registerPreviewImageRoutes);
+  await app.register(registerPageRoutes);
+}
