@@ -2,7 +2,9 @@ import path from 'node:path';
 import { PROJECT_DIRECTORY } from '@dandali/dev/environment.js';
 import { expect } from '@playwright/test';
 import { getControl, getText, pressButton } from './actions.js';
+import { captureInLanguage } from './translatedCapture.js';
 
+const { CAPTURE_LANGUAGE } = process.env;
 const SETTLE_DELAY_MS = 250;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
@@ -18,8 +20,31 @@ async function saveScreenshot(page, fileName) {
   });
 }
 
-/** Saves the current state as `<name>.png` and `<name>.dark.png`. */
-async function captureThemes(page, name) {
+async function runInNarrowViewport(page, action) {
+  // The sheet library takes a resize with a focused input for a keyboard opening.
+  await page.evaluate(() => document.activeElement.blur());
+  const viewport = page.viewportSize();
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await action();
+  await page.setViewportSize(viewport);
+}
+
+/** Saves the current state on a narrow phone as `<language>/<name>.png`. Clipped text fails the test. */
+function captureTranslation(page, name, language) {
+  return runInNarrowViewport(page, async () => {
+    const problems = await captureInLanguage(page, language, () =>
+      saveScreenshot(page, `${language}/${name}`),
+    );
+    expect.soft(problems, `Clipped text in ${language}/${name}`).toEqual([]);
+  });
+}
+
+/** Saves the current state as `<name>.png` and `<name>.dark.png`, or only in CAPTURE_LANGUAGE if that is set. */
+async function captureState(page, name) {
+  if (CAPTURE_LANGUAGE) {
+    await captureTranslation(page, name, CAPTURE_LANGUAGE);
+    return;
+  }
   await saveScreenshot(page, name);
   await page.emulateMedia({ colorScheme: 'dark' });
   await saveScreenshot(page, `${name}.dark`);
@@ -29,13 +54,10 @@ async function captureThemes(page, name) {
 /** Waits until nothing is loading, then saves the screen in both themes and, as `<name>.320.png`, on a narrow phone. */
 export async function captureScreen(page, name) {
   await expect(getControl(page, 'progressbar', 'Loading')).not.toBeInViewport();
-  await captureThemes(page, name);
-  // The sheet library takes a resize with a focused input for a keyboard opening.
-  await page.evaluate(() => document.activeElement.blur());
-  const viewport = page.viewportSize();
-  await page.setViewportSize(NARROW_VIEWPORT);
-  await saveScreenshot(page, `${name}.320`);
-  await page.setViewportSize(viewport);
+  await captureState(page, name);
+  if (!CAPTURE_LANGUAGE) {
+    await runInNarrowViewport(page, () => saveScreenshot(page, `${name}.320`));
+  }
 }
 
 /**
@@ -56,11 +78,11 @@ export async function captureQueryStates(page, name, { apiPath, open }) {
   );
   await open();
   await expect(getControl(page, 'progressbar', 'Loading')).toBeVisible();
-  await captureThemes(page, `${name}-loading`);
+  await captureState(page, `${name}-loading`);
 
   failRequests();
   await expect(getControl(page, 'button', 'Retry')).toBeVisible();
-  await captureThemes(page, `${name}-error`);
+  await captureState(page, `${name}-error`);
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await pressButton(page, 'Retry');
@@ -68,7 +90,7 @@ export async function captureQueryStates(page, name, { apiPath, open }) {
 
   await page.context().setOffline(true);
   await expect(getText(page, "You're offline.")).toBeVisible();
-  await captureThemes(page, `${name}-offline`);
+  await captureState(page, `${name}-offline`);
   await page.context().setOffline(false);
 }
 

@@ -39,6 +39,7 @@ function IosDatePicker({
   minimumDate,
   maximumDate,
   isDark,
+  language,
   onChange,
 }) {
   // The spinner reports only changes, so the value that it opens on could otherwise not be chosen.
@@ -53,6 +54,7 @@ function IosDatePicker({
       value={value}
       minimumDate={minimumDate}
       maximumDate={maximumDate}
+      locale={language}
       themeVariant={isDark ? 'dark' : 'light'}
       onValueChange={(event, date) => onChange(date)}
       style={styles.spinner}

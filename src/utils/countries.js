@@ -1,5 +1,7 @@
 import { COUNTRY_CODES } from '@dandali/common/countries.js';
 import i18next from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
 
@@ -23,12 +25,17 @@ export function getCountryFlag(countryCode) {
   );
 }
 
-/** Returns picker options, sorted by name. */
-export function listCountryOptions() {
-  const { compare } = new Intl.Collator(i18next.language);
+function listCountryOptions(language) {
+  const { compare } = new Intl.Collator(language);
   return COUNTRY_CODES.map(code => ({
     value: code,
     label: getCountryName(code),
     prefix: getCountryFlag(code),
   })).sort((first, second) => compare(first.label, second.label));
+}
+
+/** Returns picker options, sorted by name in the app's language. */
+export function useCountryOptions() {
+  const { language } = useTranslation().i18n;
+  return useMemo(() => listCountryOptions(language), [language]);
 }

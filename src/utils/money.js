@@ -36,9 +36,9 @@ export function getCurrencyName(currency) {
   return i18next.t(`currencyNames.${currency}`);
 }
 
-/** Returns picker options for `currencies`, sorted by name. */
-export function listCurrencyOptions(currencies) {
-  const { compare } = new Intl.Collator(i18next.language);
+/** Returns picker options for `currencies`, sorted by name in `language`. */
+export function listCurrencyOptions(currencies, language) {
+  const { compare } = new Intl.Collator(language);
   return currencies
     .map(currency => ({
       value: currency,

@@ -1,9 +1,8 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PAGE_MARGIN, RADIUS, TOUCH_TARGET } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
-import { listCountryOptions } from '../../utils/countries';
+import { useCountryOptions } from '../../utils/countries';
 import { formatNumber } from '../../utils/format';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -105,7 +104,7 @@ export function SelectChip({ label, anyLabel, options, value, onChange }) {
 
 export function CountryChip(props) {
   const { t } = useTranslation();
-  const options = useMemo(() => listCountryOptions(), []);
+  const options = useCountryOptions();
   return (
     <SelectChip
       label={t('forms.country')}

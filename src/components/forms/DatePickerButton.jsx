@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { useTheme } from '../../providers/ThemeProvider';
@@ -7,6 +8,7 @@ import { PickerButton } from './SelectField';
 /** A PickerButton that toggles the system date or time picker. `pickerProps` go to the DatePicker adapter. */
 export function DatePickerButton({ pickerProps, ...buttonProps }) {
   const { DatePicker } = useDeviceAdapters();
+  const { i18n } = useTranslation();
   const theme = useTheme();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -21,6 +23,7 @@ export function DatePickerButton({ pickerProps, ...buttonProps }) {
       {isOpen ? (
         <DatePicker
           isDark={theme.dark}
+          language={i18n.language}
           onClose={() => setIsOpen(false)}
           {...pickerProps}
         />

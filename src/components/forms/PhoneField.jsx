@@ -2,7 +2,7 @@ import { getCallingCode } from '@dandali/common/phone.js';
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getCountryFlag, listCountryOptions } from '../../utils/countries';
+import { getCountryFlag, useCountryOptions } from '../../utils/countries';
 import { PickerSheet } from '../overlays/PickerSheet';
 import { useSheet } from '../overlays/Sheet';
 import { PickerButton } from './SelectField';
@@ -13,13 +13,14 @@ export function PhoneField({ countryName, ...props }) {
   const { t } = useTranslation();
   const sheet = useSheet();
   const { field } = useController({ name: countryName });
+  const countryOptions = useCountryOptions();
   const options = useMemo(
     () =>
-      listCountryOptions().map(option => ({
+      countryOptions.map(option => ({
         ...option,
         detail: getCallingCode(option.value),
       })),
-    [],
+    [countryOptions],
   );
   const callingCodeButton = (
     <PickerButton

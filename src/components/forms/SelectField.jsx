@@ -1,8 +1,7 @@
-import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { listCountryOptions } from '../../utils/countries';
+import { useCountryOptions } from '../../utils/countries';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
@@ -65,7 +64,7 @@ export function SelectField({ name, label, hint, placeholder, options }) {
 
 export function CountryField(props) {
   const { t } = useTranslation();
-  const options = useMemo(() => listCountryOptions(), []);
+  const options = useCountryOptions();
   return (
     <SelectField
       name="country"

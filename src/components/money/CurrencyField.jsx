@@ -7,14 +7,15 @@ import { SelectField } from '../forms/SelectField';
 
 /** Picks a currency that has a rate. `allowsAnyCurrency` is for a price that is not paid in the app. */
 export function CurrencyField({ allowsAnyCurrency = false, ...props }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { rates } = usePricing();
   const options = useMemo(
     () =>
       listCurrencyOptions(
         allowsAnyCurrency ? CURRENCY_CODES : Object.keys(rates),
+        i18n.language,
       ),
-    [allowsAnyCurrency, rates],
+    [allowsAnyCurrency, rates, i18n.language],
   );
   return (
     <SelectField

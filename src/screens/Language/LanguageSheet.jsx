@@ -1,4 +1,5 @@
 import { LANGUAGE_NAMES } from '@dandali/common/languages.js';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { PickerSheet } from '../../components/overlays/PickerSheet';
 import {
@@ -9,6 +10,7 @@ import {
 export function LanguageSheet({ sheet }) {
   const { t } = useTranslation();
   const { setting, changeSetting } = useLanguageSetting();
+  const queryClient = useQueryClient();
   const options = [
     { value: DEVICE_LANGUAGE_SETTING, label: t('language.device') },
     ...Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
@@ -16,13 +18,20 @@ export function LanguageSheet({ sheet }) {
       label,
     })),
   ];
+
+  function handleChange(nextSetting) {
+    changeSetting(nextSetting);
+    // Cached replies hold text that the server translated, such as room names.
+    queryClient.invalidateQueries();
+  }
+
   return (
     <PickerSheet
       sheet={sheet}
       title={t('language.title')}
       options={options}
       value={setting}
-      onChange={changeSetting}
+      onChange={handleChange}
     />
   );
 }

@@ -19,14 +19,14 @@ import { getCurrencyName, listCurrencyOptions } from '../../utils/money';
 
 /** Changes the currency in which the member sees estimates and pays. */
 export function CurrencyButton() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const sheet = useSheet();
   const { currency, rates } = usePricing();
   const updateCurrency = useUpdateCurrency();
   const options = useMemo(
-    () => listCurrencyOptions(Object.keys(rates)),
-    [rates],
+    () => listCurrencyOptions(Object.keys(rates), i18n.language),
+    [rates, i18n.language],
   );
 
   function handleChange(nextCurrency) {

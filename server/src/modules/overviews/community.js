@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getRequestLanguage } from '../../lib/translation.js';
 import { businessSummarySchema } from '../businesses/serializers.js';
 import { listBusinesses } from '../businesses/service.js';
 import { listContents } from '../content/browsing.js';
@@ -45,7 +46,7 @@ async function listBeginnerMentors({ db }, { viewerId }) {
   return rows.map(row => ({ ...row, member: serializeAuthor(row.member) }));
 }
 
-async function getCommunityOverview(context, { viewerId }) {
+async function getCommunityOverview(context, { viewerId, language }) {
   const params = { viewerId, pageSize: CARD_COUNT };
   const [
     mentors,
@@ -60,7 +61,7 @@ async function getCommunityOverview(context, { viewerId }) {
     listBeginnerMentors(context, { viewerId }),
     listPitches(context, { ...params, view: 'nearGoal' }),
     listContents(context, { ...params, kind: 'event', period: 'upcoming' }),
-    listRooms(context, { viewerId }),
+    listRooms(context, { viewerId, language }),
     listProgrammes(context, { ...params, verified: true }),
     listContents(context, { ...params, kind: 'podcast' }),
     listContents(context, { ...params, kind: 'article' }),
@@ -82,6 +83,10 @@ export function registerCommunityRoutes(app) {
   app.get(
     '/community',
     { schema: { response: { 200: communitySchema } } },
-    request => getCommunityOverview(app.context, { viewerId: request.user.id }),
+    request =>
+      getCommunityOverview(app.context, {
+        viewerId: request.user.id,
+        language: getRequestLanguage(request),
+      }),
   );
 }

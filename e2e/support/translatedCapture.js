@@ -1,0 +1,110 @@
+import { DEFAULT_LANGUAGE } from '@dandali/common/languages.js';
+import {
+  APP_LOCALE_DIRECTORIES,
+  PLACEHOLDER_PATTERN,
+  readTranslations,
+} from '@dandali/dev/testing/translations.js';
+import { inspectTexts } from './clippedText.js';
+
+// Dialogs and toasts receive their text when they open, so a change of language does not reach them.
+const OVERLAY_TEXT_SELECTOR =
+  ':is([role=alertdialog], [role=alert]) :not(:has(*))';
+
+function buildTextPattern(template) {
+  const parts = template
+    .split(/\{\{.*?\}\}/)
+    .map(part => part.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
+  return new RegExp(`^${parts.join('(.+)')}$`, 's');
+}
+
+/** Finds the most specific template that produced `text`, and fills its translation with the same values. */
+function translateRenderedText(text, { defaultTexts, translatedTexts }) {
+  const [match] = [...defaultTexts]
+    .map(([key, template]) => ({
+      key,
+      template,
+      values: text.match(buildTextPattern(template))?.slice(1),
+    }))
+    .filter(({ values }) => values)
+    .sort(
+      (first, second) =>
+        first.values.join('').length - second.values.join('').length,
+    );
+  if (!match) {
+    return text;
+  }
+  const names = Array.from(
+    match.template.matchAll(PLACEHOLDER_PATTERN),
+    placeholder => placeholder[1],
+  );
+  // An English `_one` form writes its count as "1" instead of a placeholder.
+  return translatedTexts
+    .get(match.key)
+    .replace(
+      PLACEHOLDER_PATTERN,
+      (placeholder, name) => match.values[names.indexOf(name)] ?? '1',
+    );
+}
+
+function replaceOverlayTexts(page, replacements) {
+  return page
+    .locator(OVERLAY_TEXT_SELECTOR)
+    .evaluateAll((elements, entries) => {
+      const textMap = new Map(entries);
+      for (const { firstChild } of elements) {
+        if (textMap.has(firstChild?.data)) {
+          firstChild.data = textMap.get(firstChild.data);
+        }
+      }
+    }, replacements);
+}
+
+/** Runs in the page. Members' text may be shortened by design, so it counts only if the translation clips it. */
+function describeNewProblems([defaultResults, translatedResults, appTexts]) {
+  return translatedResults
+    .filter(({ element, text, problem }) => {
+      const wasClipped = defaultResults.some(
+        result =>
+          result.problem &&
+          (result.element === element || result.text === text),
+      );
+      return problem && (!wasClipped || appTexts.includes(text));
+    })
+    .map(({ text, problem }) => `${problem}: ${text}`);
+}
+
+/**
+ * Switches the page to `language`, calls `capture`, and switches back, so that a spec keeps its English
+ * selectors. Returns a description of each text that is clipped in `language`.
+ */
+export async function captureInLanguage(page, language, capture) {
+  const defaultTexts = readTranslations(
+    APP_LOCALE_DIRECTORIES,
+    DEFAULT_LANGUAGE,
+  );
+  const translatedTexts = readTranslations(APP_LOCALE_DIRECTORIES, language);
+  const overlayTexts = await page
+    .locator(OVERLAY_TEXT_SELECTOR)
+    .allTextContents();
+  const replacements = overlayTexts.map(text => [
+    text,
+    translateRenderedText(text, { defaultTexts, translatedTexts }),
+  ]);
+  const defaultResults = await page.evaluateHandle(inspectTexts);
+
+  await page.evaluate(code => window.applyLanguage(code), language);
+  await replaceOverlayTexts(page, replacements);
+  await capture();
+  const problems = await page.evaluate(describeNewProblems, [
+    defaultResults,
+    await page.evaluateHandle(inspectTexts),
+    [...translatedTexts.values()],
+  ]);
+
+  await replaceOverlayTexts(
+    page,
+    replacements.map(pair => pair.toReversed()),
+  );
+  await page.evaluate(code => window.applyLanguage(code), DEFAULT_LANGUAGE);
+  return problems;
+}
