@@ -1,5 +1,6 @@
 import 'dayjs/locale/fr';
 import notificationTypes from '@dandali/common/locales/fr/notificationTypes.json';
+import deletion from '@dandali/common/locales/fr/deletion.json';
 import isoCountryNames from 'i18n-iso-countries/langs/fr.json';
 import assessments from './assessments.json';
 import auth from './auth.json';
@@ -7,22 +8,21 @@ import bookings from './bookings.json';
 import businesses from './businesses.json';
 import call from './call.json';
 import common from './common.json';
+import community from './community.json';
 import content from './content.json';
 import currencies from './currencies.json';
 import finance from './finance.json';
 import hiring from './hiring.json';
 import jobs from './jobs.json';
-import community from './community.json';
-import notifications from './notifications.json';
 import language from './language.json';
 import me from './me.json';
 import mentors from './mentors.json';
 import messages from './messages.json';
 import moderation from './moderation.json';
+import notifications from './notifications.json';
 import orders from './orders.json';
 import payments from './payments.json';
 import pitches from './pitches.json';
-import deletion from '@dandali/common/locales/fr/deletion.json';
 import privacy from './privacy.json';
 import profile from './profile.json';
 import programmes from './programmes.json';
@@ -34,7 +34,6 @@ import square from './square.json';
 import wallet from './wallet.json';
 
 export const FRENCH_BUNDLES = [
-  community,
   { isoCountryNames: isoCountryNames.countries },
   assessments,
   auth,
@@ -42,8 +41,10 @@ export const FRENCH_BUNDLES = [
   businesses,
   call,
   common,
+  community,
   content,
   currencies,
+  deletion,
   finance,
   hiring,
   jobs,
@@ -52,10 +53,11 @@ export const FRENCH_BUNDLES = [
   mentors,
   messages,
   moderation,
+  notificationTypes,
+  notifications,
   orders,
   payments,
   pitches,
-  deletion,
   privacy,
   profile,
   programmes,
@@ -65,6 +67,4 @@ export const FRENCH_BUNDLES = [
   shop,
   square,
   wallet,
-  notifications,
-  notificationTypes,
 ];
