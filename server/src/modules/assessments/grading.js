@@ -1,3 +1,5 @@
+import { fetchColumnValues } from '../../lib/database.js';
+import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { sendNotification } from '../notifications/service.js';
 import { grantBadge } from './badges.js';
 import { lockOwnAttempt } from './queries.js';
@@ -26,7 +28,10 @@ export async function gradeAttempt(trx, attempt) {
   return { ...attempt, score, passed };
 }
 
-async function gradeExpiredAttempt(context, trx, { userId, attemptId }) {
+async function gradeExpiredAttempt(context, trx, attemptId) {
+  const { userId } = await trx('assessmentAttempts')
+    .where({ id: attemptId })
+    .first('userId');
   const attempt = await lockOwnAttempt(trx, { userId, attemptId });
   if (attempt.score === null) {
     await gradeAttempt(trx, attempt);
@@ -41,13 +46,13 @@ async function gradeExpiredAttempt(context, trx, { userId, attemptId }) {
 /** Grades each expired attempt as it stands. `conditions` restricts the attempts, for example to one userId. */
 export async function gradeExpiredAttempts(context, conditions = {}) {
   const { db, clock } = context;
-  const expiredAttempts = await db('assessmentAttempts')
-    .where({ ...conditions, score: null })
-    .where('expiresAt', '<=', clock.getCurrentTime())
-    .select('id', 'userId');
-  for (const { id: attemptId, userId } of expiredAttempts) {
-    await db.transaction(trx =>
-      gradeExpiredAttempt(context, trx, { userId, attemptId }),
-    );
-  }
+  const attemptIds = await fetchColumnValues(
+    db('assessmentAttempts')
+      .where({ ...conditions, score: null })
+      .where('expiresAt', '<=', clock.getCurrentTime()),
+    'id',
+  );
+  await processEachIdInTransaction(context, attemptIds, (trx, attemptId) =>
+    gradeExpiredAttempt(context, trx, attemptId),
+  );
 }

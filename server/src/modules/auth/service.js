@@ -5,6 +5,7 @@ import {
   ServiceUnavailableError,
   UnauthorizedError,
 } from '../../lib/errors.js';
+import { applyTimeout } from '../../lib/timeout.js';
 import { getTranslator } from '../../lib/translation.js';
 import {
   generateReferralCode,
@@ -14,6 +15,8 @@ import { findLatestStaffAction } from '../users/staff.js';
 import { recordDevice } from './devices.js';
 import { createSession } from './sessions.js';
 import { consumeSignInCode, createSignInCode } from './signInCodes.js';
+
+const CODE_DELIVERY_TIMEOUT_MS = 12000;
 
 function deliverCode({ mailer, smsSender }, { email, phone, code, language }) {
   const t = getTranslator(language);
@@ -50,7 +53,10 @@ export async function requestSignInCode(
     email ?? phone,
   );
   try {
-    await deliverCode(context, { email, phone, code, language });
+    await applyTimeout(
+      deliverCode(context, { email, phone, code, language }),
+      CODE_DELIVERY_TIMEOUT_MS,
+    );
   } catch (error) {
     // An undelivered code does not count towards the hourly limit, unless it has been guessed at.
     await db('signInCodes').where({ id, failedAttemptCount: 0 }).delete();

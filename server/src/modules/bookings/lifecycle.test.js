@@ -9,6 +9,7 @@ import {
 import {
   openTestDispute,
   payByCard,
+  resolveTestDispute,
 } from '@dandali/dev/testing/fixtures/payments.js';
 import {
   callApi,
@@ -251,3 +252,14 @@ for (const [currentTime, expectedTime] of [
     assert.equal(items[0].remindAt, `2027-01-18T${expectedTime}:00.000Z`);
   });
 }
+
+test('ends a missed session whose payout staff released during the session', async () => {
+  const session = await createTestBooking(app);
+  setTimeFromStart(app, session.booking, 0);
+  await openTestDispute(app, session.mentee, session.booking.id);
+  await resolveTestDispute(app, session.booking.id, 'released');
+
+  await runTasksAt(session, CALL_CLOSE_OFFSET_MS);
+
+  assert.equal((await fetchBooking(session)).status, 'no_show');
+});

@@ -6,6 +6,7 @@ import { fetchColumnValues } from '../../lib/database.js';
 import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { getCutoffTime, MINUTE_MS } from '../../lib/time.js';
 import { cancelPurchase } from '../payments/purchases.js';
+import { lockPurchase } from '../payments/queries.js';
 import { lockBooking } from './queries.js';
 import {
   notifyParticipants,
@@ -62,7 +63,12 @@ async function finalizeBooking(context, trx, booking) {
     .whereNotNull('joinedAt');
   const outcome = getSessionOutcome(booking, attendees);
   await updateBookingStatus(context, trx, booking, outcome);
-  if (REFUNDED_REASONS.includes(outcome.statusReason)) {
+  // Staff may have released the payout already, in a dispute that was opened during the session.
+  const purchase = await lockPurchase(trx, booking.id);
+  if (
+    purchase.status === 'paid' &&
+    REFUNDED_REASONS.includes(outcome.statusReason)
+  ) {
     await cancelPurchase(context, trx, booking.id);
   } else {
     await scheduleMentorPayout(context, trx, booking);

@@ -1,4 +1,5 @@
 import { fetchColumnValues } from '../../lib/database.js';
+import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
 import { deleteMediaDirectory } from '../media/storage.js';
 import { STAFF_ROLE } from '../users/staff.js';
@@ -35,19 +36,25 @@ export function findPlayableAudio({ db }, { viewerId, mediaId }) {
     .first('id', 'fileExtension');
 }
 
+function selectUnusedAudio({ clock }, db) {
+  return db('media')
+    .where({ kind: 'audio' })
+    .where('createdAt', '<=', getCutoffTime(clock, UNUSED_AUDIO_RETENTION_MS))
+    .whereNotExists(db('contents').where('audioId', db.ref('media.id')));
+}
+
 /** Deletes audio that was never published, was replaced, or belonged to a deleted podcast. */
-export async function deleteUnusedAudio({ config, db, clock }) {
-  await db.transaction(async trx => {
-    const query = trx('media')
-      .where({ kind: 'audio' })
-      .where('createdAt', '<=', getCutoffTime(clock, UNUSED_AUDIO_RETENTION_MS))
-      .whereNotExists(trx('contents').where('audioId', trx.ref('media.id')))
-      .limit(DELETION_BATCH_SIZE)
-      .forUpdate()
-      .skipLocked();
-    for (const mediaId of await fetchColumnValues(query, 'id')) {
-      await trx('media').where({ id: mediaId }).delete();
-      await deleteMediaDirectory(config, mediaId);
+export async function deleteUnusedAudio(context) {
+  const mediaIds = await fetchColumnValues(
+    selectUnusedAudio(context, context.db).limit(DELETION_BATCH_SIZE),
+    'id',
+  );
+  await processEachIdInTransaction(context, mediaIds, async (trx, id) => {
+    const rowCount = await selectUnusedAudio(context, trx)
+      .where({ id })
+      .delete();
+    if (rowCount > 0) {
+      await deleteMediaDirectory(context.config, id);
     }
   });
 }

@@ -1,10 +1,12 @@
 import { fetchColumnValues } from '../../lib/database.js';
+import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { excludeDisputed, hasOpenDispute } from '../payments/disputes.js';
 import { markOrderDelivered, voidOrder } from './lifecycle.js';
 import { lockOrder } from './queries.js';
 
 /** Calls `handleOrder(trx, order)` in its own transaction for each undisputed order whose `status` has timed out. */
-async function processOverdueOrders({ db, clock }, status, handleOrder) {
+async function processOverdueOrders(context, status, handleOrder) {
+  const { db, clock } = context;
   const orderIds = await fetchColumnValues(
     db('orders')
       .where({ status })
@@ -12,15 +14,13 @@ async function processOverdueOrders({ db, clock }, status, handleOrder) {
       .modify(excludeDisputed, 'orders.id'),
     'id',
   );
-  for (const orderId of orderIds) {
-    await db.transaction(async trx => {
-      const order = await lockOrder(trx, orderId);
-      // A member may have acted between the SELECT and the lock.
-      if (order.status === status && !(await hasOpenDispute(trx, orderId))) {
-        await handleOrder(trx, order);
-      }
-    });
-  }
+  await processEachIdInTransaction(context, orderIds, async (trx, orderId) => {
+    const order = await lockOrder(trx, orderId);
+    // A member may have acted between the SELECT and the lock.
+    if (order.status === status && !(await hasOpenDispute(trx, orderId))) {
+      await handleOrder(trx, order);
+    }
+  });
 }
 
 export function cancelUnpaidOrders(context) {

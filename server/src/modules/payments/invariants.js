@@ -1,6 +1,10 @@
 import { COINS_PER_USD } from '@dandali/common/coins.js';
 import { USD_RATE_MICROS } from '@dandali/common/exchange.js';
 import { CURRENCY_CODES, getCurrencyExponent } from '@dandali/common/money.js';
+import {
+  FEATURE_VIOLATION_QUERIES,
+  OVERDUE_VIOLATION_QUERIES,
+} from './featureInvariants.js';
 
 // Each query returns the ids of the rows that break the invariant.
 const VIOLATION_QUERIES = {
@@ -52,11 +56,19 @@ const QUERY_BINDINGS = {
   ),
 };
 
-/** Returns `{ invariant, id }` for each row that breaks a money invariant. It only reads. */
-export async function findMoneyInvariantViolations(db) {
+/**
+ * Returns `{ invariant, id }` for each row that breaks a money invariant. Each invariant is one read-only statement,
+ * so concurrent writes cause no false result. With `overdueTime`, it also returns rows whose deadline was missed.
+ */
+export async function findMoneyInvariantViolations(db, { overdueTime } = {}) {
+  const queries = {
+    ...VIOLATION_QUERIES,
+    ...FEATURE_VIOLATION_QUERIES,
+    ...(overdueTime && OVERDUE_VIOLATION_QUERIES),
+  };
   const violations = [];
-  for (const [invariant, sql] of Object.entries(VIOLATION_QUERIES)) {
-    const { rows } = await db.raw(sql, QUERY_BINDINGS);
+  for (const [invariant, sql] of Object.entries(queries)) {
+    const { rows } = await db.raw(sql, { ...QUERY_BINDINGS, overdueTime });
     for (const { id } of rows) {
       violations.push({ invariant, id });
     }
