@@ -21,6 +21,7 @@ import {
   Text,
 } from '../../components';
 import { useSecondsUntil } from '../../utils/useSecondsUntil';
+import { SuspendedAccount } from '../Safety/SuspendedAccount';
 import { CodeInput } from './CodeInput';
 
 const RESEND_DELAY_MS = 30 * 1000;
@@ -83,6 +84,9 @@ export function CodeEntryScreen({ route }) {
     }
   }
 
+  if (verifyCode.error?.code === 'ACCOUNT_SUSPENDED') {
+    return <SuspendedAccount note={verifyCode.error.details.note} />;
+  }
   return (
     <Screen header={<Header />}>
       <KeyboardAwareScrollView

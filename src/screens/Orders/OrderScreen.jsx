@@ -24,6 +24,7 @@ import { MessageButton } from '../../components/chat/MessageButton';
 import { LinkedText } from '../../components/content/LinkedText';
 import { DisputeButton } from '../../components/money/DisputeButton';
 import { PurchaseSummary } from '../../components/money/PurchaseSummary';
+import { ContentMenu } from '../../components/safety/ContentMenu';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { SHOP_ROUTES } from '../../utils/routes/shop';
 import { PurchaseReview } from '../Reviews/PurchaseReview';
@@ -73,10 +74,20 @@ function OrderProgress({ order }) {
       {trackingNote ? (
         <>
           <Divider bold />
-          <Column gap={2}>
-            <Text variant="secondary">{t('orders.trackingNote')}</Text>
-            <LinkedText text={trackingNote} selectable />
-          </Column>
+          <Row align="flex-start">
+            <Column flex={1} gap={2}>
+              <Text variant="secondary">{t('orders.trackingNote')}</Text>
+              <LinkedText text={trackingNote} selectable />
+            </Column>
+            {order.role === 'buyer' ? (
+              <ContentMenu
+                targetType="trackingNote"
+                targetId={order.id}
+                author={order.counterparty}
+                title={t('orders.trackingNote')}
+              />
+            ) : null}
+          </Row>
         </>
       ) : null}
       {order.counterparty.isDeleted ? null : (

@@ -47,7 +47,7 @@ export function ContentReviewScreen({ navigation, route }) {
             {t(`safety.review.${name}.message`)}
           </Text>
           {note ? (
-            <DisputeStatement label={t('dispute.staffWrote')} text={note} />
+            <DisputeStatement label={t('moderation.reason')} text={note} />
           ) : null}
         </Card>
         {title || text || images.length > 0 ? (
