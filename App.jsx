@@ -8,6 +8,7 @@ import { DeviceProvider } from './src/providers/DeviceProvider';
 import { LanguageProvider } from './src/providers/LanguageProvider';
 import { LinkProvider } from './src/providers/LinkProvider';
 import { PlayerProvider } from './src/providers/PlayerProvider';
+import { PreferencesProvider } from './src/providers/PreferencesProvider';
 import { SessionProvider } from './src/providers/SessionProvider';
 import { ThemeProvider } from './src/providers/ThemeProvider';
 
@@ -16,23 +17,25 @@ export function App({ deviceAdapters, apiUrl }) {
   return (
     <SafeAreaProvider>
       <DeviceProvider deviceAdapters={deviceAdapters}>
-        <LanguageProvider>
-          <LinkProvider apiUrl={apiUrl}>
-            <SessionProvider apiUrl={apiUrl}>
-              <GestureHandlerRootView style={styles.root}>
-                <KeyboardProvider>
-                  <ThemeProvider>
-                    <OverlayHost>
-                      <PlayerProvider>
-                        <RootNavigator />
-                      </PlayerProvider>
-                    </OverlayHost>
-                  </ThemeProvider>
-                </KeyboardProvider>
-              </GestureHandlerRootView>
-            </SessionProvider>
-          </LinkProvider>
-        </LanguageProvider>
+        <PreferencesProvider>
+          <LanguageProvider>
+            <LinkProvider apiUrl={apiUrl}>
+              <SessionProvider apiUrl={apiUrl}>
+                <GestureHandlerRootView style={styles.root}>
+                  <KeyboardProvider>
+                    <ThemeProvider>
+                      <OverlayHost>
+                        <PlayerProvider>
+                          <RootNavigator />
+                        </PlayerProvider>
+                      </OverlayHost>
+                    </ThemeProvider>
+                  </KeyboardProvider>
+                </GestureHandlerRootView>
+              </SessionProvider>
+            </LinkProvider>
+          </LanguageProvider>
+        </PreferencesProvider>
       </DeviceProvider>
     </SafeAreaProvider>
   );

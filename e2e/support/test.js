@@ -7,6 +7,7 @@ import { preview } from 'vite';
 export { expect };
 
 const SESSION_STORAGE_KEY = 'dandali:v1:session';
+const PREFERENCES_STORAGE_KEY = 'dandali:v1:preferences';
 const SAFE_AREA_INSETS = { top: 40, bottom: 20 };
 // Chromium logs each failed request, and tests cause such failures on purpose.
 const NETWORK_FAILURE_PATTERN = /Failed to load resource|WebSocket connection/;
@@ -14,6 +15,7 @@ const NETWORK_FAILURE_PATTERN = /Failed to load resource|WebSocket connection/;
 function buildStorageState(
   origin,
   { accessToken, refreshToken, userId, isProfileComplete },
+  preferences = {},
 ) {
   const value = JSON.stringify({
     accessToken,
@@ -23,7 +25,15 @@ function buildStorageState(
   });
   return {
     cookies: [],
-    origins: [{ origin, localStorage: [{ name: SESSION_STORAGE_KEY, value }] }],
+    origins: [
+      {
+        origin,
+        localStorage: [
+          { name: SESSION_STORAGE_KEY, value },
+          { name: PREFERENCES_STORAGE_KEY, value: JSON.stringify(preferences) },
+        ],
+      },
+    ],
   };
 }
 
@@ -64,9 +74,10 @@ export const test = baseTest.extend({
   async openApp({ browser, previewUrl }, provide) {
     const contexts = [];
     const errorMessages = [];
-    await provide(async (user, contextOptions) => {
+    await provide(async (user, { preferences, ...contextOptions } = {}) => {
       const context = await browser.newContext({
-        storageState: user && buildStorageState(previewUrl.origin, user),
+        storageState:
+          user && buildStorageState(previewUrl.origin, user, preferences),
         ...contextOptions,
       });
       contexts.push(context);

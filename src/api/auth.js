@@ -1,4 +1,4 @@
-import { useApi } from './context';
+import { useApi, useUserId } from './context';
 import { useApiMutation, useApiQuery } from './hooks';
 import { getDeviceId } from './sessionStore';
 
@@ -21,6 +21,18 @@ export function useVerifyCode() {
     sendRequest: async (client, values) =>
       client.post('/auth/verify', { ...values, deviceId: await getDeviceId() }),
     onSuccess: session => sessionStore.setSession(session),
+  });
+}
+
+export function useSignOutEverywhere() {
+  const { sessionStore, eraseDeviceData } = useApi();
+  const userId = useUserId();
+  return useApiMutation({
+    async sendRequest(client) {
+      await client.post('/auth/sign-out-all', {});
+      await sessionStore.setSession(null);
+      await eraseDeviceData(userId);
+    },
   });
 }
 

@@ -31,7 +31,7 @@ export async function uploadMedia(client, { file, kind, onProgress, signal }) {
   });
 }
 
-/** Returns the absolute URI of an uploaded image. `variant` is avatar, card, feed or full. */
+/** Returns the absolute URI of an uploaded image. `variant` is thumbnail, avatar, tile, card, feed or full. */
 export function buildImageUri({ apiUrl }, url, variant) {
   return `${apiUrl}${url}?variant=${variant}`;
 }

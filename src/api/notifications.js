@@ -38,3 +38,14 @@ export function useMarkAllNotificationsRead() {
     invalidatedKeys: [NOTIFICATIONS_KEY],
   });
 }
+
+/** Takes `{ alert }` or `{ email }`. */
+export function useUpdateNotificationChannels(category) {
+  return useApiMutation({
+    sendRequest: (client, channels) =>
+      client.patch(`/me/notification-preferences/${category}`, channels),
+    onSuccess: useAccountCacheUpdate(),
+    // Mutations of one scope run in order, so the last press of a switch decides.
+    scope: { id: 'notificationPreferences' },
+  });
+}

@@ -15,6 +15,7 @@ import { RichTextEditor } from './RichTextEditor';
 import { AudioPlayer } from './AudioPlayer';
 import { calls } from './calls';
 import { sharing } from './sharing';
+import { systemUi } from './systemUi';
 
 /** Call once, before the app is registered: NetInfo and Notifee require it. */
 export function createDeviceAdapters({ apiUrl }) {
@@ -30,6 +31,7 @@ export function createDeviceAdapters({ apiUrl }) {
     links,
     permissions,
     sharing,
+    systemUi,
     fileStorage,
     downloads,
     CachedImage,

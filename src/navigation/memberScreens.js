@@ -22,6 +22,7 @@ import { NOTIFICATION_SCREENS } from '../screens/Notifications';
 import { PRIVACY_SCREENS } from '../screens/Privacy';
 import { PROFILE_SCREENS } from '../screens/Profile';
 import { REVIEW_SCREENS } from '../screens/Reviews';
+import { SETTINGS_SCREENS } from '../screens/Settings';
 import { WALLET_SCREENS } from '../screens/Wallet';
 import { HOME_ROUTE } from '../utils/routes/tabs';
 import { HomeTabs } from './HomeTabs';
@@ -52,5 +53,6 @@ export const MEMBER_SCREENS = {
   ...ASSESSMENT_SCREENS,
   ...PROGRAMME_SCREENS,
   ...REVIEW_SCREENS,
+  ...SETTINGS_SCREENS,
   ...WALLET_SCREENS,
 };

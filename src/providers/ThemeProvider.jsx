@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import {
   MD3DarkTheme,
@@ -6,6 +7,8 @@ import {
   useTheme,
 } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS } from '../assets/theme';
+import { useDeviceAdapters } from './DeviceProvider';
+import { usePreferences } from './PreferencesProvider';
 
 // Paper's Babel plugin does not rewrite `export ... from`, which would bundle the library a second time.
 export { useTheme };
@@ -54,6 +57,15 @@ const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
 const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
 
 export function ThemeProvider({ children }) {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const { systemUi } = useDeviceAdapters();
+  const { appearance } = usePreferences();
+  const systemColorScheme = useColorScheme();
+  const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+  const theme = colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  useEffect(() => {
+    systemUi.setAppearance(appearance);
+  }, [appearance, systemUi]);
+
   return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }

@@ -8,7 +8,11 @@ import { createFakeDownloads } from './fakeDownloads';
 import { createFakeFileStorage } from './fakeFileStorage';
 
 /** Returns fake device adapters, plus `setOnline`, `pressNotification` and `openUrl` to drive them. */
-export function createFakeDevice({ isOnline = true, initialUrl } = {}) {
+export function createFakeDevice({
+  isOnline = true,
+  launchNotification,
+  initialUrl,
+} = {}) {
   let connectivityListener;
   let notificationPressListener;
   let urlListener;
@@ -31,6 +35,9 @@ export function createFakeDevice({ isOnline = true, initialUrl } = {}) {
       replaceScheduledNotifications: jest.fn(),
       subscribeToPresses(listener) {
         notificationPressListener = listener;
+        if (launchNotification) {
+          listener(launchNotification);
+        }
         return jest.fn();
       },
     },
@@ -59,6 +66,7 @@ export function createFakeDevice({ isOnline = true, initialUrl } = {}) {
     },
     sharing: { copyText: jest.fn(), shareText: jest.fn() },
     downloads: createFakeDownloads(),
+    systemUi: { setAppearance: jest.fn() },
     fileStorage: createFakeFileStorage(),
     CheckoutView: FakeCheckoutView,
     RichTextEditor: FakeRichTextEditor,

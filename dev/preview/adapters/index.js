@@ -13,6 +13,7 @@ import { RichTextEditor } from './RichTextEditor';
 import { AudioPlayer } from './AudioPlayer';
 import { calls } from './calls';
 import { sharing } from './sharing';
+import { systemUi } from './systemUi';
 
 /** Browser versions of the adapters in src/native. */
 export const browserAdapters = {
@@ -27,6 +28,7 @@ export const browserAdapters = {
   links,
   permissions,
   sharing,
+  systemUi,
   calls,
   AudioPlayer,
   RichTextEditor,

@@ -1,8 +1,12 @@
 import { getInitials } from '@dandali/common/text.js';
 import { StyleSheet, View } from 'react-native';
 import { MONOGRAM_COLORS } from '../../assets/theme';
+import { usePreferences } from '../../providers/PreferencesProvider';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
+
+// The data saver shows initials up to this size, because the avatars of a list cost more than its text.
+const MAX_LIST_PORTRAIT_SIZE = 40;
 
 function getMonogramColor(name) {
   const checksum = Array.from(name).reduce(
@@ -14,7 +18,9 @@ function getMonogramColor(name) {
 
 function Portrait({ name, url, size, borderRadius }) {
   const shape = { width: size, height: size, borderRadius };
-  if (url) {
+  const { isDataSaverOn } = usePreferences();
+  const isPhotoSkipped = isDataSaverOn && size <= MAX_LIST_PORTRAIT_SIZE;
+  if (url && !isPhotoSkipped) {
     return <RemoteImage url={url} variant="avatar" style={shape} />;
   }
   return (

@@ -1,6 +1,10 @@
 import { useImageUri } from '../../api/media';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
+import { usePreferences } from '../../providers/PreferencesProvider';
 import { useTheme } from '../../providers/ThemeProvider';
+
+// `full` has no replacement, because it loads only when the member zooms.
+const DATA_SAVER_VARIANTS = { avatar: 'thumbnail', card: 'tile', feed: 'card' };
 
 /** An uploaded image. `style` must give its size, so that the layout does not shift when it loads. */
 export function RemoteImage({
@@ -12,7 +16,9 @@ export function RemoteImage({
 }) {
   const { CachedImage } = useDeviceAdapters();
   const { colors } = useTheme();
-  const uri = useImageUri(url, variant);
+  const { isDataSaverOn } = usePreferences();
+  const smallerVariant = DATA_SAVER_VARIANTS[variant] ?? variant;
+  const uri = useImageUri(url, isDataSaverOn ? smallerVariant : variant);
   return (
     <CachedImage
       uri={uri}

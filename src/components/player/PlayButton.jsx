@@ -2,9 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS, TOUCH_TARGET } from '../../assets/theme';
 import { usePlayer, usePlayerState } from '../../providers/PlayerProvider';
+import { usePreferences } from '../../providers/PreferencesProvider';
 import { useTheme } from '../../providers/ThemeProvider';
+import { formatFileSize } from '../../utils/format';
 import { Icon } from '../content/Icon';
 import { Touchable } from '../controls/Touchable';
+import { useConfirm } from '../overlays/OverlayHost';
 import { Spinner } from '../states/Spinner';
 
 /** Plays or pauses `episode`. `background` and `foreground` are colour tokens. */
@@ -22,14 +25,34 @@ export function PlayButton({
   );
   const isPlaying = usePlayerState(state => isLoaded && state.isPlaying);
   const isBuffering = usePlayerState(state => isPlaying && state.isBuffering);
+  const { isDataSaverOn } = usePreferences();
+  const confirm = useConfirm();
   const { title } = episode;
+
+  function confirmDataUse() {
+    return confirm({
+      title: t('dataSaver.playEpisode.title', {
+        size: formatFileSize(episode.byteCount),
+      }),
+      message: t('dataSaver.playEpisode.message', { title }),
+      confirmLabel: t('dataSaver.playEpisode.confirm'),
+      cancelLabel: t('common.notNow'),
+    });
+  }
+
+  async function handlePress() {
+    if (isLoaded || !isDataSaverOn || (await confirmDataUse())) {
+      togglePlayback(episode);
+    }
+  }
+
   return (
     <Touchable
       aria-label={
         isPlaying ? t('player.pause', { title }) : t('player.play', { title })
       }
       requiresNetwork={!isLoaded}
-      onPress={() => togglePlayback(episode)}
+      onPress={handlePress}
       style={[
         styles.button,
         { width: size, height: size, backgroundColor: colors[background] },

@@ -31,6 +31,8 @@ import notifications from './notifications.json';
 import deletion from '@dandali/common/locales/en/deletion.json';
 import privacy from './privacy.json';
 import profile from './profile.json';
+import help from './help.json';
+import settings from './settings.json';
 import wallet from './wallet.json';
 
 export const ENGLISH_BUNDLES = [
@@ -66,6 +68,8 @@ export const ENGLISH_BUNDLES = [
   businesses,
   assessments,
   programmes,
+  help,
+  settings,
   wallet,
   notificationTypes,
 ];

@@ -31,6 +31,9 @@ import rooms from './rooms.json';
 import safety from './safety.json';
 import shop from './shop.json';
 import square from './square.json';
+import help from './help.json';
+import legal from './legal.json';
+import settings from './settings.json';
 import wallet from './wallet.json';
 
 export const FRENCH_BUNDLES = [
@@ -66,5 +69,8 @@ export const FRENCH_BUNDLES = [
   safety,
   shop,
   square,
+  help,
+  legal,
+  settings,
   wallet,
 ];

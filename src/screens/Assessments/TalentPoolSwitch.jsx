@@ -2,35 +2,39 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useUpdateProfile } from '../../api/account';
 import { ListGroup, showErrorToast, SwitchRow } from '../../components';
 
-export function TalentPoolSwitch() {
+export function TalentPoolRow({ account, icon }) {
   const { t } = useTranslation();
-  const { data: account } = useAccount();
   const updateProfile = useUpdateProfile();
-  if (!account) {
-    return null;
-  }
   const { talentVisible } = updateProfile.isPending
     ? updateProfile.variables
     : account;
   return (
-    <ListGroup>
-      <SwitchRow
-        title={t('assessments.talentPool.title')}
-        subtitle={
-          talentVisible
-            ? t('assessments.talentPool.visible')
-            : t('assessments.talentPool.hidden')
-        }
-        value={talentVisible}
-        requiresNetwork
-        isDisabled={updateProfile.isPending}
-        onChange={value =>
-          updateProfile.mutate(
-            { talentVisible: value },
-            { onError: showErrorToast },
-          )
-        }
-      />
-    </ListGroup>
+    <SwitchRow
+      icon={icon}
+      title={t('assessments.talentPool.title')}
+      subtitle={
+        talentVisible
+          ? t('assessments.talentPool.visible')
+          : t('assessments.talentPool.hidden')
+      }
+      value={talentVisible}
+      requiresNetwork
+      isDisabled={updateProfile.isPending}
+      onChange={value =>
+        updateProfile.mutate(
+          { talentVisible: value },
+          { onError: showErrorToast },
+        )
+      }
+    />
   );
+}
+
+export function TalentPoolSwitch() {
+  const { data: account } = useAccount();
+  return account ? (
+    <ListGroup>
+      <TalentPoolRow account={account} />
+    </ListGroup>
+  ) : null;
 }

@@ -1,14 +1,16 @@
 import { useEffect, useState } from 'react';
 import { AppError } from '../../api/errors';
 import { showErrorToast } from '../../components';
+import { usePreferences } from '../../providers/PreferencesProvider';
 import { buildVideoConstraints, useLocalStream } from './useLocalStream';
 
 /** The result of `useLocalStream` with the member's switches, which carry over from the lobby into the call. */
 export function useLocalMedia() {
   const capture = useLocalStream();
+  const { isDataSaverOn } = usePreferences();
   const [isMuted, setIsMuted] = useState(false);
   const [isCameraEnabled, setIsCameraEnabled] = useState(true);
-  const [isAudioOnly, setIsAudioOnly] = useState(false);
+  const [isAudioOnly, setIsAudioOnly] = useState(isDataSaverOn);
   const [isFrontCamera, setIsFrontCamera] = useState(true);
   const { stream } = capture;
   const videoTrack = stream?.getVideoTracks()[0];

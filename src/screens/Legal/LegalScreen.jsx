@@ -7,17 +7,25 @@ import {
   ScrollContent,
   Text,
 } from '../../components';
+import { IntroductionHero } from '../../components/content/IntroductionHero';
+import { LEGAL_DOCUMENT_ICONS } from './documents';
 
 export function LegalScreen({ route }) {
   const { t } = useTranslation();
-  const { title, introduction, sections } = t(
-    `legal.${route.params.documentName}`,
-    { returnObjects: true },
-  );
+  const { documentName } = route.params;
+  const { title, introduction, sections } = t(`legal.${documentName}`, {
+    returnObjects: true,
+  });
   return (
-    <Screen header={<Header title={title} />}>
+    <Screen
+      header={<Header title={title} />}
+      offlineMessage={t('settings.worksOffline')}
+    >
       <ScrollContent>
-        <Text color="textSecondary">{introduction}</Text>
+        <IntroductionHero
+          icon={LEGAL_DOCUMENT_ICONS[documentName]}
+          message={introduction}
+        />
         <Card gap={20} padding={16}>
           {sections.map(({ heading, body }) => (
             <Column key={heading} gap={4}>

@@ -5,7 +5,7 @@ import {
   useMarkAllNotificationsRead,
   useNotifications,
 } from '../../api/notifications';
-import { RADIUS } from '../../assets/theme';
+import { PAGE_MARGIN, RADIUS } from '../../assets/theme';
 import {
   Button,
   Card,
@@ -24,6 +24,7 @@ import {
 import { useTheme } from '../../providers/ThemeProvider';
 import { formatElapsedTime } from '../../utils/dates';
 import { openTab } from '../../utils/navigation';
+import { SETTINGS_ROUTES } from '../../utils/routes/settings';
 import { TAB_ROUTES } from '../../utils/routes/tabs';
 import { describeNotification } from './describeNotification';
 import { PermissionNotice } from './PermissionNotice';
@@ -56,7 +57,7 @@ function NotificationCard({ notification, onPress }) {
   );
 }
 
-export function NotificationsScreen() {
+export function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useNotifications();
   const markAllRead = useMarkAllNotificationsRead();
@@ -75,12 +76,23 @@ export function NotificationsScreen() {
       header={
         <Header
           title={t('notifications.title')}
-          actions={hasUnread ? markAllButton : null}
+          actions={
+            <>
+              {hasUnread ? markAllButton : null}
+              <IconButton
+                icon="cog-outline"
+                label={t('notifications.preferences.title')}
+                onPress={() =>
+                  navigation.navigate(SETTINGS_ROUTES.notifications)
+                }
+              />
+            </>
+          }
         />
       }
       query={query}
     >
-      <PermissionNotice />
+      <PermissionNotice style={styles.permissionNotice} />
       <PagedList
         query={query}
         gap={8}
@@ -110,5 +122,6 @@ export function NotificationsScreen() {
 }
 
 const styles = StyleSheet.create({
+  permissionNotice: { paddingBottom: 8, paddingHorizontal: PAGE_MARGIN },
   unreadDot: { width: 10, height: 10, marginTop: 6, borderRadius: RADIUS.pill },
 });

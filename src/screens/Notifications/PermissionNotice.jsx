@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { PAGE_MARGIN } from '../../assets/theme';
+import { View } from 'react-native';
 import { Button, Notice, usePermissionRequest } from '../../components';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 
 /** Offers to turn on system notifications while they are off. */
-export function PermissionNotice() {
+export function PermissionNotice({ style }) {
   const { t } = useTranslation();
   const { permissions } = useDeviceAdapters();
   const requestPermission = usePermissionRequest();
@@ -28,7 +27,7 @@ export function PermissionNotice() {
   }
 
   return (
-    <View style={styles.container}>
+    <View style={style}>
       <Notice
         icon="bell-off-outline"
         message={t('notifications.disabled')}
@@ -43,7 +42,3 @@ export function PermissionNotice() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingBottom: 8, paddingHorizontal: PAGE_MARGIN },
-});

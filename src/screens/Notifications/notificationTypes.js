@@ -1,4 +1,5 @@
 import { ASSESSMENT_NOTIFICATION_TYPES } from '../Assessments/notificationTypes';
+import { SETTINGS_NOTIFICATION_TYPES } from '../Settings/notificationTypes';
 import { PROGRAMME_NOTIFICATION_TYPES } from '../Programmes/notificationTypes';
 import { BUSINESS_NOTIFICATION_TYPES } from '../Businesses/notificationTypes';
 import { PITCH_NOTIFICATION_TYPES } from '../IdeaBox/notificationTypes';
@@ -33,5 +34,6 @@ export const NOTIFICATION_TYPES = {
   ...BUSINESS_NOTIFICATION_TYPES,
   ...PROGRAMME_NOTIFICATION_TYPES,
   ...REVIEW_NOTIFICATION_TYPES,
+  ...SETTINGS_NOTIFICATION_TYPES,
   ...WALLET_NOTIFICATION_TYPES,
 };

@@ -1,6 +1,8 @@
+import { getTypeChannels } from '@dandali/common/notifications.js';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../api/account';
 import { useReminders } from '../../api/reminders';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { formatTime } from '../../utils/dates';
@@ -24,11 +26,12 @@ function buildScheduledNotification(t, reminder) {
   };
 }
 
-/** Keeps the device's scheduled notifications equal to the member's reminders. */
+/** Keeps the device's scheduled notifications equal to the member's reminders in enabled categories. */
 export function ReminderScheduler() {
   const { t } = useTranslation();
   const { notifications, permissions } = useDeviceAdapters();
   const reminders = useReminders();
+  const preferences = useAccount().data?.notificationPreferences;
   // The permission or the time zone can change while the app is inactive.
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused(),
@@ -39,12 +42,14 @@ export function ReminderScheduler() {
       // iOS can refuse to schedule a notification before the member has allowed notifications.
       if (reminders && (await permissions.checkPermission('notifications'))) {
         await notifications.replaceScheduledNotifications(
-          reminders.map(reminder => buildScheduledNotification(t, reminder)),
+          reminders
+            .filter(({ type }) => getTypeChannels(preferences, type).alert)
+            .map(reminder => buildScheduledNotification(t, reminder)),
         );
       }
     }
     scheduleReminders();
-  }, [isAppActive, notifications, permissions, reminders, t]);
+  }, [isAppActive, notifications, permissions, preferences, reminders, t]);
 
   return null;
 }

@@ -11,8 +11,8 @@ import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { useTheme } from '../../providers/ThemeProvider';
 import { SQUARE_ROUTES } from '../../utils/routes/square';
 import { AuthorLink } from './AuthorLink';
+import { DeferredPostImages } from './DeferredPostImages';
 import { PostActions } from './PostActions';
-import { PostImages } from './PostImages';
 import { PostTypeTag } from './PostTypeTag';
 import { useMenuActions } from './useMenuActions';
 
@@ -70,7 +70,7 @@ export function PostCard({ post, textProps, onComment, onRemoved, style }) {
         <ModerationNotice moderationStatus={post.moderationStatus} />
         {post.body ? <LinkedText text={post.body} {...textProps} /> : null}
       </Column>
-      {post.images.length > 0 ? <PostImages post={post} /> : null}
+      {post.images.length > 0 ? <DeferredPostImages post={post} /> : null}
       <PostActions post={post} onComment={onComment} />
     </PostSurface>
   );

@@ -8,16 +8,21 @@ const TILE_GAP = 2;
 const MIN_ASPECT_RATIO = 4 / 5;
 const MAX_ASPECT_RATIO = 2;
 
-// `columns` lists the image indexes of each column, from the top.
+// `columns` lists the image indexes of each column, from the top. The `variants` of a layout total 40 KB at most.
 const LAYOUTS_BY_IMAGE_COUNT = {
-  1: { columns: [[0]] },
-  2: { columns: [[0], [1]], aspectRatio: 16 / 9 },
-  3: { columns: [[0], [1, 2]], aspectRatio: 3 / 2 },
+  1: { columns: [[0]], variants: ['feed'] },
+  2: { columns: [[0], [1]], variants: ['card', 'card'], aspectRatio: 16 / 9 },
+  3: {
+    columns: [[0], [1, 2]],
+    variants: ['card', 'tile', 'tile'],
+    aspectRatio: 3 / 2,
+  },
   4: {
     columns: [
       [0, 2],
       [1, 3],
     ],
+    variants: ['tile', 'tile', 'tile', 'tile'],
     aspectRatio: 4 / 3,
   },
 };
@@ -45,7 +50,7 @@ export function PostImages({ post }) {
       >
         <RemoteImage
           url={urls[index]}
-          variant={urls.length === 1 ? 'feed' : 'card'}
+          variant={layout.variants[index]}
           style={styles.fill}
         />
       </Touchable>

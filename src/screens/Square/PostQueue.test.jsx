@@ -122,6 +122,7 @@ test('sign-out warns about a queued post and erases it with its photos', async (
   await queuePostOffline();
 
   await selectTab('Me');
+  await pressButton('Settings');
   await pressButton('Sign out');
   await screen.findByText(/1 post hasn't been sent yet/);
   await pressButton('Yes, sign out');

@@ -1,14 +1,20 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_IMAGE_DIMENSION } from '@dandali/common/media.js';
 import sharp from 'sharp';
 import { BusinessRuleError } from '../../lib/errors.js';
 
 const MAX_INPUT_PIXELS = 110_000_000;
+const MIN_DIMENSION = 96;
+const REDUCED_QUALITY = 48;
 
+// `maxBytes` bounds the data that a screen of images costs, however detailed the photographs are.
 export const IMAGE_VARIANTS = {
+  thumbnail: { dimension: MIN_DIMENSION, fit: 'cover', quality: 65 },
   avatar: { dimension: 192, fit: 'cover', quality: 72 },
-  card: { dimension: 480, fit: 'inside', quality: 65 },
-  feed: { dimension: 800, fit: 'inside', quality: 62 },
+  tile: { dimension: 400, fit: 'inside', quality: 58, maxBytes: 10_000 },
+  card: { dimension: 480, fit: 'inside', quality: 65, maxBytes: 20_000 },
+  feed: { dimension: 800, fit: 'inside', quality: 62, maxBytes: 40_000 },
   full: { dimension: MAX_IMAGE_DIMENSION, fit: 'inside', quality: 78 },
 };
 
@@ -42,17 +48,41 @@ async function decodeImage(filePath) {
   }
 }
 
+function encodeImage({ data, info }, { dimension, fit, quality }) {
+  const { width, height, channels } = info;
+  return sharp(data, { raw: { width, height, channels } })
+    .resize(dimension, dimension, { fit, withoutEnlargement: true })
+    .webp({ quality })
+    .toBuffer();
+}
+
+/** Encodes `image`, lowering first the quality and then the dimension until the result fits `maxBytes`. */
+async function encodeVariant(image, { maxBytes = Infinity, ...options }) {
+  let bytes = await encodeImage(image, options);
+  let { dimension } = options;
+  while (bytes.length > maxBytes && dimension >= MIN_DIMENSION) {
+    bytes = await encodeImage(image, {
+      ...options,
+      dimension,
+      quality: REDUCED_QUALITY,
+    });
+    // The byte count is roughly proportional to the area. The 5% margin usually saves an iteration.
+    dimension = Math.floor(
+      0.95 * dimension * Math.sqrt(maxBytes / bytes.length),
+    );
+  }
+  return bytes;
+}
+
 /** Writes every variant of the image at `filePath` to `outputDirectory`. Returns the size of `full`. */
 export async function writeImageVariants(filePath, outputDirectory) {
-  const { data, info } = await decodeImage(filePath);
-  const { width, height, channels } = info;
-  for (const [variant, { dimension, fit, quality }] of Object.entries(
-    IMAGE_VARIANTS,
-  )) {
-    await sharp(data, { raw: { width, height, channels } })
-      .resize(dimension, dimension, { fit, withoutEnlargement: true })
-      .webp({ quality })
-      .toFile(path.join(outputDirectory, getImageFileName(variant)));
+  const image = await decodeImage(filePath);
+  for (const [variant, options] of Object.entries(IMAGE_VARIANTS)) {
+    // Unlike sharp's toFile, writeFile reports a full disk with an error code.
+    await writeFile(
+      path.join(outputDirectory, getImageFileName(variant)),
+      await encodeVariant(image, options),
+    );
   }
-  return { width, height };
+  return { width: image.info.width, height: image.info.height };
 }

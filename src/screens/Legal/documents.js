@@ -1,0 +1,5 @@
+export const LEGAL_DOCUMENT_ICONS = {
+  guidelines: 'account-heart-outline',
+  terms: 'file-document-outline',
+  privacy: 'shield-lock-outline',
+};
