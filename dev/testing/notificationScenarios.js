@@ -111,9 +111,9 @@ async function runProgrammeScenario(app) {
   }
   const { id, revision } = (await createTestProgramme(app)).programme;
   const moderator = await createTestModerator(app);
-  await moderator.client.post(`/staff/programmes/${id}/decline`, {
+  await moderator.client.post(`/staff/programmes/${id}/verify`, {
     revision,
-    note,
+    verified: false,
     reason: note,
   });
 }
