@@ -12,6 +12,7 @@ import { ORDER_SCREENS } from '../screens/Orders';
 import { SHOP_SCREENS } from '../screens/Shop';
 import { FINANCE_SCREENS } from '../screens/Finance';
 import { PAYMENT_SCREENS } from '../screens/Payments';
+import { MODERATION_SCREENS } from '../screens/Moderation';
 import { SAFETY_SCREENS } from '../screens/Safety';
 import { SQUARE_SCREENS } from '../screens/Square';
 import { DOCUMENT_SCREENS } from '../screens/Document';
@@ -38,6 +39,7 @@ export const MEMBER_SCREENS = {
   ...PROFILE_SCREENS,
   ...SQUARE_SCREENS,
   ...SAFETY_SCREENS,
+  ...MODERATION_SCREENS,
   ...PAYMENT_SCREENS,
   ...FINANCE_SCREENS,
   ...SHOP_SCREENS,
