@@ -2,9 +2,8 @@ import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
-import { LOG_SERIALIZERS } from './lib/logging.js';
+import { LOG_SERIALIZERS, RequestLogController } from './lib/logging.js';
 import authentication from './plugins/authentication.js';
 import deletedMemberNames from './plugins/deletedMemberNames.js';
 import errorHandling from './plugins/errorHandling.js';
@@ -12,6 +11,7 @@ import openApi from './plugins/openApi.js';
 import pages from './plugins/pages.js';
 import rateLimits from './plugins/rateLimits.js';
 import realtime from './plugins/realtime.js';
+import securityHeaders from './plugins/securityHeaders.js';
 import socketEvents from './plugins/socketEvents.js';
 import validation from './plugins/validation.js';
 
@@ -33,6 +33,7 @@ export async function buildApp({
       serializers: LOG_SERIALIZERS,
       stream: logStream,
     },
+    logController: new RequestLogController(),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUSTED_PROXIES,
   });
@@ -68,7 +69,7 @@ export async function buildApp({
     app.server.keepAliveTimeout = 1;
   });
 
-  await app.register(helmet);
+  await app.register(securityHeaders);
   await app.register(deletedMemberNames);
   await app.register(etag, { weak: true });
   await app.register(compress, { globalDecompression: false });

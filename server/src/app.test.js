@@ -111,3 +111,34 @@ test('runs a periodic task in the worker', async testContext => {
 
   assert.equal(await findUser(app.context.db, session.id), undefined);
 });
+
+test('gives each of several concurrent requests the user of its own session', async () => {
+  const users = [await createTestUser(app), await createTestUser(app)];
+  const signedOutUser = await createTestUser(app);
+  await signedOutUser.client.post('/auth/sign-out');
+
+  const responses = await Promise.all(
+    [users[1], signedOutUser, users[0], users[1]].map(user =>
+      user.client.get('/me'),
+    ),
+  );
+
+  assert.deepEqual(
+    responses.map(response => response.json().id ?? response.statusCode),
+    [users[1].id, 401, users[0].id, users[1].id],
+  );
+});
+
+test('sends browser security headers on a public route', async () => {
+  const { headers } = await app.inject('/config');
+
+  assert.equal(headers['x-frame-options'], 'SAMEORIGIN');
+});
+
+test('omits browser security headers on a route that needs a bearer token', async () => {
+  const user = await createTestUser(app);
+
+  const { headers } = await user.client.get('/me');
+
+  assert.equal(headers['content-security-policy'], undefined);
+});

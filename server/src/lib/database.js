@@ -3,15 +3,24 @@ import knex from 'knex';
 import knexStringcase from 'knex-stringcase';
 import pg from 'pg';
 import { StartupError } from './errors.js';
+import { enablePreparedStatements } from './preparedStatements.js';
 
 const MIGRATION_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
 
+// JIT compilation takes longer than any of the server's queries, and the default page cost assumes a rotating disk.
+const SESSION_SETTINGS_SQL = 'SET jit = off; SET random_page_cost = 1.1';
+
 // Input limits keep every bigint below Number.MAX_SAFE_INTEGER.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // The default parser returns local midnight, which is the previous UTC date east of Greenwich.
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
+
+function configureConnection(connection, callback) {
+  enablePreparedStatements(connection);
+  connection.query(SESSION_SETTINGS_SQL, callback);
+}
 
 /** Returns a knex instance that maps camelCase identifiers to snake_case, except inside raw SQL. */
 export async function connectDatabase(databaseUrl, poolSize = 10) {
@@ -30,8 +39,14 @@ export async function connectDatabase(databaseUrl, poolSize = 10) {
 
   return knex({
     client: 'pg',
-    connection: databaseUrl,
-    pool: { min: 0, max: poolSize },
+    connection: {
+      connectionString: databaseUrl,
+      keepAlive: true,
+      // A host that vanishes during a transaction would otherwise hold its row locks for hours.
+      idle_in_transaction_session_timeout: 60000,
+    },
+    pool: { min: 0, max: poolSize, afterCreate: configureConnection },
+    acquireConnectionTimeout: 10000,
     migrations: { directory: MIGRATION_DIRECTORY },
     // Keeps bound values, which may be personal data, out of error messages and logs.
     compileSqlOnError: false,
@@ -41,8 +56,11 @@ export async function connectDatabase(databaseUrl, poolSize = 10) {
 
 /** Calls `callback` once `trx` has committed, and never after a rollback. */
 export function runAfterCommit(trx, callback) {
-  // The caller of db.transaction receives the rejection.
-  trx.executionPromise.then(callback, () => {});
+  trx.executionPromise
+    // The caller of db.transaction receives the rejection.
+    .then(callback, () => {})
+    // An error in `callback` would otherwise be an unhandled rejection, which stops the process.
+    .catch(error => process.emitWarning(error));
 }
 
 /** Replaces knex's pluck, which yields undefined for a camelCase column under knex-stringcase. */

@@ -1,3 +1,5 @@
+import { LogController } from 'fastify';
+
 /** Logs the route pattern instead of the URL, and omits headers, IP addresses and PostgreSQL's `detail`. */
 export const LOG_SERIALIZERS = {
   req: request => ({
@@ -6,3 +8,17 @@ export const LOG_SERIALIZERS = {
   }),
   err: error => ({ type: error.name, code: error.code, stack: error.stack }),
 };
+
+/** Logs a request in one line, on completion, where Fastify's default writes two. */
+export class RequestLogController extends LogController {
+  incomingRequest() {}
+
+  requestCompleted(error, request, reply) {
+    const entry = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) {
+      reply.log.error({ ...entry, err: error }, 'request errored');
+    } else {
+      reply.log.info(entry, 'request completed');
+    }
+  }
+}

@@ -1,12 +1,17 @@
 import { z } from 'zod';
+import { compileQuery } from './compiledQueries.js';
 import { ValidationError } from './errors.js';
 
 const PAGE_SIZE = 20;
+const DEFAULT_SORT_TYPE = 'timestamp';
 
-const SORT_VALUE_SCHEMAS = {
-  timestamp: z.iso.datetime({ precision: 3 }).regex(/^[12]/),
-  date: z.iso.date().regex(/^[12]/),
-  integer: z.string().regex(/^-?\d{1,16}$/),
+const CURSOR_SCHEMAS = {
+  timestamp: z.tuple([
+    z.iso.datetime({ precision: 3 }).regex(/^[12]/),
+    z.guid(),
+  ]),
+  date: z.tuple([z.iso.date().regex(/^[12]/), z.guid()]),
+  integer: z.tuple([z.string().regex(/^-?\d{1,16}$/), z.guid()]),
 };
 const SQL_TYPES = { timestamp: 'timestamptz', date: 'date', integer: 'bigint' };
 
@@ -27,48 +32,69 @@ function encodeCursor({ cursorValue, cursorId }) {
   return Buffer.from(`${sortValue},${cursorId}`).toString('base64url');
 }
 
-function decodeCursor(cursor, sortType) {
+function decodeCursor(cursor, sortType = DEFAULT_SORT_TYPE) {
+  if (!cursor) {
+    return {};
+  }
   const parts = Buffer.from(cursor, 'base64url').toString().split(',');
-  const result = z
-    .tuple([SORT_VALUE_SCHEMAS[sortType], z.guid()])
-    .safeParse(parts);
-  if (!result.success) {
+  if (!CURSOR_SCHEMAS[sortType].safeParse(parts).success) {
     throw new ValidationError([{ path: 'cursor', code: 'INVALID_FORMAT' }]);
   }
-  return result.data;
+  return { cursorValue: parts[0], cursorId: parts[1] };
 }
 
-/**
- * Runs `query` with keyset pagination on (`sortColumn`, `idColumn`) and returns `{ items, nextCursor }`.
- * `sortColumn` must be NOT NULL; a timestamp column must have millisecond precision.
- */
-export async function fetchPage(
+function selectPageRows(
   query,
+  { cursorValue, cursorId },
   {
-    cursor,
     sortColumn,
     idColumn,
-    serializeRow,
-    sortType = 'timestamp',
+    sortType = DEFAULT_SORT_TYPE,
     direction = 'desc',
     pageSize = PAGE_SIZE,
   },
 ) {
-  if (cursor) {
+  if (cursorId) {
     const operator = direction === 'desc' ? '<' : '>';
     query.whereRaw(
       `(??, ??) ${operator} (?::${SQL_TYPES[sortType]}, ?::uuid)`,
-      [sortColumn, idColumn, ...decodeCursor(cursor, sortType)],
+      [sortColumn, idColumn, cursorValue, cursorId],
     );
   }
-  const rows = await query
+  // PostgreSQL would plan a prepared statement anew for every execution if its LIMIT were a parameter.
+  return query
     .select({ cursorValue: sortColumn, cursorId: idColumn })
     .orderBy(sortColumn, direction)
     .orderBy(idColumn, direction)
-    .limit(pageSize + 1);
+    .limit(pageSize + 1, { skipBinding: true });
+}
+
+function buildPage(rows, { serializeRow, pageSize = PAGE_SIZE }) {
   const pageRows = rows.slice(0, pageSize);
   return {
     items: pageRows.map(row => serializeRow(row)),
     nextCursor: rows.length > pageSize ? encodeCursor(pageRows.at(-1)) : null,
+  };
+}
+
+/**
+ * Runs `query` with keyset pagination and returns `{ items, nextCursor }`. `options` holds `cursor`, `serializeRow`,
+ * `sortColumn`, `idColumn`, and optionally `sortType`, `direction` and `pageSize`.
+ * `sortColumn` must be NOT NULL; a timestamp column must have millisecond precision.
+ */
+export async function fetchPage(query, options) {
+  const position = decodeCursor(options.cursor, options.sortType);
+  return buildPage(await selectPageRows(query, position, options), options);
+}
+
+/** Combines `fetchPage` and `compileQuery`. The returned function takes `db` and `{ cursor, serializeRow, ...params }`. */
+export function compilePageQuery(buildQuery, options) {
+  const fetchRows = compileQuery((db, params) =>
+    selectPageRows(buildQuery(db, params), params, options),
+  );
+  return async (db, { cursor, serializeRow, ...params }) => {
+    const position = decodeCursor(cursor, options.sortType);
+    const rows = await fetchRows(db, { ...params, ...position });
+    return buildPage(rows, { serializeRow, pageSize: options.pageSize });
   };
 }

@@ -1,8 +1,38 @@
 import jwt from '@fastify/jwt';
+import DataLoader from 'dataloader';
 import fastifyPlugin from 'fastify-plugin';
+import { compileQuery } from '../lib/compiledQueries.js';
 import { ForbiddenError, UnauthorizedError } from '../lib/errors.js';
 
 const ACCESS_TOKEN_TTL = '1h';
+const MAX_SESSION_BATCH_SIZE = 100;
+
+const fetchSessionUsers = compileQuery((db, { sessionIds }) =>
+  db('sessions')
+    .join('users', 'users.id', 'sessions.userId')
+    // The subquery hides the length of the array from the planner, so that one plan serves every batch.
+    .whereRaw('sessions.id = ANY((SELECT ?::uuid[])::uuid[])', [sessionIds])
+    .where({ suspendedAt: null, deletedAt: null })
+    .select('users.id', 'roles', 'profileCompletedAt', {
+      sessionId: 'sessions.id',
+    }),
+);
+
+/**
+ * Reads the sessions of the requests that arrive in one turn of the event loop in one statement.
+ * Nothing is cached, so revocation takes effect at once in every process.
+ */
+function createSessionUserLoader(db) {
+  async function loadUsers(sessionIds) {
+    const users = await fetchSessionUsers(db, { sessionIds });
+    return sessionIds.map(id => users.find(user => user.sessionId === id));
+  }
+  return new DataLoader(loadUsers, {
+    cache: false,
+    maxBatchSize: MAX_SESSION_BATCH_SIZE,
+    batchScheduleFn: setImmediate,
+  });
+}
 
 function verifyAccessToken(app, accessToken) {
   try {
@@ -26,16 +56,13 @@ export default fastifyPlugin(async function registerAuthentication(app) {
     sign: { expiresIn: ACCESS_TOKEN_TTL },
   });
   app.context.signAccessToken = sessionId => app.jwt.sign({ sid: sessionId });
+  const sessionUserLoader = createSessionUserLoader(db);
 
   app.decorate(
     'authenticateToken',
     async (accessToken, { allowsIncompleteProfile, role } = {}) => {
       const { sid: sessionId } = verifyAccessToken(app, accessToken);
-      // The session is read on every request, so that revocation takes effect at once in every process.
-      const user = await db('sessions')
-        .join('users', 'users.id', 'sessions.userId')
-        .where({ 'sessions.id': sessionId, suspendedAt: null, deletedAt: null })
-        .first('users.id', 'roles', 'profileCompletedAt');
+      const user = await sessionUserLoader.load(sessionId);
       if (!user) {
         throw new UnauthorizedError(
           'UNAUTHORIZED',
@@ -65,6 +92,7 @@ export default fastifyPlugin(async function registerAuthentication(app) {
     }
     // The HTTP cache of a phone outlives sign-out, so it must not hold account data.
     reply.header('cache-control', 'no-store');
+    reply.header('x-content-type-options', 'nosniff');
     const accessToken = request.headers.authorization?.replace(/^Bearer /i, '');
     request.user = await app.authenticateToken(accessToken, routeConfig);
   });

@@ -1,3 +1,4 @@
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { joinAuthor } from '../users/authors.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
@@ -41,24 +42,32 @@ export function selectMessages(db) {
     .modify(joinAuthor, 'messages.authorId');
 }
 
+const runMessageInsert = compileQuery((db, params) =>
+  db
+    .with('thread', db.raw(NEXT_SEQUENCE_SQL, params))
+    .with('membership', db.raw(MARK_READ_SQL, params))
+    .with('message', db.raw(INSERT_MESSAGE_SQL, params))
+    .from('message')
+    .modify(joinAuthor, 'message.authorId')
+    .select('message.*', {
+      blockedUserIds: selectBlockedUserIds(db, params.authorId),
+    }),
+);
+
 /**
  * Numbers and inserts a message in one statement, and returns its row with `author` and `blockedUserIds`.
  * Returns undefined, with nothing written, unless the thread is of `kind` and `authorId` is a member.
  */
-export function insertMessage(
+export async function insertMessage(
   db,
   { postId = null, idempotencyKey = null, ...values },
 ) {
-  const bindings = { ...values, postId, idempotencyKey };
-  return db
-    .with('thread', db.raw(NEXT_SEQUENCE_SQL, bindings))
-    .with('membership', db.raw(MARK_READ_SQL, bindings))
-    .with('message', db.raw(INSERT_MESSAGE_SQL, bindings))
-    .from('message')
-    .modify(joinAuthor, 'message.authorId')
-    .first('message.*', {
-      blockedUserIds: selectBlockedUserIds(db, values.authorId),
-    });
+  const [row] = await runMessageInsert(db, {
+    ...values,
+    postId,
+    idempotencyKey,
+  });
+  return row;
 }
 
 /** Returns the thread with the read state of `userId`, or throws NotFoundError unless they are a member. */

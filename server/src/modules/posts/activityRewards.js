@@ -3,7 +3,7 @@ import { lockUser } from '../users/queries.js';
 import { creditCoins } from '../wallet/ledger.js';
 
 // The refId of an activity entry is its UTC date, so the unique index of the ledger allows one entry a day.
-function getActivityRefId(time) {
+export function getActivityRefId(time) {
   return time.toISOString().slice(0, 10);
 }
 
@@ -16,11 +16,11 @@ function listWeekRefIds(time) {
   );
 }
 
-/** Selects the ledger entry, if any, that rewarded `userId` for the day of `time`. */
-export function selectActivityReward(db, { userId, time }) {
+/** Selects the ledger entry, if any, that rewarded `userId` for the day `refId`. */
+export function selectActivityReward(db, { userId, refId }) {
   return db('coinLedger')
     .select('id')
-    .where({ userId, reason: 'activity', refId: getActivityRefId(time) });
+    .where({ userId, reason: 'activity', refId });
 }
 
 /** Credits the reward for the day of `time`, once and within the weekly cap. Returns the number of coins credited. */

@@ -1,10 +1,15 @@
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { emitNotification } from '../notifications/service.js';
 import { joinAuthor } from '../users/authors.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import { dismissOpenReports } from '../visibility/reports.js';
-import { rewardActivity, selectActivityReward } from './activityRewards.js';
+import {
+  getActivityRefId,
+  rewardActivity,
+  selectActivityReward,
+} from './activityRewards.js';
 import { selectParentPost, selectVisibleComments } from './queries.js';
 import { serializeComment } from './serializers.js';
 import { getPost } from './service.js';
@@ -28,24 +33,22 @@ const INSERT_NOTIFICATION_SQL = `
  * Checks the post, writes the comment and its notification, and reads the reply in one statement, so the posts row
  * is never locked across a round trip. Yields no row if the post is not visible or `idempotencyKey` has been used.
  */
-function insertComment(
-  db,
-  { authorId, postId, body, idempotencyKey = null, createdAt },
-) {
+const insertComment = compileQuery((db, params) => {
+  const { authorId, postId, rewardRefId } = params;
   return db
     .with('post', selectParentPost(db, { viewerId: authorId, postId }))
-    .with(
-      'comment',
-      db.raw(INSERT_COMMENT_SQL, { authorId, body, idempotencyKey, createdAt }),
-    )
+    .with('comment', db.raw(INSERT_COMMENT_SQL, params))
     .with('notification', db.raw(INSERT_NOTIFICATION_SQL))
     .from('comment')
     .modify(joinAuthor, 'comment.authorId')
-    .first('comment.*', {
+    .select('comment.*', {
       notification: db.raw('(SELECT to_json(notification) FROM notification)'),
-      rewardId: selectActivityReward(db, { userId: authorId, time: createdAt }),
+      rewardId: selectActivityReward(db, {
+        userId: authorId,
+        refId: rewardRefId,
+      }),
     });
-}
+});
 
 async function fetchOwnComment(db, authorId, conditions) {
   const comment = await selectVisibleComments(db, authorId)
@@ -69,11 +72,14 @@ function fetchRepeatedComment(db, { authorId, postId, idempotencyKey }) {
 
 export async function createComment(context, values) {
   const { db, clock, io } = context;
-  const comment =
-    (await insertComment(db, {
-      ...values,
-      createdAt: clock.getCurrentTime(),
-    })) ?? (await fetchRepeatedComment(db, values));
+  const currentTime = clock.getCurrentTime();
+  const [insertedComment] = await insertComment(db, {
+    idempotencyKey: null,
+    ...values,
+    createdAt: currentTime,
+    rewardRefId: getActivityRefId(currentTime),
+  });
+  const comment = insertedComment ?? (await fetchRepeatedComment(db, values));
   const { authorId, author, createdAt, notification, rewardId } = comment;
   if (notification) {
     emitNotification(io, { ...notification, actor: author, createdAt });

@@ -1,7 +1,7 @@
 import { postSchema } from '@dandali/common/posts.js';
 import { insertIdempotently } from '../../lib/database.js';
 import { BusinessRuleError } from '../../lib/errors.js';
-import { fetchPage } from '../../lib/pagination.js';
+import { compilePageQuery } from '../../lib/pagination.js';
 import { validateInput } from '../../lib/validation.js';
 import { getImageUrl, parseMediaId } from '../media/urls.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
@@ -11,12 +11,7 @@ import { announcePost } from './feedEvents.js';
 import { fetchPost, queryVisiblePosts, selectVisiblePosts } from './queries.js';
 import { serializePost } from './serializers.js';
 
-/** Lists the Square, newest first, in one SQL statement. `fetchedAt` is the argument of `feed:watch`. */
-export async function listPosts(
-  { db, clock },
-  { viewerId, cursor, type, authorId },
-) {
-  const fetchedAt = clock.getCurrentTime();
+function selectFeed(db, { viewerId, type, authorId }) {
   const query = selectVisiblePosts(db, viewerId).whereNull('posts.roomId');
   if (type) {
     query.where('posts.type', type);
@@ -24,10 +19,25 @@ export async function listPosts(
   if (authorId) {
     query.where('posts.authorId', authorId);
   }
-  const page = await fetchPage(query, {
+  return query;
+}
+
+const fetchFeedPage = compilePageQuery(selectFeed, {
+  sortColumn: 'posts.createdAt',
+  idColumn: 'posts.id',
+});
+
+/** Lists the Square, newest first, in one SQL statement. `fetchedAt` is the argument of `feed:watch`. */
+export async function listPosts(
+  { db, clock },
+  { viewerId, cursor, type, authorId },
+) {
+  const fetchedAt = clock.getCurrentTime();
+  const page = await fetchFeedPage(db, {
+    viewerId,
+    type,
+    authorId,
     cursor,
-    sortColumn: 'posts.createdAt',
-    idColumn: 'posts.id',
     serializeRow: row => serializePost(row, viewerId),
   });
   return { ...page, fetchedAt };

@@ -46,7 +46,8 @@ export default async function registerSystemModule(app) {
   app.get(
     '/ping',
     {
-      config,
+      // Helmet records its option in this object, so other routes must not share it.
+      config: { ...config },
       logLevel: 'warn',
       helmet: false,
       schema: { response: noContentResponse },

@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { createTestDatabase } from '@dandali/dev/testing/databases.js';
+import { compileQuery } from './lib/compiledQueries.js';
+import { connectDatabase, countRows } from './lib/database.js';
+import { applySearchFilter } from './lib/search.js';
+
+const database = await createTestDatabase();
+// Prepared statements belong to a connection, so the pool has only one.
+const db = await connectDatabase(database.url, 1);
+after(async () => {
+  await db.destroy();
+  await database.drop();
+});
+
+function countPreparedStatements(table) {
+  return countRows(
+    db('pgPreparedStatements').whereLike('statement', `%from "${table}"%`),
+  );
+}
+
+function selectRooms(queryRunner, { icon }) {
+  const query = queryRunner('rooms').select('name', 'memberCount');
+  return icon ? query.where({ icon }) : query.where({ name: 'Jobs' });
+}
+
+test('prepares a repeated query once', async () => {
+  await db('badges').where({ track: 'design' });
+  await db('badges').where({ track: 'sales' });
+
+  assert.equal(await countPreparedStatements('badges'), 1);
+});
+
+test('does not prepare a query in a transaction', async () => {
+  await db.transaction(trx => trx('orders').where({ status: 'paid' }));
+
+  assert.equal(await countPreparedStatements('orders'), 0);
+});
+
+test('does not prepare a text search', async () => {
+  await db('jobs').modify(applySearchFilter, 'searchVector', 'design');
+
+  assert.equal(await countPreparedStatements('jobs'), 0);
+});
+
+test('returns a column that a migration adds after the query was prepared', async () => {
+  await db.raw('CREATE TABLE samples AS SELECT 1 AS id');
+  await db('samples').where({ id: 1 });
+  await db.raw("ALTER TABLE samples ADD label text DEFAULT 'new'");
+
+  const rows = await db('samples').where({ id: 1 });
+
+  assert.deepEqual(rows, [{ id: 1, label: 'new' }]);
+});
+
+test('binds the values of each call to a compiled query', async () => {
+  const fetchRooms = compileQuery(selectRooms);
+  await fetchRooms(db, { icon: 'code' });
+
+  const rows = await fetchRooms(db, { icon: 'money' });
+
+  assert.deepEqual(rows, [{ name: 'Funding', memberCount: 0 }]);
+});
+
+test('builds a compiled query once for the same parameter names', async testContext => {
+  const buildQuery = testContext.mock.fn(selectRooms);
+  const fetchRooms = compileQuery(buildQuery);
+
+  await fetchRooms(db, { icon: 'code' });
+  await fetchRooms(db, { icon: 'money' });
+
+  assert.equal(buildQuery.mock.callCount(), 1);
+});
+
+test('compiles another statement when a parameter is undefined', async () => {
+  const fetchRooms = compileQuery(selectRooms);
+  await fetchRooms(db, { icon: 'code' });
+
+  const rows = await fetchRooms(db, { icon: undefined });
+
+  assert.deepEqual(rows, [{ name: 'Jobs', memberCount: 0 }]);
+});
+
+test('runs a compiled query in the transaction that it receives', async () => {
+  const fetchRooms = compileQuery(selectRooms);
+  await fetchRooms(db, { icon: 'study' });
+
+  const rows = await db.transaction(async trx => {
+    await trx('rooms').where({ icon: 'study' }).update({ memberCount: 7 });
+    return fetchRooms(trx, { icon: 'study' });
+  });
+
+  assert.deepEqual(rows, [{ name: 'Scholarships', memberCount: 7 }]);
+});
