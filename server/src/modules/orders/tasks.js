@@ -1,7 +1,7 @@
 import { fetchColumnValues } from '../../lib/database.js';
 import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { excludeDisputed, hasOpenDispute } from '../payments/disputes.js';
-import { markOrderDelivered, voidOrder } from './lifecycle.js';
+import { completeUnconfirmedOrder, voidOrder } from './lifecycle.js';
 import { lockOrder } from './queries.js';
 
 /** Calls `handleOrder(trx, order)` in its own transaction for each undisputed order whose `status` has timed out. */
@@ -37,6 +37,6 @@ export function refundUnshippedOrders(context) {
 
 export function completeShippedOrders(context) {
   return processOverdueOrders(context, 'shipped', (trx, order) =>
-    markOrderDelivered(context, trx, order),
+    completeUnconfirmedOrder(context, trx, order),
   );
 }
