@@ -34,6 +34,8 @@ export async function buildApp({
       stream: logStream,
     },
     logController: new RequestLogController(),
+    // Importing every module can exceed the default of 10 seconds on a busy machine.
+    pluginTimeout: 60 * 1000,
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUSTED_PROXIES,
   });
