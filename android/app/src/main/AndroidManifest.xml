@@ -22,10 +22,20 @@
     <!-- Merged from react-native-blob-util. The system pickers need no storage permission. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+    <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
 
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
+    <uses-feature android:name="android.hardware.bluetooth" android:required="false" />
+
+    <!-- The checkout's web view opens a tel: link, such as a USSD payment code, only if canOpenURL can see the dialler. -->
+    <queries>
+        <intent>
+            <action android:name="android.intent.action.VIEW" />
+            <data android:scheme="tel" />
+        </intent>
+    </queries>
 
     <application
       android:name=".MainApplication"
@@ -51,6 +61,19 @@
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="dandali" android:host="go" />
+        </intent-filter>
+        <!-- build.gradle derives linkHost from DANDALI_API_URL. -->
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" android:host="${linkHost}" android:pathPrefix="/go/" />
+        </intent-filter>
       </activity>
       <service
         android:name="com.brentvatne.exoplayer.VideoPlaybackService"
@@ -60,5 +83,7 @@
             <action android:name="androidx.media3.session.MediaSessionService" />
         </intent-filter>
       </service>
+      <!-- Merged from react-native-webrtc for screen sharing, which calls do not offer. -->
+      <service android:name="com.oney.WebRTCModule.MediaProjectionService" tools:node="remove" />
     </application>
 </manifest>
