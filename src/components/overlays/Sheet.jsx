@@ -8,6 +8,9 @@ import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Column, Row } from '../layout/Flex';
 
+// The default, a relative footer, stays behind the keyboard.
+const FOOTER_OPTIONS = { position: 'absolute' };
+
 /**
  * Returns the controller of a Sheet. Await `close()` before navigating or opening a system picker:
  * iOS cannot present a view controller while another is being dismissed.
@@ -80,6 +83,8 @@ export function SheetFrame({
       backgroundStyle={{ backgroundColor: colors.surface }}
       header={header}
       footer={footer ? <View style={styles.footer}>{footer}</View> : undefined}
+      footerOptions={FOOTER_OPTIONS}
+      footerStyle={{ backgroundColor: colors.surface }}
       onDidDismiss={sheet.handleDismiss}
       {...props}
     />
