@@ -47,8 +47,10 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    0.9375rem/1.45 Roboto,
-    system-ui,
+    0.9375rem/1.45 -apple-system,
+    Roboto,
+    'Segoe UI',
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -193,6 +195,7 @@ hgroup {
   font-weight: 400;
 }
 .amount {
+  display: block;
   color: var(--primary);
   font-size: 1.5rem;
   line-height: 1.2;

@@ -3,7 +3,7 @@ import { NotFoundError } from '../../lib/errors.js';
 import { buildExcerpt } from '../content/articles.js';
 
 // Keeps a page with two sections under 15 KB in a script of three bytes per character, such as Ge'ez.
-const SECTION_TEXT_LENGTH = 700;
+const SECTION_TEXT_LENGTH = 600;
 
 /** The items of a deleted member stay in the app, but have no public page. */
 export function assertActiveAuthor({ id, isDeleted }) {

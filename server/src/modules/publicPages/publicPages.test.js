@@ -37,6 +37,11 @@ async function fetchStatusCode(url) {
   return (await app.inject(url)).statusCode;
 }
 
+async function assertWithinSizeLimit(url) {
+  const byteCount = Buffer.byteLength(await fetchHtml(url));
+  assert.ok(byteCount < MAX_PAGE_BYTES, `byteCount is ${byteCount}`);
+}
+
 for (const { type, table, textField } of ITEM_TYPES) {
   test(`the ${type} page links to the same item in the app`, async () => {
     const { id, url } = await createLinkedItem(app, type);
@@ -53,9 +58,7 @@ for (const { type, table, textField } of ITEM_TYPES) {
       [textField]: 'ሐ'.repeat(2000),
     });
 
-    const byteCount = Buffer.byteLength(await fetchHtml(url));
-
-    assert.ok(byteCount < MAX_PAGE_BYTES, `byteCount is ${byteCount}`);
+    await assertWithinSizeLimit(url);
   });
 
   test(`the ${type} page escapes markup in members' text`, async () => {
@@ -95,6 +98,34 @@ for (const { type, table, textField } of ITEM_TYPES) {
     });
   }
 }
+
+test('a business page with many listings is under 15 KB', async () => {
+  const { owner, url } = await createLinkedItem(app, 'business', {
+    title: 'ፀ'.repeat(80),
+    description: 'ሐ'.repeat(2000),
+    openingHours: 'ሰ'.repeat(80),
+  });
+  for (let index = 0; index < 6; index++) {
+    await createLinkedItem(app, 'listing', {
+      seller: owner,
+      title: 'ፀ'.repeat(100),
+    });
+  }
+
+  await assertWithinSizeLimit(url);
+});
+
+test('a programme page with two long sections is under 15 KB', async () => {
+  const { url } = await createLinkedItem(app, 'programme', {
+    title: 'ፀ'.repeat(120),
+    organisationName: 'ሰ'.repeat(80),
+    award: 'ሰ'.repeat(80),
+    description: 'ሐ'.repeat(5000),
+    eligibility: 'ሐ'.repeat(3000),
+  });
+
+  await assertWithinSizeLimit(url);
+});
 
 test('returns 404 for an unpublished business', async () => {
   const { url } = await createLinkedItem(app, 'business', { published: false });
