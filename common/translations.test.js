@@ -23,6 +23,7 @@ const PACKAGE_KEYS = COUNTRY_CODES.map(code => `isoCountryNames.${code}`);
 
 // The app handles these without showing them, or cannot cause them.
 const INTERNAL_ERROR_CODES = [
+  'ACCOUNT_DELETED',
   'PROFILE_INCOMPLETE',
   'ROLE_NOT_AVAILABLE',
   'UNAUTHORIZED',
@@ -34,6 +35,13 @@ const INTERNAL_FIELD_ERROR_CODES = [
 
 function readSource(...directories) {
   return readProjectFiles(directories, SOURCE_PATH_PATTERN).join('\n');
+}
+
+/** Returns the names of the placeholders in `text`, except the plural count. */
+function listValueNames(text) {
+  return listCaptures(text, PLACEHOLDER_PATTERN).filter(
+    name => name !== 'count',
+  );
 }
 
 function subtractKeys(keys, otherKeys) {
@@ -64,15 +72,19 @@ for (const [name, source, directories] of [
   const defaultTexts = readTranslations(directories, DEFAULT_LANGUAGE);
   const defaultKeys = [...defaultTexts.keys()];
 
+  function getDefaultText(key) {
+    return (
+      defaultTexts.get(key) ??
+      defaultTexts.get(key.replace(PLURAL_SUFFIX_PATTERN, '_other')) ??
+      ''
+    );
+  }
+
   test(`${name}: has text for every key that the code uses`, () => {
     assert.deepEqual(
       findMissingKeys(source, [...defaultKeys, ...PACKAGE_KEYS]),
       [],
     );
-  });
-
-  test(`${name}: uses every key`, () => {
-    assert.deepEqual(findUnusedKeys({ source, valueSource }, defaultKeys), []);
   });
 
   for (const language of LANGUAGES.filter(code => code !== DEFAULT_LANGUAGE)) {
@@ -95,20 +107,42 @@ for (const [name, source, directories] of [
       assert.deepEqual(subtractKeys(keys, expectedKeys), []);
     });
 
-    // A plural form is compared with `_other`: English may write "1 coin", but French also uses `_one` for 0.
     test(`${name}: keeps every placeholder in ${language}`, () => {
-      const mismatchedKeys = keys.filter(key => {
-        const defaultText =
-          defaultTexts.get(key.replace(PLURAL_SUFFIX_PATTERN, '_other')) ?? '';
-        return (
-          listCaptures(texts.get(key), PLACEHOLDER_PATTERN).join() !==
-          listCaptures(defaultText, PLACEHOLDER_PATTERN).join()
-        );
-      });
+      const mismatchedKeys = keys.filter(
+        key =>
+          listValueNames(texts.get(key)).join() !==
+          listValueNames(getDefaultText(key)).join(),
+      );
 
       assert.deepEqual(mismatchedKeys, []);
     });
+
+    // English may write "1 coin", but French also uses `_one` for 0.
+    test(`${name}: interpolates the count of every plural form in ${language}`, () => {
+      const countedKeys = keys.filter(
+        key =>
+          PLURAL_SUFFIX_PATTERN.test(key) &&
+          /\b1\b|\{\{count/.test(getDefaultText(key)),
+      );
+
+      assert.deepEqual(
+        countedKeys.filter(key => !texts.get(key).includes('{{count')),
+        [],
+      );
+    });
   }
+}
+
+for (const [directory, source] of [
+  ['src/locales', appSource],
+  ['server/locales', serverSource],
+  ['common/locales', appSource + serverSource],
+]) {
+  test(`uses every key in ${directory}`, () => {
+    const keys = [...readTranslations([directory], DEFAULT_LANGUAGE).keys()];
+
+    assert.deepEqual(findUnusedKeys({ source, valueSource }, keys), []);
+  });
 }
 
 test('has text for every error code that a member can receive', () => {

@@ -6,9 +6,9 @@ import {
 } from '@dandali/dev/testing/translations.js';
 import { inspectTexts } from './clippedText.js';
 
-// Dialogs and toasts receive their text when they open, so a change of language does not reach them.
-const OVERLAY_TEXT_SELECTOR =
-  ':is([role=alertdialog], [role=alert]) :not(:has(*))';
+// Dialogs and field errors receive their text when they appear, so a change of language does not reach them.
+const STORED_TEXT_SELECTOR =
+  '[role=alertdialog] :not(:has(*)), [aria-live]:not(:has(*))';
 
 function buildTextPattern(template) {
   const parts = template
@@ -46,17 +46,15 @@ function translateRenderedText(text, { defaultTexts, translatedTexts }) {
     );
 }
 
-function replaceOverlayTexts(page, replacements) {
-  return page
-    .locator(OVERLAY_TEXT_SELECTOR)
-    .evaluateAll((elements, entries) => {
-      const textMap = new Map(entries);
-      for (const { firstChild } of elements) {
-        if (textMap.has(firstChild?.data)) {
-          firstChild.data = textMap.get(firstChild.data);
-        }
+function replaceStoredTexts(page, replacements) {
+  return page.locator(STORED_TEXT_SELECTOR).evaluateAll((elements, entries) => {
+    const textMap = new Map(entries);
+    for (const { firstChild } of elements) {
+      if (textMap.has(firstChild?.data)) {
+        firstChild.data = textMap.get(firstChild.data);
       }
-    }, replacements);
+    }
+  }, replacements);
 }
 
 /** Runs in the page. Members' text may be shortened by design, so it counts only if the translation clips it. */
@@ -83,17 +81,17 @@ export async function captureInLanguage(page, language, capture) {
     DEFAULT_LANGUAGE,
   );
   const translatedTexts = readTranslations(APP_LOCALE_DIRECTORIES, language);
-  const overlayTexts = await page
-    .locator(OVERLAY_TEXT_SELECTOR)
+  const storedTexts = await page
+    .locator(STORED_TEXT_SELECTOR)
     .allTextContents();
-  const replacements = overlayTexts.map(text => [
+  const replacements = storedTexts.map(text => [
     text,
     translateRenderedText(text, { defaultTexts, translatedTexts }),
   ]);
   const defaultResults = await page.evaluateHandle(inspectTexts);
 
   await page.evaluate(code => window.applyLanguage(code), language);
-  await replaceOverlayTexts(page, replacements);
+  await replaceStoredTexts(page, replacements);
   await capture();
   const problems = await page.evaluate(describeNewProblems, [
     defaultResults,
@@ -101,7 +99,7 @@ export async function captureInLanguage(page, language, capture) {
     [...translatedTexts.values()],
   ]);
 
-  await replaceOverlayTexts(
+  await replaceStoredTexts(
     page,
     replacements.map(pair => pair.toReversed()),
   );
