@@ -46,13 +46,14 @@ test('PdfView verifies TLS certificates', () => {
   expect(screen.root).toHaveProp('trustAllCerts', false);
 });
 
-test('PdfView deletes its download when it closes', () => {
+test('PdfView deletes its finished or partial download when it closes', () => {
   render(<PdfView source={PDF_SOURCE} />);
   const { cacheFileName } = screen.root.props.source;
 
   screen.unmount();
 
-  expect(ReactNativeBlobUtil.fs.unlink).toHaveBeenCalledWith(
-    `/cache/${cacheFileName}`,
-  );
+  expect(ReactNativeBlobUtil.fs.unlink.mock.calls).toEqual([
+    [`/cache/${cacheFileName}`],
+    [`/cache/${cacheFileName}.tmp`],
+  ]);
 });

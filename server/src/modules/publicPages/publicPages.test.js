@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createLinkedItem } from '@dandali/dev/testing/fixtures/links.js';
 import { createTestDraftPitch } from '@dandali/dev/testing/fixtures/pitches.js';
+import { createTestReview } from '@dandali/dev/testing/fixtures/reviews.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import { createSharedTestApp } from '@dandali/dev/testing/serverTest.js';
 
@@ -196,6 +197,23 @@ for (const [country, expectedTime] of [
     assert.ok((await fetchHtml(url)).includes(expectedTime));
   });
 }
+
+test("shows a listing's rating", async () => {
+  const { listing } = await createTestReview(app, { stars: 4 });
+
+  assert.match(
+    await fetchHtml(`/go/listing/${listing.id}`),
+    /4 out of 5 · 1 review/,
+  );
+});
+
+test('says that a closed job no longer takes applications', async () => {
+  const { id, owner, url } = await createLinkedItem(app, 'job');
+
+  await owner.client.patch(`/jobs/${id}`, { status: 'closed' });
+
+  assert.match(await fetchHtml(url), /Applications have closed/);
+});
 
 test('warns about an unverified programme in the link preview', async () => {
   const { url } = await createLinkedItem(app, 'programme');
