@@ -12,9 +12,11 @@ import community from './community.json';
 import content from './content.json';
 import currencies from './currencies.json';
 import finance from './finance.json';
+import help from './help.json';
 import hiring from './hiring.json';
 import jobs from './jobs.json';
 import language from './language.json';
+import legal from './legal.json';
 import me from './me.json';
 import mentors from './mentors.json';
 import messages from './messages.json';
@@ -29,11 +31,9 @@ import programmes from './programmes.json';
 import reviews from './reviews.json';
 import rooms from './rooms.json';
 import safety from './safety.json';
+import settings from './settings.json';
 import shop from './shop.json';
 import square from './square.json';
-import help from './help.json';
-import legal from './legal.json';
-import settings from './settings.json';
 import wallet from './wallet.json';
 
 export const FRENCH_BUNDLES = [
@@ -49,9 +49,11 @@ export const FRENCH_BUNDLES = [
   currencies,
   deletion,
   finance,
+  help,
   hiring,
   jobs,
   language,
+  legal,
   me,
   mentors,
   messages,
@@ -67,10 +69,8 @@ export const FRENCH_BUNDLES = [
   reviews,
   rooms,
   safety,
+  settings,
   shop,
   square,
-  help,
-  legal,
-  settings,
   wallet,
 ];
