@@ -68,7 +68,8 @@ test('deletion page', async ({ app, openApp }) => {
   });
   await createTestOrder(app, { seller, status: 'shipped' });
   await createTestOrder(app, { seller, status: 'paid' });
-  const page = await openApp();
+  // captureScreen injects a stylesheet, which the page's Content-Security-Policy would log as an error.
+  const page = await openApp(undefined, { bypassCSP: true });
   await page.goto(`${app.listeningOrigin}/delete-account`);
   await captureScreen(page, 'privacy/page-contact');
   await fillField(page, 'Email or phone number', email);

@@ -5,14 +5,12 @@ export function up(db) {
       ADD duration_seconds int CHECK (duration_seconds > 0),
       DROP CONSTRAINT media_kind_check,
       ADD CONSTRAINT media_kind_check CHECK (kind IN ('image', 'document', 'audio'));
-    CREATE INDEX media_audio_index ON media (created_at) INCLUDE (id) WHERE kind = 'audio';
   `);
 }
 
 export function down(db) {
   return db.raw(`
     DELETE FROM media WHERE kind = 'audio';
-    DROP INDEX media_audio_index;
     ALTER TABLE media
       DROP file_extension,
       DROP duration_seconds,

@@ -142,6 +142,15 @@ main .error {
 label {
   font-weight: 500;
 }
+label.row {
+  min-height: 44px;
+}
+input[type='checkbox'] {
+  flex: none;
+  width: 22px;
+  height: 22px;
+  accent-color: var(--primary);
+}
 input:not([type='checkbox']),
 .button {
   width: 100%;

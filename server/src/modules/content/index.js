@@ -1,5 +1,4 @@
 import fastifyStatic from '@fastify/static';
-import { deleteUnusedAudio } from './audio.js';
 import { registerAudioRoutes } from './audioRoutes.js';
 import { listEventReminders, notifyEventModeration } from './events.js';
 import { registerContentRoutes } from './routes.js';
@@ -21,5 +20,4 @@ export default async function registerContentModule(app) {
     onStatusChange: notifyEventModeration,
   });
   app.context.reminderSources.set('event_reminder', listEventReminders);
-  app.periodicTasks.push(deleteUnusedAudio);
 }
