@@ -43,6 +43,10 @@ import { createTestWithdrawal } from './fixtures/withdrawals.js';
 
 const note = 'Checked by the team.';
 
+async function createAttendedEvent(app) {
+  return createTestEvent(app, { attendee: await createTestUser(app) });
+}
+
 async function runAccountScenario(app) {
   const user = await createTestUser(app);
   await createTestUser(app, {
@@ -69,9 +73,7 @@ async function runPostScenario(app) {
 
 async function runModerationScenario(app) {
   const { post } = await createTestPost(app);
-  const { event } = await createTestEvent(app, {
-    attendee: await createTestUser(app),
-  });
+  const { event } = await createAttendedEvent(app);
   for (const decision of [
     { targetType: 'post', targetId: post.id, outcome: 'dismissed' },
     { targetType: 'content', targetId: event.id, outcome: 'removed' },
@@ -119,9 +121,7 @@ async function runProgrammeScenario(app) {
 }
 
 async function runEventScenario(app) {
-  const { event, host } = await createTestEvent(app, {
-    attendee: await createTestUser(app),
-  });
+  const { event, host } = await createAttendedEvent(app);
   const url = `/contents/${event.id}`;
   const startsAt = addMilliseconds(new Date(event.startsAt), DAY_MS);
   await host.client.put(url, buildEvent(app, { startsAt }));
@@ -129,7 +129,11 @@ async function runEventScenario(app) {
     url,
     buildEvent(app, { startsAt, location: 'Yaba, Lagos' }),
   );
-  await host.client.delete(url);
+}
+
+async function runEventCancellationScenario(app) {
+  const { event, host } = await createAttendedEvent(app);
+  await host.client.delete(`/contents/${event.id}`);
 }
 
 async function runOrderScenario(app) {
@@ -223,6 +227,7 @@ export const NOTIFICATION_SCENARIOS = [
   runJobScenario,
   runProgrammeScenario,
   runEventScenario,
+  runEventCancellationScenario,
   runOrderScenario,
   runReviewScenario,
   runDisputeScenario,

@@ -19,6 +19,12 @@ export const CONTENT_NOTIFICATION_TYPES = {
   event_relocated: { ...eventUpdate, icon: 'map-marker-outline' },
   event_cancelled: eventCancellation,
   event_removed: eventCancellation,
+  rsvp_received: {
+    icon: 'calendar-account-outline',
+    tone: 'success',
+    route: CONTENT_ROUTES.attendees,
+    invalidatedKeys: [CONTENTS_KEY],
+  },
   event_reminder: {
     icon: 'bell-ring-outline',
     tone: 'primary',

@@ -6,7 +6,7 @@ import { getCurrencyName, listCurrencyOptions } from '../../utils/money';
 
 /** Returns the member's `currency`, with the props of a Touchable and of the PickerSheet that it opens to change it. */
 export function useCurrencyPicker() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const sheet = useSheet();
   const { currency, rates } = usePricing();
   const updateCurrency = useUpdateCurrency();
@@ -31,7 +31,7 @@ export function useCurrencyPicker() {
     sheetProps: {
       sheet,
       title: t('wallet.currencyTitle'),
-      options: listCurrencyOptions(Object.keys(rates)),
+      options: listCurrencyOptions(Object.keys(rates), i18n.language),
       value: currency,
       onChange: handleChange,
     },
