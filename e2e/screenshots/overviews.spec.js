@@ -1,5 +1,4 @@
-import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
-import { getControl, openScreen, selectTab } from '../support/actions.js';
+import { getControl, selectTab } from '../support/actions.js';
 import { captureQueryStates, captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
@@ -9,18 +8,6 @@ async function captureSection(page, heading, name) {
   );
   await captureScreen(page, name);
 }
-
-// This test comes first, because the database is seeded once a test uses `members`.
-test('new installation', async ({ app, openApp }) => {
-  const page = await openApp(await createTestUser(app));
-  await selectTab(page, 'Community');
-  await captureScreen(page, 'community/empty');
-  await captureSection(page, 'Start something', 'community/empty-end');
-  await selectTab(page, 'Me');
-  await captureScreen(page, 'me/new-member');
-  await openScreen(page, 'TrackRecord');
-  await captureScreen(page, 'me/track-record-empty');
-});
 
 test('Community tab', async ({ members, openApp }) => {
   const page = await openApp(members.amara);

@@ -1,5 +1,8 @@
 import { STAR_VALUES } from '@dandali/common/reviews.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { RADIUS } from '../../assets/theme';
+import { useTheme } from '../../providers/ThemeProvider';
 import { formatRating } from '../../utils/ratings';
 import { Row } from '../layout/Flex';
 import { Icon } from './Icon';
@@ -55,3 +58,36 @@ export function RatingLine({ rating, caption }) {
     </Row>
   );
 }
+
+/** The average of `rating` on an opaque pill, for use on top of a picture. Null renders nothing. */
+export function RatingPill({ rating, style }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (!rating) {
+    return null;
+  }
+  const value = formatRating(rating);
+  return (
+    <Row
+      gap={2}
+      style={[styles.pill, { backgroundColor: colors.surface }, style]}
+    >
+      <Icon name="star" size={15} color="star" />
+      <Text
+        variant="secondaryStrong"
+        aria-label={t('reviews.ratingLabel', { value })}
+      >
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    paddingVertical: 2,
+    paddingLeft: 5,
+    paddingRight: 8,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -11,7 +11,7 @@ import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Row } from './Flex';
 
-/** The header of a tab: its title, the wallet chip and the notification bell. `action` is an optional last control. */
+/** The header of a tab: its title, the wallet chip and the notification bell. `action` is an optional control before the chip. */
 export function TabHeader({ title, action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,6 +28,7 @@ export function TabHeader({ title, action }) {
       >
         {title}
       </Text>
+      {action}
       {account ? (
         <Touchable
           aria-label={t('wallet.chipLabel', { count: account.coinBalance })}
@@ -44,7 +45,6 @@ export function TabHeader({ title, action }) {
         badgeCount={unreadCount}
         onPress={() => navigation.navigate(ACCOUNT_ROUTES.notifications)}
       />
-      {action}
     </Row>
   );
 }

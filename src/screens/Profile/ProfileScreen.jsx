@@ -19,6 +19,7 @@ import {
   Text,
 } from '../../components';
 import { MessageButton } from '../../components/chat/MessageButton';
+import { ShareButton } from '../../components/controls/ShareButton';
 import { ContentMenu } from '../../components/safety/ContentMenu';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { formatMonth } from '../../utils/dates';
@@ -149,18 +150,24 @@ export function ProfileScreen({ navigation, route }) {
     );
   }
 
-  const menu = query.data && (
-    <ContentMenu
-      targetType="profile"
-      targetId={userId}
-      author={query.data}
-      onBlocked={() => navigation.goBack()}
-    />
+  const actions = query.data && (
+    <>
+      <ShareButton
+        link={{ type: 'profile', id: userId }}
+        message={t('profile.shareMessage', { name: query.data.name })}
+      />
+      <ContentMenu
+        targetType="profile"
+        targetId={userId}
+        author={query.data}
+        onBlocked={() => navigation.goBack()}
+      />
+    </>
   );
   return (
     <DetailScreen
       query={query}
-      header={<Header title={t('profile.title')} actions={menu} />}
+      header={<Header title={t('profile.title')} actions={actions} />}
       renderContent={renderContent}
       renderFooter={renderFooter}
     />

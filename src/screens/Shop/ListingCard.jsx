@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePricing } from '../../api/pricing';
 import { Card, Column, Text } from '../../components';
-import { RatingLine } from '../../components/content/Rating';
+import { RatingPill } from '../../components/content/Rating';
 import { getCountryName } from '../../utils/countries';
 import { joinDetails } from '../../utils/format';
 import { formatEstimate } from '../../utils/money';
@@ -15,26 +15,23 @@ import {
   getPriceColor,
 } from './listingLabels';
 
-/**
- * "Lagos, Nigeria", or "≈ £19.60 · Nigeria" for a price in another currency than the member's.
- * Beside a rating there is room only for "Nigeria" or "≈ £19.60".
- */
+/** "Lagos, Nigeria", or "≈ £19.60 · Nigeria" for a price in another currency than the member's. */
 function useCaption(listing) {
   const { t } = useTranslation();
-  const { priceMinor, currency, country, rating } = listing;
+  const { priceMinor, currency, country } = listing;
   const estimate = usePricing().estimatePrice({
     amountMinor: priceMinor,
     currency,
   });
   if (!estimate?.amountMinor || estimate.currency === currency) {
-    return rating ? getCountryName(country) : formatLocation(listing);
+    return formatLocation(listing);
   }
-  const estimateText = t('shop.shortEstimate', {
-    amount: formatEstimate(estimate.amountMinor, estimate.currency),
-  });
-  return rating
-    ? estimateText
-    : joinDetails(estimateText, getCountryName(country));
+  return joinDetails(
+    t('shop.shortEstimate', {
+      amount: formatEstimate(estimate.amountMinor, estimate.currency),
+    }),
+    getCountryName(country),
+  );
 }
 
 export function ListingCard({ listing, style }) {
@@ -62,19 +59,17 @@ export function ListingCard({ listing, style }) {
         <Text variant="heading" color={getPriceColor(listing)}>
           {formatListingPrice(t, listing)}
         </Text>
-        {listing.rating ? (
-          <RatingLine rating={listing.rating} caption={caption} />
-        ) : (
-          <Text variant="secondary" numberOfLines={1}>
-            {caption}
-          </Text>
-        )}
+        <Text variant="secondary" numberOfLines={1}>
+          {caption}
+        </Text>
       </Column>
+      <RatingPill rating={listing.rating} style={styles.rating} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   image: { width: '100%', aspectRatio: 5 / 4 },
+  rating: { position: 'absolute', top: 8, left: 8 },
   details: { paddingVertical: 10, paddingHorizontal: 12 },
 });

@@ -21,6 +21,7 @@ import {
   Text,
   useSearchText,
 } from '../../components';
+import { SeeAllButton } from '../../components/controls/SeeAllButton';
 import { useTheme } from '../../providers/ThemeProvider';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
 import { SHOP_ROUTES } from '../../utils/routes/shop';
@@ -34,14 +35,11 @@ function MatchingBusinesses({ businesses, searchQuery }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const seeAllButton = (
-    <Button
-      variant="text"
-      isCompact
-      label={t('common.seeAll')}
+    <SeeAllButton
+      sectionTitle={t('shop.matchingBusinesses')}
       onPress={() =>
         navigation.navigate(BUSINESS_ROUTES.directory, { q: searchQuery })
       }
-      style={styles.seeAllButton}
     />
   );
   return (
@@ -175,7 +173,7 @@ const styles = StyleSheet.create({
     paddingBottom: CONTROL_HEIGHT + PAGE_MARGIN,
     paddingHorizontal: GRID_PADDING,
   },
-  seeAllButton: { margin: -11 },
+
   floatingButton: {
     position: 'absolute',
     right: PAGE_MARGIN,

@@ -2,14 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CARD_GAP, PAGE_MARGIN } from '../../assets/theme';
-import {
-  Button,
-  Card,
-  Column,
-  RemoteImage,
-  Section,
-  Text,
-} from '../../components';
+import { Card, Column, RemoteImage, Section, Text } from '../../components';
+import { SeeAllButton } from '../../components/controls/SeeAllButton';
 import { SQUARE_ROUTES } from '../../utils/routes/square';
 import { PostPreview } from './PostPreview';
 
@@ -44,17 +38,13 @@ export function ProfilePosts({ profile }) {
   const navigation = useNavigation();
   const { id: userId, name, workPosts, recentPosts } = profile;
 
-  function renderSeeAllButton(accessibilityLabel, type) {
+  function renderSeeAllButton(sectionTitle, type) {
     return (
-      <Button
-        variant="text"
-        isCompact
-        label={t('common.seeAll')}
-        aria-label={accessibilityLabel}
+      <SeeAllButton
+        sectionTitle={sectionTitle}
         onPress={() =>
           navigation.navigate(SQUARE_ROUTES.memberPosts, { userId, name, type })
         }
-        style={styles.seeAllButton}
       />
     );
   }
@@ -64,7 +54,7 @@ export function ProfilePosts({ profile }) {
       {workPosts.length > 0 ? (
         <Section
           title={t('posts.profile.portfolio')}
-          action={renderSeeAllButton(t('posts.profile.seeAllWork'), 'work')}
+          action={renderSeeAllButton(t('posts.profile.portfolio'), 'work')}
         >
           <ScrollView
             horizontal
@@ -81,7 +71,7 @@ export function ProfilePosts({ profile }) {
       {recentPosts.length > 0 ? (
         <Section
           title={t('posts.profile.recent')}
-          action={renderSeeAllButton(t('posts.profile.seeAllPosts'))}
+          action={renderSeeAllButton(t('posts.profile.recent'))}
         >
           {recentPosts.map(post => (
             <PostPreview key={post.id} post={post} />
@@ -93,7 +83,6 @@ export function ProfilePosts({ profile }) {
 }
 
 const styles = StyleSheet.create({
-  seeAllButton: { marginVertical: -11, marginRight: -12 },
   tileList: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN },
   tileListContent: { gap: CARD_GAP, paddingHorizontal: PAGE_MARGIN },
   tile: { width: 156 },
