@@ -6,9 +6,9 @@ import {
 } from '@dandali/dev/testing/translations.js';
 import { inspectTexts } from './clippedText.js';
 
-// Dialogs and field errors receive their text when they appear, so a change of language does not reach them.
+// Dialogs, menus and field errors receive their text when they appear, so a change of language does not reach them.
 const STORED_TEXT_SELECTOR =
-  '[role=alertdialog] :not(:has(*)), [aria-live]:not(:has(*))';
+  ':is([role=alertdialog], [role=dialog] [role=button]) :not(:has(*)), [aria-live]:not(:has(*))';
 
 function buildTextPattern(template) {
   const parts = template

@@ -38,6 +38,11 @@ export function formatDay(time) {
   return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
 }
 
+/** Like `formatDay`, for a narrow column: French abbreviates "Aujourd’hui". */
+export function formatShortDay(time) {
+  return isToday(time) ? i18next.t('time.todayShort') : formatDay(time);
+}
+
 /** "Just now", "12m ago", "2h ago", and after 24 hours the result of `formatDay`. */
 export function formatElapsedTime(time) {
   const minuteCount = dayjs().diff(time, 'minute');

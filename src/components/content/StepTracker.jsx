@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../providers/ThemeProvider';
-import { formatDay } from '../../utils/dates';
+import { formatShortDay } from '../../utils/dates';
 import { Column, Row } from '../layout/Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -57,7 +57,7 @@ export function StepTracker({ steps }) {
               isCentered
               maxFontSizeMultiplier={1.2}
             >
-              {formatDay(time)}
+              {formatShortDay(time)}
             </Text>
           ) : null}
         </Column>

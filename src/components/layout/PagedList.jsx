@@ -69,7 +69,7 @@ function ItemList({
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: gap }}>
+        <View style={[styles.item, { paddingBottom: gap }]}>
           {renderItem(item, {
             index,
             isFirst: index === 0,
@@ -153,6 +153,8 @@ export function PagedList({
 
 const styles = StyleSheet.create({
   content: { paddingTop: 4 },
+  // In a grid, an item grows to the height of the tallest in its row.
+  item: { flexGrow: 1 },
   header: { gap: CARD_GAP, paddingBottom: CARD_GAP },
   footer: { minHeight: 56, justifyContent: 'center' },
 });

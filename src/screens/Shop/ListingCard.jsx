@@ -59,7 +59,7 @@ export function ListingCard({ listing, style }) {
         <Text variant="heading" color={getPriceColor(listing)}>
           {formatListingPrice(t, listing)}
         </Text>
-        <Text variant="secondary" numberOfLines={1}>
+        <Text variant="secondary" numberOfLines={2}>
           {caption}
         </Text>
       </Column>

@@ -56,7 +56,7 @@ export function ListingGrid(props) {
 }
 
 const styles = StyleSheet.create({
-  cell: { marginHorizontal: CELL_MARGIN },
+  cell: { flexGrow: 1, marginHorizontal: CELL_MARGIN },
   placeholder: { flex: 1 },
   placeholderDetails: { padding: 12 },
 });
