@@ -1,8 +1,11 @@
 import { createTestArticle } from '@dandali/dev/testing/fixtures/content.js';
+import { createTestJob } from '@dandali/dev/testing/fixtures/jobs.js';
+import { createTestOrder } from '@dandali/dev/testing/fixtures/orders.js';
 import { createTestReports } from '@dandali/dev/testing/fixtures/safety.js';
 import { getSignInCode } from '@dandali/dev/testing/fixtures/server.js';
 import {
   fillField,
+  getControl,
   getText,
   openScreen,
   pressButton,
@@ -21,15 +24,16 @@ test('queue and cases', async ({ members, openApp }) => {
   });
   await pressButton(page, /embassy secret/);
   await captureScreen(page, 'moderation/case-podcast');
-  await pressButton(page, 'Back');
-  await pressButton(page, /Flagship phone/);
-  await captureScreen(page, 'moderation/case-listing');
   await pressButton(page, 'Dismiss');
   await captureScreen(page, 'moderation/dismiss');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await pressButton(page, /Flagship phone/);
+  await captureScreen(page, 'moderation/case-listing');
   await pressButton(page, 'Remove');
-  await pressButton(page, 'Scam');
   await captureScreen(page, 'moderation/remove');
+  await pressButton(page, 'Scam');
+  await captureScreen(page, 'moderation/remove-preset');
   await pressButton(page, 'Close');
   await pressButton(page, /Nothing removed/);
   await captureScreen(page, 'moderation/record-clean');
@@ -103,4 +107,35 @@ test('an empty queue and the sign-in of a suspended member', async ({
   await fillField(page, 'Six-digit code', await getSignInCode(app, email));
   await expect(getText(page, 'Your account is suspended')).toBeVisible();
   await captureScreen(page, 'moderation/sign-in-suspended');
+});
+
+test('menus of a tracking note and a company', async ({
+  app,
+  members,
+  openApp,
+}) => {
+  const { order, seller } = await createTestOrder(app, {
+    buyer: members.staff,
+    status: 'paid',
+  });
+  await seller.client.post(`/orders/${order.id}/ship`, {
+    trackingNote: 'Held at customs. Send the clearing fee to my number.',
+  });
+  const { job, employer } = await createTestJob(app);
+  await employer.client.put('/me/company', {
+    name: 'Central Bank Careers',
+    logoUrl: null,
+  });
+  const page = await openApp(members.staff);
+  await openScreen(page, 'Order', { orderId: order.id });
+  await captureScreen(page, 'moderation/tracking-note');
+  await openScreen(page, 'JobDetail', { jobId: job.id });
+  await getControl(
+    page,
+    'button',
+    'Options for Central Bank Careers',
+  ).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'moderation/company');
+  await pressButton(page, 'Options for Central Bank Careers');
+  await captureScreen(page, 'moderation/staff-menu');
 });

@@ -1,11 +1,10 @@
 import { STAFF_NOTE_LENGTH, staffNoteSchema } from '@dandali/common/staff.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Chip,
   FormSheet,
   Notice,
-  Row,
   showToast,
   TextField,
   useApiForm,
@@ -59,7 +58,7 @@ export function DecisionSheet({
         multiline
         style={styles.note}
       />
-      <Row canWrap style={styles.presets}>
+      <View style={styles.presets}>
         {Object.values(texts.presets).map(preset => (
           <Chip
             key={preset.label}
@@ -68,12 +67,17 @@ export function DecisionSheet({
             onPress={() => applyPreset(preset)}
           />
         ))}
-      </Row>
+      </View>
     </FormSheet>
   );
 }
 
 const styles = StyleSheet.create({
   note: { flex: 1, minHeight: 84 },
-  presets: { rowGap: 0, marginTop: -8 },
+  presets: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    marginTop: -8,
+  },
 });

@@ -98,7 +98,7 @@ export async function decideCase(context, decision) {
       memberId: authorId,
       reason: note,
     });
-    if (row) {
+    if (row && row.moderationStatus !== 'removed') {
       await updateModerationStatus(context, trx, {
         target,
         targetId,

@@ -10,6 +10,7 @@ import {
   STAFF_ROLE,
 } from '../users/staff.js';
 import { listStaffActions } from './actionLog.js';
+import { openHeldPayoutCases } from './heldPayouts.js';
 
 function selectMemberStatuses(db) {
   const removalCount = db('staffActions')
@@ -97,6 +98,7 @@ export function suspendMember(context, decision) {
       .where({ id: userId })
       .update({ suspendedAt: context.clock.getCurrentTime() });
     await revokeSessions(context, trx, { userId });
+    await openHeldPayoutCases(context, trx, decision);
     await logMemberAction(context, trx, 'member_suspended', decision);
   });
 }

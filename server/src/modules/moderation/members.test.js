@@ -1,9 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createClient } from '@dandali/dev/testing/client.js';
+import { createTestBooking } from '@dandali/dev/testing/fixtures/mentors.js';
+import { createTestOrder } from '@dandali/dev/testing/fixtures/orders.js';
+import { getPurchase } from '@dandali/dev/testing/fixtures/payments.js';
+import {
+  createTestBacking,
+  createTestPitch,
+} from '@dandali/dev/testing/fixtures/pitches.js';
 import { createTestPost } from '@dandali/dev/testing/fixtures/posts.js';
 import {
   createTestModerator,
+  decideTestCase,
   suspendTestMember,
 } from '@dandali/dev/testing/fixtures/safety.js';
 import { getSignInCode } from '@dandali/dev/testing/fixtures/server.js';
@@ -30,6 +38,10 @@ function sendDecision(member, action) {
   return moderator.client.post(`/staff/members/${member.id}/${action}`, {
     note: 'We reviewed your account.',
   });
+}
+
+function removeItem(targetType, { id: targetId }) {
+  return decideTestCase(app, { targetType, targetId, outcome: 'removed' });
 }
 
 test('ends the sessions of a suspended member', async () => {
@@ -87,6 +99,36 @@ test('hides the content of a member for the duration of the suspension', async (
 
   await sendDecision(author, 'reinstate');
   assert.equal((await viewer.client.get(`/posts/${post.id}`)).statusCode, 200);
+});
+
+test("lets staff refund a suspended seller's paid order", async () => {
+  const { order, buyer, seller, listing } = await createTestOrder(app, {
+    status: 'shipped',
+  });
+  await suspendTestMember(app, seller);
+
+  await removeItem('listing', listing);
+
+  assert.equal((await getPurchase(app, buyer, order.id)).status, 'refunded');
+});
+
+test("lets staff refund a suspended founder's backers", async () => {
+  const { pitch, founder } = await createTestPitch(app);
+  const { backing, backer } = await createTestBacking(app, pitch);
+  await suspendTestMember(app, founder);
+
+  await removeItem('pitch', pitch);
+
+  assert.equal((await getPurchase(app, backer, backing.id)).status, 'refunded');
+});
+
+test("lets staff refund a suspended mentor's booking", async () => {
+  const { booking, mentor, mentee } = await createTestBooking(app);
+  await suspendTestMember(app, mentor);
+
+  await removeItem('mentor', mentor);
+
+  assert.equal((await getPurchase(app, mentee, booking.id)).status, 'refunded');
 });
 
 test('lets a reinstated member sign in and read the reason', async () => {
