@@ -1,10 +1,6 @@
 // Reads that job applications and programme applications share. `table` names the table of either.
 import { MAX_SELECTION_COUNT } from '@dandali/common/applicants.js';
-import {
-  countRows,
-  countRowsByColumn,
-  fetchColumnValues,
-} from '../../lib/database.js';
+import { countRowsByColumn, fetchColumnValues } from '../../lib/database.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { fetchPage } from '../../lib/pagination.js';
 import {
@@ -69,15 +65,20 @@ export async function fetchTrackerPage(
   } else if (group === 'closed') {
     query.whereNotIn(statusColumn, activeStatuses);
   }
-  const [page, totalCount, activeCount] = await Promise.all([
+  const [page, { totalCount, activeCount }] = await Promise.all([
     fetchPage(query, {
       cursor,
       sortColumn: `${table}.createdAt`,
       idColumn: `${table}.id`,
       serializeRow,
     }),
-    countRows(countQuery.clone()),
-    countRows(countQuery.clone().whereIn(statusColumn, activeStatuses)),
+    countQuery.first({
+      totalCount: query.client.raw('count(*)'),
+      activeCount: query.client.raw('count(*) FILTER (WHERE ?? = ANY(?))', [
+        statusColumn,
+        activeStatuses,
+      ]),
+    }),
   ]);
   return {
     ...page,

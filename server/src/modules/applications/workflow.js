@@ -6,7 +6,7 @@ export const APPLICATION_TABLE = 'applications';
 
 export function selectApplications(db, viewerId) {
   return selectVisibleApplications(db, { table: APPLICATION_TABLE, viewerId })
-    .join('jobs', 'jobs.id', 'applications.jobId')
+    .leftJoin('jobs', 'jobs.id', 'applications.jobId')
     .leftJoin('media', 'media.id', 'applications.cvId')
     .select('applications.*', {
       reviewerId: 'jobs.employerId',

@@ -22,7 +22,7 @@ export function listBusinesses(
   { viewerId, cursor, pageSize, q: searchText, ...filters },
 ) {
   const query = selectVisibleBusinesses(db, viewerId)
-    .where('businesses.published', true)
+    .whereRaw('businesses.published')
     .modify(applySearchFilter, 'businesses.searchVector', searchText);
   for (const [column, value] of Object.entries(filters)) {
     query.where(`businesses.${column}`, value);

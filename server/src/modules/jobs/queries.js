@@ -7,7 +7,7 @@ export const JOB_ORDER = { sortColumn: 'jobs.createdAt', idColumn: 'jobs.id' };
 
 // While reports hide a company, its jobs show the employer's own name and no logo.
 const COMPANY_NAME_SQL = `CASE WHEN employer_profiles.moderation_status = 'hidden'
-  THEN employer.name ELSE employer_profiles.company_name END`;
+  THEN (SELECT name FROM users WHERE id = jobs.employer_id) ELSE employer_profiles.company_name END`;
 const COMPANY_LOGO_SQL = `CASE WHEN employer_profiles.moderation_status <> 'hidden'
   THEN employer_profiles.logo_id END`;
 
@@ -22,7 +22,7 @@ export function buildJobSearchVector(
 /** Selects the input of `serializeCompany`. `query` must include the jobs table. */
 export function joinCompany(query) {
   query
-    .join('employerProfiles', 'employerProfiles.userId', 'jobs.employerId')
+    .leftJoin('employerProfiles', 'employerProfiles.userId', 'jobs.employerId')
     .select({
       companyName: query.client.raw(COMPANY_NAME_SQL),
       logoId: query.client.raw(COMPANY_LOGO_SQL),
@@ -50,22 +50,15 @@ export function selectVisibleJobs(db, viewerId) {
 }
 
 export function selectJobsWithViewerState(db, viewerId) {
+  const viewerRow = { userId: viewerId, jobId: db.ref('jobs.id') };
   return selectVisibleJobs(db, viewerId)
     .modify(joinCompany)
-    .leftJoin('savedJobs', join =>
-      join
-        .on('savedJobs.jobId', 'jobs.id')
-        .andOnVal('savedJobs.userId', viewerId),
-    )
-    .leftJoin('applications', join =>
-      join
-        .on('applications.jobId', 'jobs.id')
-        .andOnVal('applications.userId', viewerId),
-    )
     .select({
-      isSaved: db.raw('saved_jobs.job_id IS NOT NULL'),
-      applicationId: 'applications.id',
-      applicationStatus: 'applications.status',
+      isSaved: db.raw('? IS NOT NULL', [
+        db('savedJobs').select('jobId').where(viewerRow),
+      ]),
+      applicationId: db('applications').select('id').where(viewerRow),
+      applicationStatus: db('applications').select('status').where(viewerRow),
     });
 }
 

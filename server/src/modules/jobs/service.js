@@ -13,7 +13,7 @@ import {
 import { getSkillKey, serializeJob } from './serializers.js';
 
 async function getSkillKeys(db, userId) {
-  const { skills } = await findUser(db, userId);
+  const { skills } = await findUser(db, userId).select('skills');
   return new Set(skills.map(getSkillKey));
 }
 
@@ -28,9 +28,12 @@ export async function listJobs(
     searchText,
   );
   if (isSavedOnly) {
-    query.whereNotNull('savedJobs.jobId');
+    query.whereIn(
+      'jobs.id',
+      db('savedJobs').select('jobId').where({ userId: viewerId }),
+    );
   } else {
-    query.where('jobs.status', 'open');
+    query.whereRaw("jobs.status = 'open'");
   }
   for (const [column, value] of Object.entries(filters)) {
     query.where(`jobs.${column}`, value);
@@ -48,6 +51,7 @@ async function findLastCv(db, userId) {
   const cv = await db('applications')
     .join('media', 'media.id', 'applications.cvId')
     .where({ userId })
+    .whereNotNull('applications.cvId')
     .orderBy('applications.createdAt', 'desc')
     .orderBy('applications.id', 'desc')
     .first('cvId', 'fileName', 'byteCount');

@@ -31,10 +31,11 @@ export const LISTING_COLUMNS = [
  * A service or property is only as visible as its business.
  */
 export function selectVisibleListings(db, viewerId) {
-  const visibleBusiness = selectVisibleBusinesses(db, viewerId).where(
-    'businesses.id',
-    db.ref('listings.businessId'),
-  );
+  // With EXISTS, PostgreSQL may hash all businesses instead of probing for one.
+  const isBusinessVisible = selectVisibleBusinesses(db, viewerId)
+    .clearSelect()
+    .select(db.raw('true'))
+    .where('businesses.id', db.ref('listings.businessId'));
   return db('listings')
     .whereNull('listings.deletedAt')
     .where(condition =>
@@ -45,7 +46,7 @@ export function selectVisibleListings(db, viewerId) {
     .where(condition =>
       condition
         .whereIn('listings.kind', SHOP_KINDS)
-        .orWhereExists(visibleBusiness),
+        .orWhereRaw('?', [isBusinessVisible]),
     )
     .modify(applyVisibilityFilter, {
       viewerId,
@@ -56,7 +57,9 @@ export function selectVisibleListings(db, viewerId) {
 
 /** The visible listings that are on offer. It selects no columns. */
 export function selectPublicListings(db, viewerId) {
-  return selectVisibleListings(db, viewerId).where('listings.status', 'active');
+  return selectVisibleListings(db, viewerId).whereRaw(
+    "listings.status = 'active'",
+  );
 }
 
 /** Returns the row of `query` with id `listingId`, or throws NotFoundError. */

@@ -24,6 +24,10 @@ export function selectVisibleMentors(db, viewerId) {
     .whereNull('member.deletedAt');
 }
 
+export function selectBookableMentors(db, viewerId) {
+  return selectVisibleMentors(db, viewerId).whereRaw('is_bookable');
+}
+
 /** Returns the row of `query` with id `mentorId`, or throws NotFoundError. */
 export async function fetchMentor(query, mentorId) {
   const mentor = await query.where('mentorProfiles.id', mentorId).first();
@@ -38,7 +42,7 @@ export function listBusyPeriods({ db, clock }, userIds) {
   return db('bookingParticipants')
     .join('bookings', 'bookings.id', 'bookingId')
     .select('userId', 'bookings.startAt', 'bookings.endAt')
-    .whereIn('userId', userIds)
+    .whereRaw('user_id = ANY(?)', [userIds])
     .where({ isActive: true })
     .where(query =>
       query

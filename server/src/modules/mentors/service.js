@@ -7,11 +7,12 @@ import {
   fetchMentor,
   getTopicKey,
   listBusyPeriods,
+  selectBookableMentors,
   selectVisibleMentors,
 } from './queries.js';
 import { generateSlots } from './slots.js';
 
-const TOPIC_SAMPLE_SIZE = 500;
+const TOPIC_SAMPLE_SIZE = 100;
 const MAX_LISTED_TOPIC_COUNT = 40;
 
 function selectMatchingIds(db, table, token) {
@@ -30,7 +31,7 @@ function applyMentorFilters(
     query.whereIn(
       'mentorProfiles.id',
       selectMatchingIds(db, 'mentorProfiles', token).union(
-        selectMatchingIds(db, 'users', token),
+        selectMatchingIds(db, 'users', token).whereRaw("'mentor' = ANY(roles)"),
       ),
     );
   }
@@ -50,10 +51,9 @@ function applyMentorFilters(
 
 /** Returns the most common topics of the mentors with the most sessions. */
 async function listCommonTopics(db, viewerId) {
-  const sample = selectVisibleMentors(db, viewerId)
+  const sample = selectBookableMentors(db, viewerId)
     .clearSelect()
     .select('topics', 'topicKeys')
-    .where({ isBookable: true })
     .orderBy('sessionCount', 'desc')
     .limit(TOPIC_SAMPLE_SIZE);
   const rows = await db
@@ -90,9 +90,7 @@ function serializeMentor(row, [nextSlot]) {
 export async function listMentors(context, { viewerId, cursor, ...filters }) {
   const { db } = context;
   const page = await fetchPage(
-    selectVisibleMentors(db, viewerId)
-      .where({ isBookable: true })
-      .modify(applyMentorFilters, db, filters),
+    selectBookableMentors(db, viewerId).modify(applyMentorFilters, db, filters),
     {
       cursor,
       sortColumn: 'mentorProfiles.sessionCount',

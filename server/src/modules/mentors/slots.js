@@ -1,12 +1,13 @@
+import { getUtcDate } from '@dandali/common/deadlines.js';
 import {
   BOOKING_HORIZON_DAYS,
   getWindowMinutes,
 } from '@dandali/common/mentors.js';
 import moment from 'moment-timezone';
-import { addMilliseconds, MINUTE_MS } from '../../lib/time.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../lib/time.js';
 
-/** `date` is a calendar date held as a UTC moment. */
-function expandWindow(weeklyWindow, date, timeZone) {
+/** `date` is midnight UTC of a calendar date. Zone offsets are in minutes west of UTC. */
+function expandWindow(weeklyWindow, date, zone) {
   const { durationMin } = weeklyWindow;
   const { startMinute, endMinute } = getWindowMinutes(weeklyWindow);
   const slots = [];
@@ -15,13 +16,13 @@ function expandWindow(weeklyWindow, date, timeZone) {
     minute + durationMin <= endMinute;
     minute += durationMin
   ) {
-    const wallClockTime = date.clone().add(minute, 'minutes');
-    const mentorTime = wallClockTime.format('HH:mm');
-    const start = moment.tz(wallClockTime.toArray(), timeZone);
-    // moment shifts a time that a daylight-saving transition skips, which would duplicate a later slot.
-    if (start.format('HH:mm') === mentorTime) {
-      const startAt = start.toDate();
+    const wallClockTime = addMilliseconds(date, minute * MINUTE_MS);
+    const offsetMin = zone.parse(wallClockTime.getTime());
+    const startAt = addMilliseconds(wallClockTime, offsetMin * MINUTE_MS);
+    // The offsets differ for a time that a daylight-saving transition skips, which would duplicate a later slot.
+    if (zone.utcOffset(startAt.getTime()) === offsetMin) {
       const endAt = addMilliseconds(startAt, durationMin * MINUTE_MS);
+      const mentorTime = wallClockTime.toISOString().slice(11, 16);
       slots.push({ startAt, endAt, durationMin, mentorTime });
     }
   }
@@ -29,12 +30,14 @@ function expandWindow(weeklyWindow, date, timeZone) {
 }
 
 function expandDate({ slots: weeklyWindows, datesOff, timeZone }, date) {
-  if (datesOff.includes(date.format('YYYY-MM-DD'))) {
+  if (datesOff.includes(getUtcDate(date))) {
     return [];
   }
+  const zone = moment.tz.zone(timeZone);
+  const isoWeekday = date.getUTCDay() || 7;
   return weeklyWindows
-    .filter(({ weekday }) => weekday === date.isoWeekday())
-    .flatMap(weeklyWindow => expandWindow(weeklyWindow, date, timeZone))
+    .filter(({ weekday }) => weekday === isoWeekday)
+    .flatMap(weeklyWindow => expandWindow(weeklyWindow, date, zone))
     .sort((first, second) => first.startAt - second.startAt);
 }
 
@@ -51,7 +54,8 @@ export function* generateSlots(mentor, { currentTime, busyPeriods = [] }) {
   }
   const today = moment.tz(currentTime, mentor.timeZone).format('YYYY-MM-DD');
   for (let dayIndex = 0; dayIndex < BOOKING_HORIZON_DAYS; dayIndex += 1) {
-    yield* expandDate(mentor, moment.utc(today).add(dayIndex, 'days')).filter(
+    const date = addMilliseconds(new Date(today), dayIndex * DAY_MS);
+    yield* expandDate(mentor, date).filter(
       slot => slot.startAt > currentTime && !hasOverlap(slot, busyPeriods),
     );
   }

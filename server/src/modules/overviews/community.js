@@ -4,7 +4,7 @@ import { businessSummarySchema } from '../businesses/serializers.js';
 import { listBusinesses } from '../businesses/service.js';
 import { listContents } from '../content/browsing.js';
 import { contentSummarySchema } from '../content/serializers.js';
-import { selectVisibleMentors } from '../mentors/queries.js';
+import { selectBookableMentors } from '../mentors/queries.js';
 import { mentorSummarySchema } from '../mentors/serializers.js';
 import { pitchSummarySchema } from '../pitches/serializers.js';
 import { listPitches } from '../pitches/service.js';
@@ -37,8 +37,8 @@ const communitySchema = z.object({
 });
 
 async function listBeginnerMentors({ db }, { viewerId }) {
-  const rows = await selectVisibleMentors(db, viewerId)
-    .where({ isBookable: true, beginnerFriendly: true })
+  const rows = await selectBookableMentors(db, viewerId)
+    .where({ beginnerFriendly: true })
     .whereNot('mentorProfiles.id', viewerId)
     .orderBy('mentorProfiles.sessionCount', 'desc')
     .orderBy('mentorProfiles.id', 'desc')

@@ -29,35 +29,34 @@ const meOverviewSchema = z.object({
   roles: roleSummariesSchema,
 });
 
-/** Sums the unread messages in the private threads `threadIds`, except those with a blocked member. */
-function selectUnreadCount(db, { userId, threadIds }) {
+/** Sums the unread messages in the threads of `userId`, except those with a blocked member. */
+function selectUnreadCount(db, userId) {
   const blockedMember = db({ other: 'threadMembers' })
     .where('other.threadId', db.ref('own.threadId'))
     .whereRaw('other.user_id = ANY(?)', [selectBlockedUserIds(db, userId)]);
   return db({ own: 'threadMembers' })
     .join('threads', 'threads.id', 'own.threadId')
     .where('own.userId', userId)
-    .whereIn('own.threadId', threadIds)
-    .whereNotExists(blockedMember)
+    .whereRaw('threads.last_sequence > own.last_read_sequence')
     .select(
       db.raw(
-        'coalesce(sum(threads.last_sequence - own.last_read_sequence), 0)',
+        // In FILTER, the check for a block runs only for the threads that are unread.
+        'coalesce(sum(threads.last_sequence - own.last_read_sequence) FILTER (WHERE NOT EXISTS ?), 0)',
+        [blockedMember],
       ),
     );
 }
 
 function getAttentionCounts({ db }, userId) {
   return db.first({
-    unreadMessageCount: selectUnreadCount(db, {
-      userId,
-      threadIds: db('threads').select('id').where({ kind: 'direct' }),
-    }),
-    unreadEnquiryReplyCount: selectUnreadCount(db, {
-      userId,
-      threadIds: db('enquiries')
-        .select('threadId')
-        .where({ fromUserId: userId }),
-    }),
+    unreadMessageCount: selectUnreadCount(db, userId).where(
+      'threads.kind',
+      'direct',
+    ),
+    unreadEnquiryReplyCount: selectUnreadCount(db, userId).whereIn(
+      'own.threadId',
+      db('enquiries').select('threadId').where({ fromUserId: userId }),
+    ),
     unpaidBookingCount: db('bookings')
       .where({ menteeId: userId, status: 'pending_payment' })
       .count(),

@@ -27,13 +27,14 @@ const ORDERS_BY_VIEW = {
 /** Only the 'funded' view includes pitches whose deadline has passed. */
 function applyViewFilter(query, view, currentTime) {
   if (view === 'funded') {
-    query.where('pitches.status', 'funded');
+    query.whereRaw("pitches.status = 'funded'");
     return;
   }
   query
-    .whereIn(
-      'pitches.status',
-      view === 'nearGoal' ? ['live'] : ['live', 'funded'],
+    .whereRaw(
+      view === 'nearGoal'
+        ? "pitches.status = 'live'"
+        : "pitches.status IN ('live', 'funded')",
     )
     .whereNull('pitches.settledAt')
     .where('pitches.deadline', '>=', getUtcDate(currentTime));

@@ -10,7 +10,8 @@ import { applyVisibilityFilter } from '../visibility/filter.js';
 
 function selectTalentPool(db, viewerId) {
   return db('users')
-    .where({ 'users.talentVisible': true, 'users.deletedAt': null })
+    .whereRaw('users.talent_visible')
+    .whereNull('users.deletedAt')
     .whereNot('users.id', viewerId)
     .modify(applyVisibilityFilter, {
       viewerId,

@@ -12,22 +12,26 @@ export const authorSchema = z.object({
   isDeleted: z.boolean(),
 });
 
+// PostgreSQL evaluates a subquery after sorting and limiting, but a join for every candidate row.
+const AUTHOR_SQL = `coalesce((
+  SELECT json_build_object(
+    'id', id, 'name', name, 'country', country,
+    'headline', CASE WHEN moderation_status <> 'hidden' THEN headline ELSE '' END,
+    'avatarId', CASE WHEN moderation_status <> 'hidden' THEN avatar_id END,
+    'isDeleted', deleted_at IS NOT NULL
+  )
+  FROM users AS author_row WHERE author_row.id = :column:
+), '{}') AS :alias:`;
+
 /**
- * Joins the user that `column` references and selects `row[alias]`, the input of `serializeAuthor`.
+ * Selects `row[alias]`, the input of `serializeAuthor`, for the user that the qualified `column` references.
  * A profile that reports have hidden yields no headline or avatar.
+ * The user is also joined as `alias`; PostgreSQL drops that join unless the query uses it.
  */
 export function joinAuthor(query, column, alias = 'author') {
-  query.leftJoin({ [alias]: 'users' }, `${alias}.id`, column).select(
-    query.client.raw(
-      `json_build_object(
-        'id', :alias:.id, 'name', :alias:.name, 'country', :alias:.country,
-        'headline', CASE WHEN :alias:.moderation_status <> 'hidden' THEN :alias:.headline ELSE '' END,
-        'avatarId', CASE WHEN :alias:.moderation_status <> 'hidden' THEN :alias:.avatar_id END,
-        'isDeleted', :alias:.deleted_at IS NOT NULL
-      ) AS :alias:`,
-      { alias },
-    ),
-  );
+  query
+    .leftJoin({ [alias]: 'users' }, `${alias}.id`, column)
+    .select(query.client.raw(AUTHOR_SQL, { column, alias }));
 }
 
 /** Returns the public summary of a user, or null if the joined column was NULL. */

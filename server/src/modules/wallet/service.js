@@ -27,7 +27,8 @@ function listLedgerEntries(db, { userId, cursor }) {
 
 function selectUnreleasedPurchases(db, payeeId) {
   return db('purchases')
-    .where({ payeeId, 'purchases.status': 'paid' })
+    .where({ payeeId })
+    .whereRaw("purchases.status = 'paid'")
     .where('payoutCoins', '>', 0);
 }
 
