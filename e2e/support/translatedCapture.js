@@ -6,9 +6,16 @@ import {
 } from '@dandali/dev/testing/translations.js';
 import { inspectTexts } from './clippedText.js';
 
-// Dialogs, menus and field errors receive their text when they appear, so a change of language does not reach them.
-const STORED_TEXT_SELECTOR =
-  ':is([role=alertdialog], [role=dialog] [role=button]) :not(:has(*)), [aria-live]:not(:has(*))';
+// These receive their text when they appear, so a change of language does not reach them.
+const STORED_TEXT_SELECTOR = [
+  '[role=alertdialog] *',
+  '[role=dialog] [role=heading]',
+  '[role=dialog] [role=button] *',
+  '[data-testid=toastAnimatedContainer] *',
+  '[aria-live]',
+]
+  .map(selector => `${selector}:not(:has(*))`)
+  .join(', ');
 
 function buildTextPattern(template) {
   const parts = template
@@ -44,6 +51,11 @@ function translateRenderedText(text, { defaultTexts, translatedTexts }) {
       PLACEHOLDER_PATTERN,
       (placeholder, name) => match.values[names.indexOf(name)] ?? '1',
     );
+}
+
+/** A server-rendered page has no `applyLanguage`, and keeps the language of its request. */
+function switchLanguage(page, language) {
+  return page.evaluate(code => window.applyLanguage?.(code), language);
 }
 
 function replaceStoredTexts(page, replacements) {
@@ -90,7 +102,7 @@ export async function captureInLanguage(page, language, capture) {
   ]);
   const defaultResults = await page.evaluateHandle(inspectTexts);
 
-  await page.evaluate(code => window.applyLanguage(code), language);
+  await switchLanguage(page, language);
   await replaceStoredTexts(page, replacements);
   await capture();
   const problems = await page.evaluate(describeNewProblems, [
@@ -103,6 +115,6 @@ export async function captureInLanguage(page, language, capture) {
     page,
     replacements.map(pair => pair.toReversed()),
   );
-  await page.evaluate(code => window.applyLanguage(code), DEFAULT_LANGUAGE);
+  await switchLanguage(page, DEFAULT_LANGUAGE);
   return problems;
 }
