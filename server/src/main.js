@@ -34,18 +34,8 @@ async function main() {
     paymentGateway: await loadAdapter(config, 'PAYMENT_GATEWAY_MODULE'),
   });
   const worker = await startWorker(app);
-  let isStopping = false;
-
-  // The worker gives up after a long database outage. Exiting makes the process supervisor start a new one.
-  worker.events.once('stop', () => {
-    if (!isStopping) {
-      app.log.error('Exiting because the task worker has stopped');
-      process.exit(1);
-    }
-  });
 
   closeWithGrace({ logger: app.log }, async ({ err: error }) => {
-    isStopping = true;
     if (error) {
       app.log.error({ err: error }, 'Stopping after an uncaught error');
     }

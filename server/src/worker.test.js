@@ -13,6 +13,7 @@ import {
 import { runPeriodicTasks } from '@dandali/dev/testing/fixtures/server.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import { terminateBlockedConnection } from '@dandali/dev/testing/locks.js';
+import { forbidQueriesInsideTransactions } from '@dandali/dev/testing/poolGuard.js';
 import { createSharedTestApp } from '@dandali/dev/testing/serverTest.js';
 import { DAY_MS } from './lib/time.js';
 import { pollPendingPayments } from './modules/payments/settlement.js';
@@ -20,6 +21,7 @@ import { startWorker } from './worker.js';
 
 const app = await createSharedTestApp({ environment: { LOG_LEVEL: 'silent' } });
 const { db, clock, paymentGateway } = app.context;
+forbidQueriesInsideTransactions(db);
 
 // Each function creates a row of its table that a periodic task changes or deletes within 32 days.
 const DUE_ROW_FACTORIES = {
@@ -93,7 +95,7 @@ test('runs further jobs after losing its connection while completing one', async
 
   const [[{ job }]] = await Promise.all([
     once(worker.events, 'job:success'),
-    worker.addJob('doNothing'),
+    db.raw("SELECT graphile_worker.add_job('doNothing')"),
   ]);
 
   assert.equal(job.task_identifier, 'doNothing');

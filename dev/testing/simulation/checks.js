@@ -86,7 +86,7 @@ async function findGatewayMismatches({ db, paymentGateway }) {
 
 async function findBalanceMismatches(simulation) {
   const violations = [];
-  for (const member of simulation.members) {
+  for (const member of simulation.members.filter(user => !user.isSignedOut)) {
     const { balance } = await sendAsUser(simulation, member, 'GET /wallet');
     const deltas = await fetchColumnValues(
       simulation.db('coinLedger').where({ userId: member.id }),

@@ -162,17 +162,15 @@ async function publishPitch(simulation, { memberIndex, percent }) {
       deadline: getFutureDate(simulation, 7 + (percent % 30)),
     },
   );
-  const { id } = await createRow(simulation, {
-    user,
-    table: 'pitches',
-    values,
-  });
-  const reply = await sendAsUser(
-    simulation,
-    user,
-    `POST /pitches/${id}/publish`,
-  );
-  recordWrite(simulation, 'pitches', reply);
+  const draft = await createRow(simulation, { user, table: 'pitches', values });
+  if (draft) {
+    const route = `POST /pitches/${draft.id}/publish`;
+    recordWrite(
+      simulation,
+      'pitches',
+      await sendAsUser(simulation, user, route),
+    );
+  }
 }
 
 function cancelPitch(simulation, step) {
@@ -232,6 +230,13 @@ async function openDispute(simulation, { targetIndex }) {
   }
 }
 
+/** Only the last member is ever deleted, so that the others keep trading. */
+function deleteAccount(simulation) {
+  const member = simulation.members.at(-1);
+  member.isSignedOut = true;
+  return sendAsUser(simulation, member, 'DELETE /me');
+}
+
 export const MEMBER_OPERATIONS = [
   [createListing, 3],
   [createOrder, 9],
@@ -246,4 +251,5 @@ export const MEMBER_OPERATIONS = [
   [createBacking, 7],
   [createWithdrawal, 3],
   [openDispute, 5],
+  [deleteAccount, 1],
 ];

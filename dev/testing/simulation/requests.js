@@ -18,6 +18,14 @@ export function pickOtherMember({ members }, userId, index) {
   );
 }
 
+function isRefusal(statusCode, body) {
+  // A concurrent clock jump can turn a valid deadline into a validation error.
+  return (
+    [404, 409, 422, 429].includes(statusCode) ||
+    body.includes('PITCH_DEADLINE_OUT_OF_RANGE')
+  );
+}
+
 /** Sends `route` ("METHOD /path") as `user`. Returns the reply, or null for a refusal, which any step may meet. */
 export async function sendAsUser({ sendRequest }, user, route, payload = {}) {
   const [method, url] = route.split(' ');
@@ -30,7 +38,7 @@ export async function sendAsUser({ sendRequest }, user, route, payload = {}) {
     },
     payload: method === 'GET' ? undefined : JSON.stringify(payload),
   });
-  if ([404, 409, 422, 429].includes(statusCode)) {
+  if (isRefusal(statusCode, body) || (statusCode === 401 && user.isSignedOut)) {
     return null;
   }
   if (statusCode >= 400) {

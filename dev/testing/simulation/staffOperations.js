@@ -113,9 +113,17 @@ async function recordManualRefund(simulation, { targetIndex }) {
   }
 }
 
+function changeSuspension(simulation, { flag }) {
+  const member = simulation.members.at(-2);
+  member.isSignedOut ||= flag;
+  const route = `POST /staff/members/${member.id}/${flag ? 'suspend' : 'reinstate'}`;
+  return sendAsUser(simulation, simulation.moderator, route, { note: NOTE });
+}
+
 export const STAFF_OPERATIONS = [
   [reportItem, 2],
   [decideReports, 2],
+  [changeSuspension, 1],
   [decideWithdrawal, 3],
   [resolveDispute, 3],
   [recordManualRefund, 1],

@@ -1,4 +1,5 @@
 import { fetchColumnValues } from '../../lib/database.js';
+import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
 import { deleteMediaDirectory } from '../media/storage.js';
 
@@ -53,19 +54,24 @@ export async function deleteUnusedUploadsOfUser({ config, db }, userId) {
 }
 
 /** Checks each upload once per retention period, and deletes it if nothing references it. */
-export async function deleteUnusedUploads({ config, db, clock }) {
-  await db.transaction(async trx => {
-    const dueUploads = trx('media')
-      .whereRaw('coalesce(checked_at, created_at) <= ?', [
-        getCutoffTime(clock, UNUSED_UPLOAD_RETENTION_MS),
-      ])
-      .orderByRaw('coalesce(checked_at, created_at)')
-      .limit(BATCH_SIZE)
-      .forUpdate()
-      .skipLocked();
-    const mediaIds = await deleteUnreferencedUploads(config, trx, dueUploads);
+export async function deleteUnusedUploads(context) {
+  const { config, db, clock } = context;
+  const dueUploads = db('media')
+    .whereRaw('coalesce(checked_at, created_at) <= ?', [
+      getCutoffTime(clock, UNUSED_UPLOAD_RETENTION_MS),
+    ])
+    .orderByRaw('coalesce(checked_at, created_at)')
+    .limit(BATCH_SIZE);
+  const mediaIds = await fetchColumnValues(dueUploads, 'id');
+  await processEachIdInTransaction(context, mediaIds, async (trx, id) => {
+    const lockingQuery = trx('media').where({ id }).forUpdate().skipLocked();
+    const lockedIds = await deleteUnreferencedUploads(
+      config,
+      trx,
+      lockingQuery,
+    );
     await trx('media')
-      .whereIn('id', mediaIds)
+      .whereIn('id', lockedIds)
       .update({ checkedAt: clock.getCurrentTime() });
   });
 }
