@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
-import etag from '@fastify/etag';
 import Fastify from 'fastify';
 import { LOG_SERIALIZERS, RequestLogController } from './lib/logging.js';
 import authentication from './plugins/authentication.js';
@@ -73,7 +72,6 @@ export async function buildApp({
 
   await app.register(securityHeaders);
   await app.register(deletedMemberNames);
-  await app.register(etag, { weak: true });
   await app.register(compress, { globalDecompression: false });
   await app.register(errorHandling);
   await app.register(validation);

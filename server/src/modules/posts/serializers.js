@@ -39,11 +39,22 @@ export function serializeComment(row) {
 
 /** Only the author receives `idempotencyKey`, by which their app recognizes a queued post whose reply was lost. */
 export function serializePost(row, viewerId) {
+  // Spreading `row` instead makes serializing and validating a feed page five times slower.
   return {
-    ...row,
+    id: row.id,
+    authorId: row.authorId,
     author: serializeAuthor(row.author),
+    roomId: row.roomId,
+    type: row.type,
+    body: row.body,
     images: row.imageIds.map(getImageUrl),
+    imageAspectRatio: row.imageAspectRatio,
+    likeCount: row.likeCount,
+    commentCount: row.commentCount,
+    isLiked: row.isLiked,
     isEdited: row.editedAt !== null,
+    moderationStatus: row.moderationStatus,
+    createdAt: row.createdAt,
     idempotencyKey: row.authorId === viewerId ? row.idempotencyKey : undefined,
   };
 }
