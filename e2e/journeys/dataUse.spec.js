@@ -22,8 +22,6 @@ const WHOLE_PAGE_VIEWPORT = { width: 390, height: 9000 };
 async function createPhotoPost(app, postIndex) {
   const { name, headline } = MEMBERS[postIndex % MEMBERS.length];
   const author = await createTestUser(app, { name, headline });
-  const avatar = await uploadTestPhoto(app, author, 'brushes');
-  await callApi(app, author, 'PATCH', '/me', { avatarUrl: avatar.url });
   const photos = await Promise.all(
     Array.from({ length: LEADING_PHOTO_COUNTS[postIndex] ?? 1 }, (_, index) =>
       uploadTestPhoto(
@@ -33,6 +31,7 @@ async function createPhotoPost(app, postIndex) {
       ),
     ),
   );
+  await callApi(app, author, 'PATCH', '/me', { avatarUrl: photos[0].url });
   await createTestPost(app, {
     author,
     body: `${postIndex + 1}. ${POSTS[postIndex % POSTS.length].body}`,

@@ -31,7 +31,7 @@ test('roles and notification preferences', async ({ members, openApp }) => {
   await openScreen(page, 'Roles');
   await captureScreen(page, 'settings/roles');
   await openScreen(page, 'NotificationSettings');
-  await getControl(page, 'switch', 'Email: Orders').click();
+  await getControl(page, 'checkbox', 'Email: Orders').click();
   await captureScreen(page, 'settings/notifications');
   await getText(page, /^While Dandali is closed/).scrollIntoViewIfNeeded();
   await page.context().setOffline(true);

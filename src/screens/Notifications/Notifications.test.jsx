@@ -11,7 +11,7 @@ const server = setUpTestServer();
 
 async function disableAlerts(categoryTitle) {
   await openScreen('NotificationSettings');
-  await pressControl('switch', `Phone alerts: ${categoryTitle}`);
+  await pressControl('checkbox', `Alerts: ${categoryTitle}`);
   // The offline cache holds the preference once the server has confirmed it.
   await waitUntilStored('alert\\":false');
 }
@@ -58,14 +58,14 @@ test('a preference that changes on another device shows at once', async () => {
   const { user } = await renderAppForNewUser(server);
   await server.callFixture('waitUntilConnected', user);
   await openScreen('NotificationSettings');
-  await screen.findByRole('switch', { name: 'Email: Orders', checked: true });
+  await screen.findByRole('checkbox', { name: 'Email: Orders', checked: true });
 
   await server.callFixture('setNotificationChannels', user, 'orders', {
     email: false,
   });
 
   expect(
-    await screen.findByRole('switch', {
+    await screen.findByRole('checkbox', {
       name: 'Email: Orders',
       checked: false,
     }),

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow, PickerSheet } from '../../components';
-import { joinDetails } from '../../utils/format';
 import { getCurrencyName } from '../../utils/money';
 import { useCurrencyPicker } from '../Wallet/useCurrencyPicker';
 
@@ -12,7 +11,7 @@ export function CurrencyRow() {
       <ListRow
         icon="cash-multiple"
         title={t('settings.currency')}
-        subtitle={joinDetails(getCurrencyName(currency), currency)}
+        subtitle={getCurrencyName(currency)}
         {...controlProps}
       />
       <PickerSheet {...sheetProps} />

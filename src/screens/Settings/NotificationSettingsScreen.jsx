@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../api/account';
 import { useUpdateNotificationChannels } from '../../api/notifications';
+import { TOUCH_TARGET } from '../../assets/theme';
 import {
-  Chip,
   Column,
   DetailScreen,
   Header,
+  Icon,
   IconCircle,
   ListGroup,
   Notice,
@@ -19,6 +20,7 @@ import {
   showErrorToast,
   Tag,
   Text,
+  Touchable,
 } from '../../components';
 import { PermissionNotice } from '../Notifications/PermissionNotice';
 
@@ -36,7 +38,7 @@ const CATEGORY_ICONS = {
   account: 'shield-check-outline',
 };
 
-function ChannelSwitch({ account, category, channel }) {
+function ChannelCheckbox({ account, category, channel }) {
   const { t } = useTranslation();
   const mutation = useUpdateNotificationChannels(category);
   const channels = mutation.isPending
@@ -45,22 +47,26 @@ function ChannelSwitch({ account, category, channel }) {
   const isEnabled = channels[channel];
   const label = t(`notifications.preferences.${channel}`);
   return (
-    <Chip
-      role="switch"
+    <Touchable
+      role="checkbox"
       aria-label={t('notifications.preferences.channelLabel', {
         channel: label,
         category: t(`notifications.preferences.categories.${category}.title`),
       })}
       aria-checked={isEnabled}
-      aria-selected={undefined}
-      label={label}
-      icon={isEnabled ? 'check' : 'close'}
-      isSelected={isEnabled}
       requiresNetwork
       onPress={() =>
         mutation.mutate({ [channel]: !isEnabled }, { onError: showErrorToast })
       }
-    />
+      style={styles.checkbox}
+    >
+      <Icon
+        name={isEnabled ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={24}
+        color={isEnabled ? 'primary' : 'textSecondary'}
+      />
+      <Text variant="chip">{label}</Text>
+    </Touchable>
   );
 }
 
@@ -78,10 +84,14 @@ function CategoryControls({ account, category }) {
     );
   }
   return (
-    <Row gap={0} canWrap style={styles.switches}>
-      <ChannelSwitch account={account} category={category} channel="alert" />
+    <Row gap={0} canWrap>
+      <ChannelCheckbox account={account} category={category} channel="alert" />
       {account.email && importantTypes.length > 0 ? (
-        <ChannelSwitch account={account} category={category} channel="email" />
+        <ChannelCheckbox
+          account={account}
+          category={category}
+          channel="email"
+        />
       ) : null}
     </Row>
   );
@@ -146,7 +156,14 @@ export function NotificationSettingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  category: { paddingTop: 12, paddingBottom: 8, paddingHorizontal: 14 },
-  switches: { columnGap: 8, marginTop: 2 },
-  mandatoryTag: { marginTop: 8, marginBottom: 6 },
+  category: { paddingTop: 12, paddingBottom: 4, paddingHorizontal: 14 },
+  checkbox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: TOUCH_TARGET,
+    marginLeft: -3,
+    paddingRight: 22,
+  },
+  mandatoryTag: { marginTop: 8, marginBottom: 10 },
 });

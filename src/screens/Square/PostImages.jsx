@@ -8,7 +8,7 @@ const TILE_GAP = 2;
 const MIN_ASPECT_RATIO = 4 / 5;
 const MAX_ASPECT_RATIO = 2;
 
-// `columns` lists the image indexes of each column, from the top. The `variants` of a layout total 40 KB at most.
+// `columns` lists the image indexes of each column, from the top. The `variants` of a layout total 36 KB at most.
 const LAYOUTS_BY_IMAGE_COUNT = {
   1: { columns: [[0]], variants: ['feed'] },
   2: { columns: [[0], [1]], variants: ['card', 'card'], aspectRatio: 16 / 9 },

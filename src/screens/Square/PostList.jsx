@@ -13,6 +13,8 @@ import {
 import { PostRow, PostSurface } from './PostCard';
 
 const POST_GAP = 8;
+// Each row that is drawn ahead downloads its photos. FlashList's default of 250 doubles the cost of the first screen.
+const DRAW_DISTANCE = 100;
 
 function PostPlaceholder({ hasImage }) {
   return (
@@ -60,6 +62,7 @@ export function PostList(props) {
       renderItem={post => <PostRow post={post} />}
       getItemType={post => post.images.length}
       gap={POST_GAP}
+      drawDistance={DRAW_DISTANCE}
       horizontalPadding={0}
       skeleton={<PostListSkeleton />}
       {...props}

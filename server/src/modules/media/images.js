@@ -11,10 +11,10 @@ const REDUCED_QUALITY = 48;
 // `maxBytes` bounds the data that a screen of images costs, however detailed the photographs are.
 export const IMAGE_VARIANTS = {
   thumbnail: { dimension: MIN_DIMENSION, fit: 'cover', quality: 65 },
-  avatar: { dimension: 192, fit: 'cover', quality: 72 },
-  tile: { dimension: 400, fit: 'inside', quality: 58, maxBytes: 10_000 },
-  card: { dimension: 480, fit: 'inside', quality: 65, maxBytes: 20_000 },
-  feed: { dimension: 800, fit: 'inside', quality: 62, maxBytes: 40_000 },
+  avatar: { dimension: 192, fit: 'cover', quality: 72, maxBytes: 4_500 },
+  tile: { dimension: 400, fit: 'inside', quality: 58, maxBytes: 9_000 },
+  card: { dimension: 480, fit: 'inside', quality: 65, maxBytes: 18_000 },
+  feed: { dimension: 800, fit: 'inside', quality: 62, maxBytes: 36_000 },
   full: { dimension: MAX_IMAGE_DIMENSION, fit: 'inside', quality: 78 },
 };
 

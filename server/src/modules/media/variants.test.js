@@ -8,9 +8,10 @@ const app = await createSharedTestApp();
 const photo = await uploadTestPhoto(app, await createTestUser(app));
 
 for (const [variant, maxBytes] of [
-  ['tile', 10_000],
-  ['card', 20_000],
-  ['feed', 40_000],
+  ['avatar', 4_500],
+  ['tile', 9_000],
+  ['card', 18_000],
+  ['feed', 36_000],
 ]) {
   test(`reduces the ${variant} variant of a detailed photograph to just under ${maxBytes} bytes`, async () => {
     const response = await app.inject(`${photo.url}?variant=${variant}`);
