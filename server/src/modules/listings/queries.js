@@ -1,4 +1,4 @@
-import { SHOP_KINDS } from '@dandali/common/listings.js';
+import { isShopKind, SHOP_KINDS } from '@dandali/common/listings.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { selectVisibleBusinesses } from '../businesses/queries.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
@@ -26,38 +26,49 @@ export const LISTING_COLUMNS = [
   'createdAt',
 ].map(column => `listings.${column}`);
 
-/**
- * The listings that `viewerId` may open, including sold ones and their own hidden ones. It selects no columns.
- * A service or property is only as visible as its business.
- */
-export function selectVisibleListings(db, viewerId) {
+/** A service or property is only as visible as its business. */
+function applyBusinessVisibility(query, db, viewerId) {
   // With EXISTS, PostgreSQL may hash all businesses instead of probing for one.
   const isBusinessVisible = selectVisibleBusinesses(db, viewerId)
     .clearSelect()
     .select(db.raw('true'))
     .where('businesses.id', db.ref('listings.businessId'));
-  return db('listings')
+  query.where(condition =>
+    condition
+      .whereIn('listings.kind', SHOP_KINDS)
+      .orWhereRaw('?', [isBusinessVisible]),
+  );
+}
+
+/**
+ * The listings, of `kind` if given, that `viewerId` may open, including sold ones and their own hidden ones.
+ * It selects no columns.
+ */
+export function selectVisibleListings(db, viewerId, kind) {
+  const query = db('listings')
     .whereNull('listings.deletedAt')
     .where(condition =>
       condition
         .whereNot('listings.status', 'hidden')
         .orWhere('listings.sellerId', viewerId),
     )
-    .where(condition =>
-      condition
-        .whereIn('listings.kind', SHOP_KINDS)
-        .orWhereRaw('?', [isBusinessVisible]),
-    )
     .modify(applyVisibilityFilter, {
       viewerId,
       table: 'listings',
       authorColumn: 'sellerId',
     });
+  if (kind) {
+    query.where('listings.kind', kind);
+  }
+  if (!isShopKind(kind)) {
+    query.modify(applyBusinessVisibility, db, viewerId);
+  }
+  return query;
 }
 
-/** The visible listings that are on offer. It selects no columns. */
-export function selectPublicListings(db, viewerId) {
-  return selectVisibleListings(db, viewerId).whereRaw(
+/** The visible listings, of `kind` if given, that are on offer. It selects no columns. */
+export function selectPublicListings(db, viewerId, kind) {
+  return selectVisibleListings(db, viewerId, kind).whereRaw(
     "listings.status = 'active'",
   );
 }

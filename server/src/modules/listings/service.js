@@ -28,9 +28,17 @@ const SORT_ORDERS = {
 /** `filters` holds equality conditions on columns of the listings table; undefined values are ignored. */
 export function listListings(
   { db },
-  { viewerId, cursor, pageSize, q: searchText, sort = 'newest', ...filters },
+  {
+    viewerId,
+    cursor,
+    pageSize,
+    q: searchText,
+    sort = 'newest',
+    kind,
+    ...filters
+  },
 ) {
-  const query = selectPublicListings(db, viewerId)
+  const query = selectPublicListings(db, viewerId, kind)
     .select(LISTING_COLUMNS)
     .modify(selectRating, 'listing', 'listings.id')
     .modify(applySearchFilter, 'listings.searchVector', searchText);
