@@ -33,13 +33,14 @@ import {
 import { createTestApp } from '@dandali/dev/testing/testApp.js';
 import { countRows } from './lib/database.js';
 import { DAY_MS } from './lib/time.js';
+import { processRefunds } from './modules/payments/refunds.js';
 
 const app = await createTestApp();
 const { db, clock, paymentGateway } = app.context;
 const gatewayServer = await startGatewayServer(paymentGateway);
 const peer = await startPeerServer(app, { gatewayUrl: gatewayServer.url });
 after(async () => {
-  await peer.kill();
+  await peer.killProcess();
   gatewayServer.close();
   await app.destroy();
 });
@@ -193,6 +194,29 @@ test('submits a refund to the gateway once', async () => {
   await buyer.client.post(`/orders/${order.id}/cancel`);
 
   await raceTask({ taskName: 'processRefunds', table: 'refunds' });
+
+  assert.equal(
+    paymentGateway.findRecord(order.paymentRef).refundRequestCount,
+    1,
+  );
+});
+
+test('submits a refund once when the clock of the other process is ahead', async testContext => {
+  const { order, buyer } = await createTestOrder(app, { status: 'paid' });
+  await buyer.client.post(`/orders/${order.id}/cancel`);
+  async function createRefundAfterPeerRun(reference) {
+    clock.advanceTime(DAY_MS);
+    await runTaskOnPeer('processRefunds');
+    return paymentGateway.createRefund(reference);
+  }
+  testContext.mock.method(
+    paymentGateway,
+    'createRefund',
+    createRefundAfterPeerRun,
+    { times: 1 },
+  );
+
+  await processRefunds(app.context, { id: order.paymentRef });
 
   assert.equal(
     paymentGateway.findRecord(order.paymentRef).refundRequestCount,

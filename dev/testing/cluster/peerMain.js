@@ -5,7 +5,9 @@ import { createRemoteGateway } from './remoteGateway.js';
 
 process.on('disconnect', () => process.exit());
 
-const { environment, gatewayUrl, startTime } = JSON.parse(process.argv[2]);
+const { environment, gatewayUrl, startTime, hasWorker } = JSON.parse(
+  process.argv[2],
+);
 const app = await buildDevelopmentApp({
   environment,
   dependencies: { paymentGateway: createRemoteGateway(gatewayUrl) },
@@ -28,6 +30,8 @@ app.post('/dev/tasks/:name', { config: { isPublic: true } }, async request => {
   return {};
 });
 
-await startWorker(app);
+if (hasWorker) {
+  await startWorker(app);
+}
 await app.listen({ host: '127.0.0.1', port: 0 });
 process.send({ listeningOrigin: app.listeningOrigin });

@@ -18,17 +18,18 @@ function buildPeerEnvironment(config, logLevel) {
 }
 
 /**
- * Starts another server process, with its worker, on the database of the test app `app`.
- * Returns `{ child, listeningOrigin, sendRequest, kill }`. `stdout` is the child's `stdio` entry for its log.
+ * Starts another server process on the database of the test app `app`.
+ * Returns `{ child, listeningOrigin, sendRequest, killProcess }`. `stdout` is the child's `stdio` entry for its log.
  */
 export async function startPeerServer(
   app,
-  { gatewayUrl, logLevel = 'silent', stdout = 'inherit' },
+  { gatewayUrl, hasWorker = false, logLevel = 'silent', stdout = 'inherit' },
 ) {
   const { config, clock } = app.context;
   const options = {
     environment: buildPeerEnvironment(config, logLevel),
     gatewayUrl,
+    hasWorker,
     startTime: clock.getCurrentTime(),
   };
   const child = fork(PEER_MAIN_PATH, [JSON.stringify(options)], {
@@ -57,12 +58,12 @@ export async function startPeerServer(
     return { statusCode: response.status, body: await response.text() };
   }
 
-  async function kill() {
+  async function killProcess() {
     child.kill('SIGKILL');
     await exitPromise;
   }
 
-  return { child, listeningOrigin, sendRequest, kill };
+  return { child, listeningOrigin, sendRequest, killProcess };
 }
 
 /** Terminates the connections of all peer servers to the database of `app`, and returns their number. */

@@ -77,10 +77,11 @@ async function findGatewayMismatches({ db, paymentGateway }) {
       payment =>
         !matchesGateway(payment, paymentGateway.findRecord(payment.id)),
     )
-    .map(({ id }) => ({
+    .map(payment => ({
       invariant:
         'Each charge is recorded, and each refund is paid once or waits for staff',
-      id,
+      ...payment,
+      gatewayRecord: paymentGateway.findRecord(payment.id),
     }));
 }
 

@@ -66,13 +66,15 @@ async function payWithWebhook(simulation, step) {
 
 /** The buyer's return from the checkout, or else polling, must find the payment. */
 async function payWithoutWebhook(simulation, step) {
+  const startTime = simulation.clock.getCurrentTime();
   const payment = await startPayment(simulation, step);
   // A concurrent step may have declined the payment, after which only a webhook can settle it.
   if (simulation.paymentGateway.findRecord(payment?.id)?.status !== 'pending') {
     return;
   }
   updateCharge(simulation, payment.id, { status: 'succeeded' });
-  if (step.flag) {
+  // A concurrent clock jump may have ended the seven days of polling.
+  if (step.flag || simulation.clock.getCurrentTime() > startTime) {
     await sendAsUser(
       simulation,
       payment.buyer,

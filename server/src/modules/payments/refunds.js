@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../lib/time.js';
 import { sendNotification } from '../notifications/service.js';
 import { notifyStaff } from '../notifications/staff.js';
 import { callGateway } from './gateway.js';
@@ -5,6 +6,7 @@ import { emitPurchaseChange, findPurchase } from './queries.js';
 import { processDueRows } from './retries.js';
 
 export const MAX_REFUND_ATTEMPT_COUNT = 5;
+export const REFUND_LEASE_MS = MINUTE_MS;
 
 /** Records that a payment must be returned. `processRefunds` calls the gateway after the commit. */
 export async function requestRefund({ clock }, trx, paymentId) {
@@ -59,8 +61,35 @@ async function submitRefund(context, { id, attemptCount }) {
   return (await callGateway(context, 'createRefund', id)).status;
 }
 
-async function processRefund(context, refund) {
-  const status = await submitRefund(context, refund);
+/**
+ * Returns the pending refund unless another process is submitting it. The lease uses PostgreSQL's time,
+ * because nextAttemptAt alone would let a process whose clock is ahead submit the refund a second time.
+ */
+async function acquireRefundLease(db, id) {
+  const [refund] = await db('refunds')
+    .where({ id, status: 'pending' })
+    .whereRaw('(leased_until IS NULL OR leased_until <= now())')
+    .update({
+      leasedUntil: db.raw("now() + ? * interval '1 millisecond'", [
+        REFUND_LEASE_MS,
+      ]),
+    })
+    .returning('*');
+  return refund;
+}
+
+function releaseRefundLease(db, id) {
+  return db('refunds').where({ id }).update({ leasedUntil: null });
+}
+
+async function processRefund(context, refundId) {
+  const refund = await acquireRefundLease(context.db, refundId);
+  if (!refund) {
+    return;
+  }
+  const status = await submitRefund(context, refund).finally(() =>
+    releaseRefundLease(context.db, refundId),
+  );
   if (status === 'succeeded') {
     await context.db.transaction(trx =>
       completeRefund(context, trx, refund.id),
@@ -77,6 +106,6 @@ export function processRefunds(context, conditions) {
   return processDueRows(context, {
     table: 'refunds',
     conditions,
-    processRow: refund => processRefund(context, refund),
+    processRow: refund => processRefund(context, refund.id),
   });
 }

@@ -98,9 +98,12 @@ export async function handleWebhook(context, { rawBody, headers }) {
 }
 
 async function pollPayment(context, payment) {
+  // Decided first, so that the last poll starts after the cutoff.
+  const isLastPoll =
+    payment.createdAt < getCutoffTime(context.clock, MAX_POLLING_AGE_MS);
   await settlePayment(context, payment.id);
   // Only polling stops: a webhook still settles an abandoned payment.
-  if (payment.createdAt < getCutoffTime(context.clock, MAX_POLLING_AGE_MS)) {
+  if (isLastPoll) {
     await context
       .db('payments')
       .where({ id: payment.id, status: 'pending' })
