@@ -3,10 +3,10 @@ import { translateError } from '../../api/errors';
 import {
   Button,
   Column,
+  IconCircle,
   Notice,
   ProgressBar,
   Row,
-  Spinner,
   Text,
 } from '../../components';
 import { formatFileSize } from '../../utils/format';
@@ -16,7 +16,7 @@ function DownloadProgress({ byteCount, expectedByteCount, onCancel }) {
   return (
     <>
       <Row gap={12}>
-        <Spinner />
+        <IconCircle name="tray-arrow-down" />
         <Column flex={1}>
           <Text variant="label">{t('dataExport.downloading')}</Text>
           <Text variant="secondary">
