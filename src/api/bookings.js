@@ -1,10 +1,6 @@
 import { ACCOUNT_KEY } from './account';
-import {
-  useApiMutation,
-  useApiQuery,
-  useIdempotencyKey,
-  usePagedQuery,
-} from './hooks';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { useIdempotencyKey } from './idempotency';
 import { MENTORS_KEY } from './mentors';
 
 export const BOOKINGS_KEY = ['bookings'];

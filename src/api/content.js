@@ -3,9 +3,9 @@ import {
   updateCachedItem,
   useApiMutation,
   useApiQuery,
-  useIdempotencyKey,
   usePagedQuery,
 } from './hooks';
+import { useCreateRequest } from './idempotency';
 
 export const CONTENTS_KEY = ['contents'];
 const CONTENT_LIST_KEY = [...CONTENTS_KEY, 'list'];
@@ -29,12 +29,12 @@ export function useContent(contentId) {
 
 /** Replaces the item with `contentId`, or creates one if `contentId` is undefined. */
 export function useSaveContent(contentId) {
-  const idempotencyKey = useIdempotencyKey();
+  const createContent = useCreateRequest('/contents', { updateMethod: 'PUT' });
   return useApiMutation({
     sendRequest: (client, values) =>
       contentId
         ? client.put(`/contents/${contentId}`, values)
-        : client.post('/contents', { ...values, idempotencyKey }),
+        : createContent(client, values),
     invalidatedKeys: [CONTENTS_KEY],
   });
 }

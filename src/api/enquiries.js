@@ -5,9 +5,9 @@ import {
   updateCachedItem,
   useApiMutation,
   useApiQuery,
-  useIdempotencyKey,
   usePagedQuery,
 } from './hooks';
+import { useAppendRequest } from './idempotency';
 
 export const ENQUIRIES_KEY = ['enquiries'];
 export const ENQUIRY_LISTS_KEY = [...ENQUIRIES_KEY, 'list'];
@@ -54,13 +54,8 @@ export function useEnquiry(enquiryId) {
 }
 
 export function useCreateEnquiry(businessId) {
-  const idempotencyKey = useIdempotencyKey();
   return useApiMutation({
-    sendRequest: (client, values) =>
-      client.post(`/businesses/${businessId}/enquiries`, {
-        ...values,
-        idempotencyKey,
-      }),
+    sendRequest: useAppendRequest(`/businesses/${businessId}/enquiries`),
     invalidatedKeys: [ENQUIRIES_KEY],
   });
 }

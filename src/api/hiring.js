@@ -1,10 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useApiMutation,
-  useApiQuery,
-  useIdempotencyKey,
-  usePagedQuery,
-} from './hooks';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { useCreateRequest } from './idempotency';
 import { JOBS_KEY, OWN_JOBS_KEY } from './jobs';
 
 export function useOwnJobs() {
@@ -30,10 +26,8 @@ export function useUpdateCompany() {
 }
 
 export function useCreateJob() {
-  const idempotencyKey = useIdempotencyKey();
   return useApiMutation({
-    sendRequest: (client, values) =>
-      client.post('/jobs', { ...values, idempotencyKey }),
+    sendRequest: useCreateRequest('/jobs'),
     invalidatedKeys: [JOBS_KEY],
   });
 }

@@ -5,8 +5,6 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { nanoid } from 'nanoid/non-secure';
-import { useState } from 'react';
 import { useApi } from './context';
 
 /** Fetches `path`. `params` become the query string and the last element of the query key. */
@@ -117,10 +115,4 @@ export function updateCachedItem(queryClient, { queryKey, itemId, changes }) {
       query.setState({ data: updateItem(data) });
     }
   }
-}
-
-/** Returns a key that stays the same for every submission attempt of the calling form. */
-export function useIdempotencyKey() {
-  const [idempotencyKey] = useState(nanoid);
-  return idempotencyKey;
 }

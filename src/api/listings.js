@@ -1,9 +1,5 @@
-import {
-  useApiMutation,
-  useApiQuery,
-  useIdempotencyKey,
-  usePagedQuery,
-} from './hooks';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { useCreateRequest } from './idempotency';
 
 export const LISTINGS_KEY = ['listings'];
 
@@ -31,10 +27,8 @@ export function useOwnListings(status) {
 }
 
 export function useCreateListing() {
-  const idempotencyKey = useIdempotencyKey();
   return useApiMutation({
-    sendRequest: (client, values) =>
-      client.post('/listings', { ...values, idempotencyKey }),
+    sendRequest: useCreateRequest('/listings'),
     invalidatedKeys: [LISTINGS_KEY],
   });
 }

@@ -4,9 +4,9 @@ import {
   updateCachedItem,
   useApiMutation,
   useApiQuery,
-  useIdempotencyKey,
   usePagedQuery,
 } from './hooks';
+import { useIdempotencyKey } from './idempotency';
 import { LISTINGS_KEY } from './listings';
 
 export const ORDERS_KEY = ['orders'];

@@ -1,9 +1,9 @@
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 import {
-  useApiMutation,
-  useApiQuery,
+  useAppendRequest,
+  useCreateRequest,
   useIdempotencyKey,
-  usePagedQuery,
-} from './hooks';
+} from './idempotency';
 
 export const PITCHES_KEY = ['pitches'];
 
@@ -34,10 +34,7 @@ export function useOwnPitches() {
 }
 
 export function useCreatePitch() {
-  const idempotencyKey = useIdempotencyKey();
-  return usePitchMutation((client, values) =>
-    client.post('/pitches', { ...values, idempotencyKey }),
-  );
+  return usePitchMutation(useCreateRequest('/pitches'));
 }
 
 export function useEditPitch(pitchId) {
@@ -70,10 +67,7 @@ export function usePitchUpdates(pitchId) {
 }
 
 export function useCreatePitchUpdate(pitchId) {
-  const idempotencyKey = useIdempotencyKey();
-  return usePitchMutation((client, values) =>
-    client.post(`/pitches/${pitchId}/updates`, { ...values, idempotencyKey }),
-  );
+  return usePitchMutation(useAppendRequest(`/pitches/${pitchId}/updates`));
 }
 
 export function useDeletePitchUpdate() {

@@ -1,10 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useApiMutation,
-  useApiQuery,
-  useIdempotencyKey,
-  usePagedQuery,
-} from './hooks';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { useCreateRequest } from './idempotency';
 
 export const PROGRAMMES_KEY = ['programmes'];
 const OWN_PROGRAMMES_KEY = [...PROGRAMMES_KEY, 'own'];
@@ -47,12 +43,12 @@ export function useOwnProgrammes() {
 
 /** Updates the programme with `programmeId`, or creates one if it is undefined. */
 export function useSaveProgramme(programmeId) {
-  const idempotencyKey = useIdempotencyKey();
+  const createProgramme = useCreateRequest('/programmes');
   return useApiMutation({
     sendRequest: (client, values) =>
       programmeId
         ? client.patch(`/programmes/${programmeId}`, values)
-        : client.post('/programmes', { ...values, idempotencyKey }),
+        : createProgramme(client, values),
     invalidatedKeys: [PROGRAMMES_KEY],
   });
 }

@@ -2,12 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { PROFILES_KEY } from './account';
 import { BOOKING_DEPENDENT_KEYS } from './bookings';
 import { BUSINESSES_KEY } from './businesses';
-import {
-  useApiMutation,
-  useApiQuery,
-  useIdempotencyKey,
-  usePagedQuery,
-} from './hooks';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { useCreateRequest } from './idempotency';
 import { ORDER_DEPENDENT_KEYS } from './orders';
 
 const REVIEWS_KEY = ['reviews'];
@@ -39,10 +35,10 @@ export function useReview(reviewId) {
 }
 
 export function useCreateReview(purchaseId) {
-  const idempotencyKey = useIdempotencyKey();
+  const createReview = useCreateRequest('/reviews', { updateMethod: 'PUT' });
   return useApiMutation({
     sendRequest: (client, values) =>
-      client.post('/reviews', { ...values, purchaseId, idempotencyKey }),
+      createReview(client, { ...values, purchaseId }),
     invalidatedKeys: REVIEW_DEPENDENT_KEYS,
   });
 }

@@ -1,10 +1,6 @@
 import { ACCOUNT_KEY, useAccountCacheUpdate } from './account';
-import {
-  useApiMutation,
-  useApiQuery,
-  useIdempotencyKey,
-  usePagedQuery,
-} from './hooks';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { useIdempotencyKey } from './idempotency';
 
 export const WALLET_KEY = ['wallet'];
 export const WITHDRAWALS_KEY = [...WALLET_KEY, 'withdrawals'];

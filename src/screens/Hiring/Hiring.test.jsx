@@ -111,6 +111,26 @@ test('publishes one role when the first reply is lost', async () => {
   ).toHaveLength(1);
 });
 
+test('publishes the edited role when it is resent after a lost reply', async () => {
+  const { user } = await renderAppForNewUser(server, { roles: ['employer'] });
+  await openScreen(HIRING_ROUTES.myRoles);
+  dropNextResponse('POST', /jobs/);
+  await publishRole();
+  await screen.findByRole('button', { name: 'Retry' });
+  await fillField('Job title', 'Senior bookkeeper');
+
+  await pressButton('Retry');
+  await screen.findByText(/Your role is live/);
+
+  const { items } = await server.callFixture(
+    'callApi',
+    user,
+    'GET',
+    '/me/jobs',
+  );
+  expect(items.map(job => job.title)).toEqual(['Senior bookkeeper']);
+});
+
 test('closes a role after confirmation', async () => {
   const { employer } = await server.callFixture('createTestJob');
   await renderApp(server, { user: employer });

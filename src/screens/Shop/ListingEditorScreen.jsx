@@ -27,6 +27,7 @@ import {
 import { DraftNotice } from '../../components/forms/DraftNotice';
 import { useDraft } from '../../components/forms/useDraft';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
+import { pickChangedValues } from '../../utils/changes';
 import { ListingFields } from './ListingFields';
 import { KIND_ICONS } from './listingLabels';
 import { SellingGate } from './SellingGate';
@@ -100,15 +101,6 @@ function NewListingEditor({ kind }) {
   );
 }
 
-// Resending an unchanged `stock` would undo any sale made while the editor was open.
-function pickChangedValues(values, listing) {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([key, value]) => JSON.stringify(value) !== JSON.stringify(listing[key]),
-    ),
-  );
-}
-
 function ExistingListingForm({ listing }) {
   const { t } = useTranslation();
   const updateListing = useUpdateListing();
@@ -118,6 +110,7 @@ function ExistingListingForm({ listing }) {
     onSubmit: values =>
       updateListing.mutateAsync({
         listingId: listing.id,
+        // Resending an unchanged `stock` would undo any sale made while the editor was open.
         changes: pickChangedValues(values, listing),
       }),
     onSuccess: useCloseWithToast(t('common.changesSaved')),
