@@ -17,11 +17,16 @@ const STORED_TEXT_SELECTOR = [
   .map(selector => `${selector}:not(:has(*))`)
   .join(', ');
 
+function buildPartPattern(part) {
+  if (!part.startsWith('{{')) {
+    return part.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+  }
+  return part.includes(', number') ? '([\\d,.]+)' : '(.+)';
+}
+
 function buildTextPattern(template) {
-  const parts = template
-    .split(/\{\{.*?\}\}/)
-    .map(part => part.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
-  return new RegExp(`^${parts.join('(.+)')}$`, 's');
+  const parts = template.split(/(\{\{.*?\}\})/);
+  return new RegExp(`^${parts.map(buildPartPattern).join('')}$`, 's');
 }
 
 /** Finds the most specific template that produced `text`, and fills its translation with the same values. */
