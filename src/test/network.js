@@ -31,3 +31,16 @@ export function dropNextResponse(method, pathPattern) {
     throw new TypeError('fetch failed');
   });
 }
+
+/** Delays the next matching request until the returned function is called. */
+export function pauseNextRequest(method, pathPattern) {
+  let resumeRequest;
+  const resumption = new Promise(resolve => {
+    resumeRequest = resolve;
+  });
+  interceptNextRequest(method, pathPattern, async request => {
+    await resumption;
+    return sendRequest(request);
+  });
+  return resumeRequest;
+}

@@ -15,6 +15,7 @@ import { useRefreshControl } from './useRefreshControl';
 
 // FlashList otherwise holds the scroll position, which would put newly prepended items out of view.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
+const NO_ITEMS = [];
 
 function NextPageStatus({ query }) {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ function ItemList({
   items,
   renderItem,
   header,
+  fallback,
   gap = CARD_GAP,
   horizontalPadding = PAGE_MARGIN,
   listRef,
@@ -89,6 +91,7 @@ function ItemList({
           </View>
         ) : null
       }
+      ListEmptyComponent={fallback}
       ListFooterComponent={
         query.hasNextPage ? (
           <View style={styles.footer}>
@@ -114,10 +117,12 @@ function ItemList({
 /**
  * An endless list for the result of `usePagedQuery`, with all of its states.
  * `renderItem` receives the item and `{ index, isFirst, isLast }`. `header` scrolls with the items.
+ * It remounts when the first item appears or the last one leaves, unless `shouldKeepHeaderMounted` is set.
  */
 export function PagedList({
   query,
   header,
+  shouldKeepHeaderMounted,
   emptyState,
   skeleton = <CardListSkeleton />,
   ...listProps
@@ -127,14 +132,21 @@ export function PagedList({
     [query.data],
   );
   const refreshControl = useRefreshControl(query);
-  if (hasContent(query) && items.length > 0) {
+  const hasItems = hasContent(query) && items.length > 0;
+  const fallback = hasContent(query) ? (
+    emptyState
+  ) : (
+    <QueryFallback query={query} skeleton={skeleton} />
+  );
+  if (hasItems || (header && shouldKeepHeaderMounted)) {
     // The key resets the scroll position when a filter changes.
     return (
       <ItemList
         key={query.queryHash}
         query={query}
-        items={items}
+        items={hasItems ? items : NO_ITEMS}
         header={header}
+        fallback={fallback}
         {...listProps}
       />
     );
@@ -142,11 +154,7 @@ export function PagedList({
   return (
     <ScrollContent refreshControl={refreshControl}>
       {header}
-      {hasContent(query) ? (
-        emptyState
-      ) : (
-        <QueryFallback query={query} skeleton={skeleton} />
-      )}
+      {fallback}
     </ScrollContent>
   );
 }

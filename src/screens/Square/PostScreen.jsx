@@ -105,6 +105,7 @@ function PostThread({ postId, shouldFocusInput }) {
         query={query}
         listRef={listRef}
         gap={0}
+        shouldKeepHeaderMounted
         header={
           post ? (
             <PostWithHeading

@@ -6,10 +6,15 @@ import {
   pressControl,
 } from '../../test/actions';
 import { createFakeDevice } from '../../test/fakeDevice';
-import { dropNextResponse, failNextRequest } from '../../test/network';
+import {
+  dropNextResponse,
+  failNextRequest,
+  pauseNextRequest,
+} from '../../test/network';
 import { renderApp, renderAppForNewUser } from '../../test/renderApp';
 import { setUpTestServer } from '../../test/testServer';
 import { SAFETY_ROUTES } from '../../utils/routes/safety';
+import { SQUARE_ROUTES } from '../../utils/routes/square';
 
 const server = setUpTestServer();
 const MENU_LABEL = 'Options for Post by Fuseina Issah';
@@ -111,6 +116,22 @@ test('resending a comment after a lost reply stores it once', async () => {
     `/posts/${post.id}`,
   );
   expect(commentCount).toBe(1);
+});
+
+test("a post's menu stays open when its comments load", async () => {
+  const post = await openFeedAsReader();
+  await server.callFixture('createTestComment', post, { body: 'Well done' });
+  const resumeRequest = pauseNextRequest('GET', /comments$/);
+  await openScreen(SQUARE_ROUTES.post, { postId: post.id });
+  await screen.findByLabelText('Add a comment');
+  await pressButton(MENU_LABEL);
+
+  resumeRequest();
+
+  await screen.findByText('Well done');
+  expect(
+    await screen.findByRole('button', { name: 'Block Fuseina Issah' }),
+  ).toBeOnTheScreen();
 });
 
 test('a commenter edits their comment', async () => {
