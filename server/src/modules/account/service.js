@@ -5,7 +5,7 @@ import {
 } from '@dandali/common/profile.js';
 import { BusinessRuleError, ForbiddenError } from '../../lib/errors.js';
 import { validateInput } from '../../lib/validation.js';
-import { resolveOwnMediaId } from '../media/service.js';
+import { resolveOwnImageId } from '../media/service.js';
 import { getImageUrl } from '../media/urls.js';
 import { countUnreadNotifications } from '../notifications/service.js';
 import {
@@ -66,11 +66,7 @@ export async function updateProfile(
   }
   await db.transaction(async trx => {
     const user = await lockUser(trx, userId);
-    const avatarId = await resolveOwnMediaId(trx, {
-      ownerId: userId,
-      kind: 'image',
-      url: avatarUrl,
-    });
+    const avatarId = await resolveOwnImageId(trx, userId, avatarUrl);
     await trx('users')
       .where({ id: userId })
       .update({

@@ -1,6 +1,6 @@
 import { fetchPage } from '../../lib/pagination.js';
 import { applySearchFilter, buildSearchVector } from '../../lib/search.js';
-import { resolveOwnMediaId } from '../media/service.js';
+import { resolveOwnImageId } from '../media/service.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import { selectVisibleBusinesses } from './queries.js';
 import { serializeBusiness } from './serializers.js';
@@ -41,11 +41,7 @@ export async function updateOwnBusiness(
   { userId, values: { logoUrl, ...values } },
 ) {
   const { name, category, city, description } = values;
-  const logoId = await resolveOwnMediaId(db, {
-    ownerId: userId,
-    kind: 'image',
-    url: logoUrl,
-  });
+  const logoId = await resolveOwnImageId(db, userId, logoUrl);
   await db('businesses')
     .where({ ownerId: userId })
     .update({

@@ -1,6 +1,6 @@
 import { insertIdempotently } from '../../lib/database.js';
 import { buildSearchVector } from '../../lib/search.js';
-import { resolveOwnMediaId } from '../media/service.js';
+import { resolveOwnImageId, resolveOwnMediaId } from '../media/service.js';
 import { emitRemindersChanged } from '../reminders/service.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import { dismissOpenReports } from '../visibility/reports.js';
@@ -37,11 +37,7 @@ async function buildColumns(db, { ownerId, values }) {
     title,
     body,
     plainText: body,
-    coverId: await resolveOwnMediaId(db, {
-      ownerId,
-      kind: 'image',
-      url: coverUrl,
-    }),
+    coverId: await resolveOwnImageId(db, ownerId, coverUrl),
     ...(await buildKindColumns(db, { ownerId, values })),
   };
   return {

@@ -1,6 +1,6 @@
 import { insertIdempotently } from '../../lib/database.js';
 import { fetchPage } from '../../lib/pagination.js';
-import { resolveOwnMediaId } from '../media/service.js';
+import { resolveOwnImageId } from '../media/service.js';
 import { getImageUrl } from '../media/urls.js';
 import { findUser } from '../users/queries.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
@@ -53,11 +53,7 @@ async function saveCompany(trx, userId, changes) {
 
 export async function updateCompany(context, { userId, name, logoUrl }) {
   await context.db.transaction(async trx => {
-    const logoId = await resolveOwnMediaId(trx, {
-      ownerId: userId,
-      kind: 'image',
-      url: logoUrl,
-    });
+    const logoId = await resolveOwnImageId(trx, userId, logoUrl);
     await saveCompany(trx, userId, {
       companyName: name,
       logoId,

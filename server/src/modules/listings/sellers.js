@@ -3,7 +3,7 @@ import { countRowsByColumn, insertIdempotently } from '../../lib/database.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { buildSearchVector } from '../../lib/search.js';
 import { validateInput } from '../../lib/validation.js';
-import { resolveOwnMediaId } from '../media/service.js';
+import { resolveOwnImageId } from '../media/service.js';
 import { assertPayableCurrency, getExchangeRates } from '../payments/rates.js';
 import { findUser } from '../users/queries.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
@@ -49,9 +49,7 @@ export async function listOwnListings({ db }, { userId, cursor, status }) {
 async function buildContentColumns(trx, ownerId, { images, ...values }) {
   const imageIds = [];
   for (const url of new Set(images)) {
-    imageIds.push(
-      await resolveOwnMediaId(trx, { ownerId, kind: 'image', url }),
-    );
+    imageIds.push(await resolveOwnImageId(trx, ownerId, url));
   }
   const { title, category, city, description } = values;
   return {

@@ -23,6 +23,10 @@ export async function resolveOwnMediaId(db, { ownerId, kind, url }) {
   return media.id;
 }
 
+export function resolveOwnImageId(db, ownerId, url) {
+  return resolveOwnMediaId(db, { ownerId, kind: 'image', url });
+}
+
 export async function grantDocumentAccess(trx, { mediaId, userId, sourceId }) {
   await trx('mediaGrants')
     .insert({ mediaId, userId, sourceId })

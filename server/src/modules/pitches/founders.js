@@ -7,7 +7,7 @@ import { insertIdempotently } from '../../lib/database.js';
 import { BusinessRuleError, ValidationError } from '../../lib/errors.js';
 import { buildSearchVector } from '../../lib/search.js';
 import { assertTransition } from '../../lib/transitions.js';
-import { resolveOwnMediaId } from '../media/service.js';
+import { resolveOwnImageId } from '../media/service.js';
 import { assertPayableCurrency } from '../payments/rates.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import { assertPitchOpen, closePitch } from './closing.js';
@@ -47,10 +47,6 @@ function assertTermsUnchanged(pitch, editedPitch) {
   }
 }
 
-function resolveCoverId(db, userId, url) {
-  return resolveOwnMediaId(db, { ownerId: userId, kind: 'image', url });
-}
-
 export async function createPitch(
   context,
   { userId, values: { coverUrl, ...values } },
@@ -63,7 +59,7 @@ export async function createPitch(
     values: {
       ...values,
       founderId: userId,
-      coverId: await resolveCoverId(db, userId, coverUrl),
+      coverId: await resolveOwnImageId(db, userId, coverUrl),
       searchVector: buildSearchVector([values.title, values.summary]),
       createdAt: clock.getCurrentTime(),
     },
@@ -88,7 +84,7 @@ export async function updatePitch(
       .where({ id: pitchId })
       .update({
         ...changes,
-        coverId: await resolveCoverId(trx, userId, coverUrl),
+        coverId: await resolveOwnImageId(trx, userId, coverUrl),
         searchVector: buildSearchVector([title, summary]),
         moderationStatus: buildEditedModerationStatus(trx),
       });

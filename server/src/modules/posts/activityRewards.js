@@ -1,10 +1,11 @@
+import { getUtcDate } from '@dandali/common/deadlines.js';
 import { addMilliseconds, DAY_MS } from '../../lib/time.js';
 import { lockUser } from '../users/queries.js';
 import { creditCoins } from '../wallet/ledger.js';
 
 // The refId of an activity entry is its UTC date, so the unique index of the ledger allows one entry a day.
 export function getActivityRefId(time) {
-  return time.toISOString().slice(0, 10);
+  return getUtcDate(time);
 }
 
 function listWeekRefIds(time) {

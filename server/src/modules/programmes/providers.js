@@ -4,7 +4,7 @@ import { insertIdempotently } from '../../lib/database.js';
 import { ValidationError } from '../../lib/errors.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { buildSearchVector } from '../../lib/search.js';
-import { resolveOwnMediaId } from '../media/service.js';
+import { resolveOwnImageId } from '../media/service.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import {
   fetchProgramme,
@@ -56,10 +56,6 @@ function assertDeadlineNotPassed(deadline, clock) {
   }
 }
 
-function resolveLogoId(db, ownerId, url) {
-  return resolveOwnMediaId(db, { ownerId, kind: 'image', url });
-}
-
 export async function createProgramme(
   context,
   { userId, values: { logoUrl, ...values } },
@@ -72,7 +68,7 @@ export async function createProgramme(
     values: {
       ...values,
       providerId: userId,
-      logoId: await resolveLogoId(db, userId, logoUrl),
+      logoId: await resolveOwnImageId(db, userId, logoUrl),
       searchVector: buildProgrammeSearchVector(values),
       createdAt: clock.getCurrentTime(),
     },
@@ -102,7 +98,7 @@ export async function updateProgramme(
     }
     const changes = {
       ...values,
-      logoId: await resolveLogoId(trx, userId, logoUrl),
+      logoId: await resolveOwnImageId(trx, userId, logoUrl),
     };
     if (needsVerification(programme, changes)) {
       changes.verified = false;
