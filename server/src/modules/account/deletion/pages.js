@@ -14,6 +14,7 @@ import { validateInput } from '../../../lib/validation.js';
 import { PAGE_ROUTE_OPTIONS, renderPage } from '../../../plugins/pages.js';
 import { CODE_REQUESTS_PER_IP_PER_MINUTE } from '../../auth/routes.js';
 import { requestSignInCode } from '../../auth/service.js';
+import { getLocale } from '../../publicPages/locale.js';
 import { findUser } from '../../users/queries.js';
 import { EXPORT_RATE_LIMIT, sendExportArchive } from '../export/routes.js';
 import {
@@ -109,6 +110,7 @@ export async function registerDeletionPages(app) {
         contact,
         canWithdraw:
           !user.suspendedAt && preview.coinBalance >= MIN_WITHDRAWAL_COINS,
+        formatDate: getLocale(getRequestLanguage(request)).formatDate,
         token: signPageToken(context, user.id),
       });
     },

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createTestOrder } from '@dandali/dev/testing/fixtures/orders.js';
 import { createTestPost } from '@dandali/dev/testing/fixtures/posts.js';
 import { getSignInCode } from '@dandali/dev/testing/fixtures/server.js';
 import {
@@ -55,6 +56,15 @@ test('the review shows the balance that would be lost', async () => {
   const response = await openReview(user.email);
 
   assert.match(response.body, /1,240 coins in your wallet. To keep them/);
+});
+
+test('the review dates an unreleased earning', async () => {
+  clock.setTime('2027-03-01T12:00:00Z');
+  const { seller } = await createTestOrder(app, { status: 'shipped' });
+
+  const response = await openReview(seller.email);
+
+  assert.match(response.body, /2,000 due on 15 March 2027/);
 });
 
 test('deletes an account by its phone number', async () => {
