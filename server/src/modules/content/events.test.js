@@ -5,6 +5,7 @@ import {
   createTestArticle,
   createTestEvent,
 } from '@dandali/dev/testing/fixtures/content.js';
+import { listInboxTypes } from '@dandali/dev/testing/fixtures/notifications.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
@@ -27,11 +28,6 @@ async function createAttendedEvent(overrides) {
 
 function updateEvent({ host, event }, changes) {
   return host.client.put(`/contents/${event.id}`, { ...event, ...changes });
-}
-
-async function listNotificationTypes(user) {
-  const { items } = (await user.client.get('/notifications')).json();
-  return items.map(notification => notification.type);
 }
 
 for (const [description, overrides, expectedError] of [
@@ -217,7 +213,7 @@ for (const [changes, expectedTypes] of [
 
     await updateEvent(hostedEvent, changes);
 
-    assert.deepEqual(await listNotificationTypes(attendee), expectedTypes);
+    assert.deepEqual(await listInboxTypes(app, attendee), expectedTypes);
   });
 }
 
@@ -226,7 +222,7 @@ test('notifies attendees when the event is deleted', async () => {
 
   await host.client.delete(`/contents/${event.id}`);
 
-  assert.deepEqual(await listNotificationTypes(attendee), ['event_cancelled']);
+  assert.deepEqual(await listInboxTypes(app, attendee), ['event_cancelled']);
 });
 
 test('notifies nobody when an ended event is deleted', async () => {
@@ -235,7 +231,7 @@ test('notifies nobody when an ended event is deleted', async () => {
 
   await host.client.delete(`/contents/${event.id}`);
 
-  assert.deepEqual(await listNotificationTypes(attendee), []);
+  assert.deepEqual(await listInboxTypes(app, attendee), []);
 });
 
 test('does not notify an attendee who has blocked the host', async () => {
@@ -244,7 +240,7 @@ test('does not notify an attendee who has blocked the host', async () => {
 
   await updateEvent({ host, event }, { durationMin: 120 });
 
-  assert.deepEqual(await listNotificationTypes(attendee), []);
+  assert.deepEqual(await listInboxTypes(app, attendee), []);
 });
 
 test('notifies every member whose RSVP succeeds during the deletion', async () => {
@@ -256,7 +252,7 @@ test('notifies every member whose RSVP succeeds during the deletion', async () =
     host.client.delete(`/contents/${event.id}`),
   ]);
 
-  const isNotified = (await listNotificationTypes(member)).length === 1;
+  const isNotified = (await listInboxTypes(app, member)).length === 1;
   assert.ok(rsvpResponse.statusCode === 404 || isNotified);
 });
 

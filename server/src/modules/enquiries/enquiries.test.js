@@ -7,6 +7,7 @@ import {
 } from '@dandali/dev/testing/fixtures/businesses.js';
 import { createTestListing } from '@dandali/dev/testing/fixtures/listings.js';
 import { sendTestMessage } from '@dandali/dev/testing/fixtures/messaging.js';
+import { listInboxTypes } from '@dandali/dev/testing/fixtures/notifications.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
@@ -27,11 +28,6 @@ function postEnquiry(user, business, values) {
 
 async function getEnquiry(user, enquiry) {
   return (await user.client.get(`/enquiries/${enquiry.id}`)).json();
-}
-
-async function listNotificationTypes(user) {
-  const response = await user.client.get('/notifications');
-  return response.json().items.map(item => item.type);
 }
 
 test('acceptance 9: the inbox shows a new enquiry as open and unread', async () => {
@@ -76,8 +72,8 @@ test('notifies the owner of an enquiry and the sender of its reply', async () =>
 
   await sendTestMessage(app, owner, enquiry.threadId);
 
-  assert.deepEqual(await listNotificationTypes(owner), ['enquiry_received']);
-  assert.deepEqual(await listNotificationTypes(sender), ['enquiry_answered']);
+  assert.deepEqual(await listInboxTypes(app, owner), ['enquiry_received']);
+  assert.deepEqual(await listInboxTypes(app, sender), ['enquiry_answered']);
 });
 
 const CONTACT_CASES = [

@@ -16,7 +16,7 @@ import {
 } from '@dandali/dev/testing/serverTest.js';
 
 const app = await createSharedTestApp();
-const outsider = await createTestUser(app, { roles: ['moderator'] });
+const nonParticipant = await createTestUser(app, { roles: ['moderator'] });
 
 async function createRoomThread(memberCount) {
   const { room, members } = await createTestRoom(app, { memberCount });
@@ -104,15 +104,15 @@ for (const [kind, createThread] of Object.entries(THREAD_FACTORIES)) {
     assert.equal((await sendTestMessage(app, sender, threadId)).sequence, 2);
   });
 
-  test(`${kind}: every route refuses an outsider`, async () => {
+  test(`${kind}: every route refuses a non-participant`, async () => {
     const { threadId } = await createThread();
     const path = `/threads/${threadId}`;
 
     const responses = await Promise.all([
-      outsider.client.get(`${path}/messages`),
-      outsider.client.post(`${path}/messages`, { body: 'Hello' }),
-      outsider.client.post(`${path}/read`, { sequence: 1 }),
-      outsider.client.patch(`${path}/membership`, { isMuted: true }),
+      nonParticipant.client.get(`${path}/messages`),
+      nonParticipant.client.post(`${path}/messages`, { body: 'Hello' }),
+      nonParticipant.client.post(`${path}/read`, { sequence: 1 }),
+      nonParticipant.client.patch(`${path}/membership`, { isMuted: true }),
     ]);
 
     assert.deepEqual(
@@ -121,9 +121,9 @@ for (const [kind, createThread] of Object.entries(THREAD_FACTORIES)) {
     );
   });
 
-  test(`${kind}: message:send refuses an outsider`, async t => {
+  test(`${kind}: message:send refuses a non-participant`, async t => {
     const { threadId } = await createThread();
-    const socket = await connectTestSocket(t, app, outsider);
+    const socket = await connectTestSocket(t, app, nonParticipant);
 
     const { error } = await socket.emitWithAck('message:send', {
       threadId,
@@ -134,9 +134,9 @@ for (const [kind, createThread] of Object.entries(THREAD_FACTORIES)) {
     assert.deepEqual(await listMessageBodies(app, threadId), []);
   });
 
-  test(`${kind}: an outsider receives nothing after room:join`, async t => {
+  test(`${kind}: a non-participant receives nothing after room:join`, async t => {
     const { threadId, sender } = await createThread();
-    const socket = await joinThread(t, outsider, threadId);
+    const socket = await joinThread(t, nonParticipant, threadId);
 
     const bodies = await collectBodies(socket, () =>
       sendTestMessage(app, sender, threadId),
@@ -260,5 +260,9 @@ test('refuses a report from outside the thread', async () => {
   const { threadId, sender } = await createTestDirectThread(app);
   const message = await sendTestMessage(app, sender, threadId);
 
-  assertApiError(await reportMessage(outsider, message), 404, 'NOT_FOUND');
+  assertApiError(
+    await reportMessage(nonParticipant, message),
+    404,
+    'NOT_FOUND',
+  );
 });

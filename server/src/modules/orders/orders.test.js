@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getListingStock } from '@dandali/dev/testing/fixtures/listings.js';
+import { listInboxTypes } from '@dandali/dev/testing/fixtures/notifications.js';
 import {
   createTestOrder,
   getTestOrder,
@@ -15,11 +16,6 @@ import {
 } from '@dandali/dev/testing/serverTest.js';
 
 const app = await createSharedTestApp();
-
-async function listNotificationTypes(user) {
-  const response = await user.client.get('/notifications');
-  return response.json().items.map(item => item.type);
-}
 
 test('hides an order from a third member', async () => {
   const { order } = await createTestOrder(app, { status: 'paid' });
@@ -83,7 +79,7 @@ test('keeps the ordered price after the listing is edited', async () => {
 test('notifies the seller of a paid order', async () => {
   const { seller } = await createTestOrder(app, { status: 'paid' });
 
-  assert.deepEqual(await listNotificationTypes(seller), ['order_received']);
+  assert.deepEqual(await listInboxTypes(app, seller), ['order_received']);
 });
 
 for (const [fulfilment, expectedType] of [
@@ -96,7 +92,7 @@ for (const [fulfilment, expectedType] of [
       status: 'shipped',
     });
 
-    assert.deepEqual(await listNotificationTypes(buyer), [expectedType]);
+    assert.deepEqual(await listInboxTypes(app, buyer), [expectedType]);
   });
 }
 
