@@ -56,6 +56,7 @@ const valueSource = [
   readSource('server/migrations'),
   ...COUNTRY_CODES,
   ...CURRENCY_CODES,
+  ...Intl.supportedValuesOf('timeZone'),
 ].join('\n');
 const appKeys = [
   ...readTranslations(APP_LOCALE_DIRECTORIES, DEFAULT_LANGUAGE).keys(),

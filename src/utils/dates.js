@@ -5,6 +5,11 @@ import i18next from 'i18next';
 // Adds the ordinal token `Do`, for the French "1er janvier".
 dayjs.extend(advancedFormat);
 
+/** Capitalizes a date that stands alone, such as a heading. French month and weekday names are lower case. */
+export function capitalizeDate(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function formatTime(time) {
   return dayjs(time).format('HH:mm');
 }

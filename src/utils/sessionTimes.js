@@ -1,6 +1,11 @@
 import dayjs from 'dayjs';
 import i18next from 'i18next';
-import { formatTime, formatWeekdayDate, isToday } from './dates';
+import {
+  capitalizeDate,
+  formatTime,
+  formatWeekdayDate,
+  isToday,
+} from './dates';
 
 /** "Today, 16:00", "Tomorrow, 16:00" or "Tue 12 Jan, 16:00". */
 export function formatSessionStart(startAt) {
@@ -13,7 +18,7 @@ export function formatSessionStart(startAt) {
     return i18next.t('bookings.time.tomorrow', { time });
   }
   return i18next.t('bookings.time.date', {
-    date: formatWeekdayDate(start),
+    date: capitalizeDate(formatWeekdayDate(start)),
     time,
   });
 }
@@ -24,5 +29,5 @@ export function formatSessionPeriod({ startAt, endAt }) {
 
 /** "Tuesday 12 January" */
 export function formatSessionDate(date) {
-  return dayjs(date).format('dddd D MMMM');
+  return capitalizeDate(dayjs(date).format('dddd D MMMM'));
 }

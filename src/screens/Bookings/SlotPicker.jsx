@@ -11,7 +11,7 @@ import {
   Touchable,
 } from '../../components';
 import { useTheme } from '../../providers/ThemeProvider';
-import { formatIsoDate, formatTime } from '../../utils/dates';
+import { capitalizeDate, formatIsoDate, formatTime } from '../../utils/dates';
 import { formatSessionDate } from '../../utils/sessionTimes';
 import { listDurationOptions } from '../Mentors/schedule';
 
@@ -88,7 +88,7 @@ export function SlotPicker({ slots, value, onChange }) {
           }
         />
       ) : null}
-      <Section title={dayjs(startAt).format('MMMM')}>
+      <Section title={capitalizeDate(dayjs(startAt).format('MMMM'))}>
         <ScrollView
           key={durationMin}
           horizontal

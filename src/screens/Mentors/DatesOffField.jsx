@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import {
   formatDay,
+  capitalizeDate,
   formatIsoDate,
   formatLongDate,
   formatMonth,
@@ -42,7 +43,7 @@ function Calendar({ selectedDates, onToggle }) {
           isDisabled={monthOffset === 0}
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
-        <Text variant="heading">{formatMonth(month)}</Text>
+        <Text variant="heading">{capitalizeDate(formatMonth(month))}</Text>
         <IconButton
           icon="chevron-right"
           label={t('mentors.datesOff.nextMonth')}

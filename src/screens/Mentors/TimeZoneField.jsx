@@ -9,20 +9,21 @@ export function getDeviceTimeZone() {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-function buildOption({ name, utcOffset }) {
-  const parts = name.replaceAll('_', ' ').split('/');
+function buildOption(t, { name, utcOffset }) {
+  const [region, ...places] = name.replaceAll('_', ' ').split('/');
+  const regionName = t(`timeZoneRegions.${region}`, { defaultValue: region });
   return {
     value: name,
-    label: joinDetails(...parts.reverse()),
+    label: joinDetails(...places.reverse(), regionName),
     detail: utcOffset && `GMT${utcOffset}`,
   };
 }
 
 /** The list lacks `selectedName` while it loads, and when the phone reports an alias of a zone. */
-function listOptions(zones, selectedName) {
+function listOptions(t, zones, selectedName) {
   const hasSelectedZone = zones.some(zone => zone.name === selectedName);
   return (hasSelectedZone ? zones : [{ name: selectedName }, ...zones]).map(
-    buildOption,
+    zone => buildOption(t, zone),
   );
 }
 
@@ -31,8 +32,8 @@ export function TimeZoneField() {
   const zones = useTimeZones().data?.items;
   const selectedName = useWatch({ name: 'timeZone' });
   const options = useMemo(
-    () => listOptions(zones ?? [], selectedName),
-    [zones, selectedName],
+    () => listOptions(t, zones ?? [], selectedName),
+    [t, zones, selectedName],
   );
   return (
     <SelectField

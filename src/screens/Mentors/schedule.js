@@ -1,9 +1,10 @@
 import { SESSION_DURATIONS_MIN } from '@dandali/common/mentors.js';
 import dayjs from 'dayjs';
+import { capitalizeDate } from '../../utils/dates';
 
 /** `weekday` is 1 for Monday to 7 for Sunday, and `template` a dayjs format. */
 export function formatWeekday(weekday, template = 'dddd') {
-  return dayjs().day(weekday).format(template);
+  return capitalizeDate(dayjs().day(weekday).format(template));
 }
 
 export function listDurationOptions(t, durationsMin = SESSION_DURATIONS_MIN) {
