@@ -37,7 +37,6 @@ export { FieldFrame } from './forms/FieldFrame';
 export { Form, FormError, SubmitButton } from './forms/Form';
 export { EditorLoader, FormScreen } from './forms/FormScreen';
 export { FormSheet } from './forms/FormSheet';
-export { Input } from './forms/Input';
 export { PhoneField } from './forms/PhoneField';
 export { PhotoField } from './forms/PhotoField';
 export { CountryField, PickerButton, SelectField } from './forms/SelectField';
@@ -60,9 +59,10 @@ export { TabHeader } from './layout/TabHeader';
 export { ActionSheet } from './overlays/ActionSheet';
 export { useConfirm } from './overlays/OverlayHost';
 export { PickerSheet } from './overlays/PickerSheet';
-export { Sheet, SheetFrame, useSheet } from './overlays/Sheet';
+export { Sheet, useSheet } from './overlays/Sheet';
 export { showErrorToast, showToast } from './overlays/toast';
 export { usePermissionRequest } from './overlays/usePermissionRequest';
+export { usePhotoActions } from './overlays/usePhotoActions';
 export { EmptyState, NoResults } from './states/EmptyState';
 export { OfflineBanner } from './states/OfflineBanner';
 export { ErrorState, QueryFallback } from './states/QueryFallback';
@@ -73,4 +73,3 @@ export {
   SkeletonBlock,
 } from './states/Skeleton';
 export { Spinner } from './states/Spinner';
-export { usePhotoActions } from './overlays/usePhotoActions';

@@ -1,12 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useBusinesses } from '../../api/businesses';
-import { PAGE_MARGIN } from '../../assets/theme';
 import {
   Button,
   ChipBar,
-  Column,
   CountryChip,
   EmptyState,
   Header,
@@ -18,6 +15,7 @@ import {
   SelectChip,
   useSearchText,
 } from '../../components';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
 import { BusinessCard } from './BusinessCard';
 import { listCategoryOptions } from './businessLabels';
@@ -57,7 +55,7 @@ export function BusinessDirectoryScreen({ navigation, route }) {
     );
   return (
     <Screen header={<Header title={t('businesses.title')} />} query={query}>
-      <Column gap={12} style={styles.toolbar}>
+      <Toolbar>
         <SearchField
           placeholder={t('businesses.searchPlaceholder')}
           value={text}
@@ -81,7 +79,7 @@ export function BusinessDirectoryScreen({ navigation, route }) {
             onPress={() => navigation.navigate(BUSINESS_ROUTES.sentEnquiries)}
           />
         </Row>
-      </Column>
+      </Toolbar>
       <ChipBar>
         <SelectChip
           label={t('businesses.category')}
@@ -100,7 +98,3 @@ export function BusinessDirectoryScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingTop: 4, paddingBottom: 7, paddingHorizontal: PAGE_MARGIN },
-});

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useContents } from '../../api/content';
-import { PAGE_MARGIN } from '../../assets/theme';
 import {
   Button,
   ChipTabs,
@@ -14,6 +12,7 @@ import {
   SearchField,
   useSearchText,
 } from '../../components';
+import { Toolbar } from '../../components/layout/Toolbar';
 
 /**
  * The searchable list of one content `kind`. Each of `tabs` is `{ label, filters, emptyTitle, emptyMessage, emptyActionLabel? }`.
@@ -79,13 +78,13 @@ export function ContentListScreen({
       header={<Header title={title} actions={createButton} />}
       query={query}
     >
-      <View style={styles.toolbar}>
+      <Toolbar>
         <SearchField
           placeholder={searchPlaceholder}
           value={text}
           onChangeText={setText}
         />
-      </View>
+      </Toolbar>
       <ChipTabs
         options={tabs.map(({ label }, index) => ({ label, value: index }))}
         value={tabIndex}
@@ -95,7 +94,3 @@ export function ContentListScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingTop: 4, paddingBottom: 7, paddingHorizontal: PAGE_MARGIN },
-});

@@ -2,9 +2,7 @@ import { PITCH_VIEWS } from '@dandali/common/pitches.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { usePitches } from '../../api/pitches';
-import { PAGE_MARGIN } from '../../assets/theme';
 import {
   Button,
   ChipTabs,
@@ -21,6 +19,7 @@ import {
   Text,
   useSearchText,
 } from '../../components';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { PITCH_ROUTES } from '../../utils/routes/pitches';
 import { PitchCard } from './PitchCard';
 import { PitchListSkeleton } from './PitchSkeletons';
@@ -95,13 +94,13 @@ export function IdeaBoxScreen({ navigation, route }) {
   );
   return (
     <Screen header={header} query={query}>
-      <View style={styles.toolbar}>
+      <Toolbar>
         <SearchField
           placeholder={t('pitches.searchPlaceholder')}
           value={text}
           onChangeText={setText}
         />
-      </View>
+      </Toolbar>
       <ChipTabs
         options={PITCH_VIEWS.map(value => ({
           value,
@@ -120,7 +119,3 @@ export function IdeaBoxScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingTop: 4, paddingBottom: 7, paddingHorizontal: PAGE_MARGIN },
-});

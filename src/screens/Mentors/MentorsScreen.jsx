@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAccount } from '../../api/account';
 import { useMentors } from '../../api/mentors';
-import { PAGE_MARGIN } from '../../assets/theme';
 import {
   Button,
   ChipBar,
@@ -19,6 +17,7 @@ import {
   ToggleChip,
   useSearchText,
 } from '../../components';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { BOOKING_ROUTES, MENTOR_ROUTES } from '../../utils/routes/mentors';
 import { MentorCard } from './MentorCard';
 
@@ -96,21 +95,23 @@ export function MentorsScreen({ navigation, route }) {
   );
   return (
     <Screen header={header} query={query}>
-      <Row style={styles.toolbar}>
-        <SearchField
-          flex={1}
-          placeholder={t('mentors.searchPlaceholder')}
-          value={search.text}
-          onChangeText={search.setText}
-        />
-        <IconButton
-          isOutlined
-          icon="calendar-check-outline"
-          color="textSecondary"
-          label={t('bookings.title')}
-          onPress={() => navigation.navigate(BOOKING_ROUTES.list)}
-        />
-      </Row>
+      <Toolbar>
+        <Row>
+          <SearchField
+            flex={1}
+            placeholder={t('mentors.searchPlaceholder')}
+            value={search.text}
+            onChangeText={search.setText}
+          />
+          <IconButton
+            isOutlined
+            icon="calendar-check-outline"
+            color="textSecondary"
+            label={t('bookings.title')}
+            onPress={() => navigation.navigate(BOOKING_ROUTES.list)}
+          />
+        </Row>
+      </Toolbar>
       <MentorFilters filters={filters} onChange={setFilters} />
       <PagedList
         query={query}
@@ -120,7 +121,3 @@ export function MentorsScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingTop: 4, paddingBottom: 7, paddingHorizontal: PAGE_MARGIN },
-});

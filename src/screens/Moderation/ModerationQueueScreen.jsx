@@ -22,7 +22,7 @@ import {
 import { formatLongDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { MODERATION_ROUTES } from '../../utils/routes/moderation';
-import { describeDeadline } from '../Programmes/deadlines';
+import { describeDeadline } from '../Programmes/deadlineLabels';
 import { CaseCard } from './CaseCard';
 
 function EmptyQueue({ tab, icon }) {

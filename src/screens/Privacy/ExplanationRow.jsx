@@ -1,17 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Column, IconCircle, Row, Text } from '../../components';
+import { Explanation } from '../../components/content/Explanation';
 
 /** Looks like a ListRow, but never truncates its text. */
-export function ExplanationRow({ icon, tone, title, message }) {
-  return (
-    <Row gap={12} align="flex-start" style={styles.row}>
-      <IconCircle name={icon} tone={tone} />
-      <Column flex={1}>
-        <Text variant="label">{title}</Text>
-        <Text variant="secondary">{message}</Text>
-      </Column>
-    </Row>
-  );
+export function ExplanationRow(props) {
+  return <Explanation style={styles.row} {...props} />;
 }
 
 const styles = StyleSheet.create({

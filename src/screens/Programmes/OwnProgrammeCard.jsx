@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../utils/format';
 import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
 import { PostingCard } from '../Applicants/PostingCard';
-import { describeDeadline } from './deadlines';
+import { describeDeadline } from './deadlineLabels';
 import { VerificationTag } from './VerificationTag';
 
 export function OwnProgrammeCard({ programme }) {

@@ -27,7 +27,7 @@ import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { joinDetails } from '../../utils/format';
 import { ACCOUNT_ROUTES } from '../../utils/routes/account';
 import { JOB_ROUTES } from '../../utils/routes/jobs';
-import { describeDeadline } from './deadlines';
+import { describeDeadline } from './deadlineLabels';
 import { UnverifiedWarning } from './UnverifiedWarning';
 
 // The form holds whole uploads instead of their URLs, so that a restored draft can show each file's name and size.

@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../components';
 import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
-import { describeDeadline, isClosingSoon } from './deadlines';
+import { describeDeadline, isClosingSoon } from './deadlineLabels';
 import { VerificationTag } from './VerificationTag';
 
 export const ProgrammeCard = memo(function ProgrammeCard({ programme }) {

@@ -18,7 +18,7 @@ import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { formatClosingTime } from '../../utils/deadlines';
 import { joinDetails } from '../../utils/format';
 import { TextCard } from '../Applicants/TextCard';
-import { describeDeadline, isClosingSoon } from './deadlines';
+import { describeDeadline, isClosingSoon } from './deadlineLabels';
 import { UnverifiedWarning } from './UnverifiedWarning';
 import { VerificationTag } from './VerificationTag';
 

@@ -19,7 +19,7 @@ import {
   TextField,
 } from '../../components';
 import { DraftNotice } from '../../components/forms/DraftNotice';
-import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
+import { KeyboardAvoidingScreen } from '../../components/layout/KeyboardAvoidingScreen';
 import { PhotoStrip } from './PhotoStrip';
 import { PhotoToolbar } from './PhotoToolbar';
 

@@ -16,10 +16,10 @@ import {
   Text,
   useSheet,
 } from '../../components';
+import { KeyboardAvoidingScreen } from '../../components/layout/KeyboardAvoidingScreen';
 import { CommentBar } from './CommentBar';
 import { CommentEditorSheet } from './CommentEditorSheet';
 import { CommentRow } from './CommentRow';
-import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
 import { PostCard } from './PostCard';
 import { PostListSkeleton } from './PostList';
 

@@ -2,23 +2,19 @@ import { articleSchema } from '@dandali/common/content.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  useKeyboardState,
-} from 'react-native-keyboard-controller';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Divider } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_MARGIN } from '../../../assets/theme';
 import {
   Column,
   Form,
   FormError,
   Header,
-  Screen,
   SubmitButton,
   useDiscardGuard,
 } from '../../../components';
 import { DraftNotice } from '../../../components/forms/DraftNotice';
+import { KeyboardAvoidingScreen } from '../../../components/layout/KeyboardAvoidingScreen';
 import { CONTENT_ROUTES } from '../../../utils/routes/content';
 import { ContentEditor } from '../ContentEditor';
 import { useContentForm } from '../useContentForm';
@@ -31,7 +27,6 @@ import { FormatToolbar } from './FormatToolbar';
 
 function ArticleForm({ title, content }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const editorRef = useRef(null);
   const [activeFormats, setActiveFormats] = useState([]);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
@@ -60,43 +55,37 @@ function ArticleForm({ title, content }) {
   );
   return (
     <Form form={form}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.container}
-      >
-        <Screen
-          header={header}
-          offlineMessage={t('articles.editor.offline')}
-          footer={
-            form.isDraftLoaded ? (
-              <FormatToolbar
-                editorRef={editorRef}
-                activeFormats={activeFormats}
-              />
-            ) : null
-          }
-        >
-          <Column gap={12} style={styles.heading}>
-            <FormError message={form.errorMessage} />
-            {/* Hidden instead of unmounted, so that a cover upload continues. */}
-            <Column gap={12} style={isKeyboardVisible && styles.hidden}>
-              <DraftNotice form={form} />
-              <ArticleCoverField />
-            </Column>
-            <ArticleTitleField />
-            <Divider bold />
-          </Column>
-          {/* The editor reads its HTML once, so it waits for the draft and remounts when the draft is discarded. */}
-          {form.isDraftLoaded ? (
-            <ArticleBodyField
-              key={form.isDraftRestored}
+      <KeyboardAvoidingScreen
+        header={header}
+        offlineMessage={t('articles.editor.offline')}
+        footer={
+          form.isDraftLoaded ? (
+            <FormatToolbar
               editorRef={editorRef}
-              onFormatsChange={setActiveFormats}
+              activeFormats={activeFormats}
             />
-          ) : null}
-        </Screen>
-      </KeyboardAvoidingView>
+          ) : null
+        }
+      >
+        <Column gap={12} style={styles.heading}>
+          <FormError message={form.errorMessage} />
+          {/* Hidden instead of unmounted, so that a cover upload continues. */}
+          <Column gap={12} style={isKeyboardVisible && styles.hidden}>
+            <DraftNotice form={form} />
+            <ArticleCoverField />
+          </Column>
+          <ArticleTitleField />
+          <Divider bold />
+        </Column>
+        {/* The editor reads its HTML once, so it waits for the draft and remounts when the draft is discarded. */}
+        {form.isDraftLoaded ? (
+          <ArticleBodyField
+            key={form.isDraftRestored}
+            editorRef={editorRef}
+            onFormatsChange={setActiveFormats}
+          />
+        ) : null}
+      </KeyboardAvoidingScreen>
     </Form>
   );
 }
@@ -114,7 +103,6 @@ export function ArticleEditorScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   submitButton: { marginRight: 10, paddingHorizontal: 16 },
   heading: { paddingTop: 8, paddingHorizontal: PAGE_MARGIN },
   hidden: { display: 'none' },

@@ -1,14 +1,9 @@
-import { getClosingTime } from '@dandali/common/deadlines.js';
 import dayjs from 'dayjs';
 import i18next from 'i18next';
 import { formatDay, formatTime } from '../../utils/dates';
+import { getLastOpenMinute } from '../../utils/deadlines';
 
 const CLOSING_SOON_DAYS = 7;
-
-/** Returns the last minute in which an application is accepted: 23:59 is clearer than 00:00 of the next day. */
-function getLastOpenMinute(deadline) {
-  return dayjs(getClosingTime(deadline)).subtract(1, 'minute');
-}
 
 function countRemainingDays(deadline) {
   return getLastOpenMinute(deadline).diff(dayjs(), 'day');

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen } from '../../components';
+import { Screen } from './Screen';
 
 /** A Screen that shrinks to the space above the keyboard, which covers the bottom inset of its footer. */
 export function KeyboardAvoidingScreen(props) {
