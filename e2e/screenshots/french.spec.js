@@ -3,10 +3,6 @@ import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'rooms' });
-test.skip(
-  Boolean(process.env.CAPTURE_LANGUAGE),
-  'The device is already French',
-);
 
 test('text from the server on a French device', async ({
   members,

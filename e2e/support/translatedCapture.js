@@ -1,4 +1,4 @@
-import { DEFAULT_LANGUAGE } from '@dandali/common/languages.js';
+import { DEFAULT_LANGUAGE, selectLanguage } from '@dandali/common/languages.js';
 import {
   APP_LOCALE_DIRECTORIES,
   PLACEHOLDER_PATTERN,
@@ -105,6 +105,9 @@ export async function captureInLanguage(page, language, capture) {
     text,
     translateRenderedText(text, { defaultTexts, translatedTexts }),
   ]);
+  const deviceLanguage = selectLanguage(
+    await page.evaluate(() => navigator.languages),
+  );
   const defaultResults = await page.evaluateHandle(inspectTexts);
 
   await switchLanguage(page, language);
@@ -120,6 +123,6 @@ export async function captureInLanguage(page, language, capture) {
     page,
     replacements.map(pair => pair.toReversed()),
   );
-  await switchLanguage(page, DEFAULT_LANGUAGE);
+  await switchLanguage(page, deviceLanguage);
   return problems;
 }
