@@ -219,15 +219,16 @@ async function runRateScenario({ context }) {
     .update({ expiresAt: context.clock.getCurrentTime() });
 }
 
+// The first notification of each type is its sample, so a scenario that deletes an event runs after one that keeps it.
 export const NOTIFICATION_SCENARIOS = [
   runAccountScenario,
   runPostScenario,
-  runModerationScenario,
   runMessageScenario,
   runJobScenario,
   runProgrammeScenario,
   runEventScenario,
   runEventCancellationScenario,
+  runModerationScenario,
   runOrderScenario,
   runReviewScenario,
   runDisputeScenario,
