@@ -2,6 +2,7 @@ import { convertCoinsToMoney } from '@dandali/common/exchange.js';
 import { listPayMethods } from '@dandali/common/mentors.js';
 import { countRows, fetchColumnValues } from '../../lib/database.js';
 import { BusinessRuleError, ConflictError } from '../../lib/errors.js';
+import { assertSameRequest } from '../../lib/idempotency.js';
 import { fetchMentor, selectVisibleMentors } from '../mentors/queries.js';
 import { generateSlots } from '../mentors/slots.js';
 import { createPurchase } from '../payments/purchases.js';
@@ -165,7 +166,16 @@ export async function createBooking(context, { menteeId, values }) {
     const existingBooking = idempotencyKey
       ? await trx('bookings').where({ menteeId, idempotencyKey }).first()
       : undefined;
-    return existingBooking ?? insertBooking(context, trx, { menteeId, values });
+    if (!existingBooking) {
+      return insertBooking(context, trx, { menteeId, values });
+    }
+    assertSameRequest(existingBooking, {
+      mentorId,
+      startAt: new Date(values.startAt),
+      durationMin: values.durationMin,
+      payMethod: values.payMethod,
+    });
+    return existingBooking;
   });
   return getBooking(context, { userId: menteeId, bookingId: booking.id });
 }

@@ -189,3 +189,18 @@ test('notifies the mentor of a confirmed booking', async () => {
     ['booking_received'],
   );
 });
+
+test('rejects a repeated idempotencyKey with another pay method', async () => {
+  const mentee = await createTestMentee(app, { coinBalance: 900 });
+  const body = buildBooking(app, await createTestMentor(app), {
+    idempotencyKey: 'edited',
+  });
+  await mentee.client.post('/bookings', body);
+
+  const response = await mentee.client.post('/bookings', {
+    ...body,
+    payMethod: 'card',
+  });
+
+  assertApiError(response, 409, 'IDEMPOTENCY_KEY_REUSED');
+});

@@ -6,9 +6,11 @@ import {
   hasFulfilmentMethod,
 } from '@dandali/common/orders.js';
 import { BusinessRuleError, ConflictError } from '../../lib/errors.js';
+import { assertSameRequest } from '../../lib/idempotency.js';
 import { addMilliseconds } from '../../lib/time.js';
 import { LISTING_COLUMNS, selectVisibleListings } from '../listings/queries.js';
 import { createPurchase } from '../payments/purchases.js';
+import { findPurchase } from '../payments/queries.js';
 import { getExchangeRates } from '../payments/rates.js';
 import { lockUser } from '../users/queries.js';
 import { ORDER_TIMEOUTS_MS } from './lifecycle.js';
@@ -163,6 +165,27 @@ async function insertOrder(context, trx, request) {
   return order;
 }
 
+function listQuantities(items) {
+  return items.map(({ listingId, qty }) => ({ listingId, qty }));
+}
+
+async function assertSameOrder(
+  trx,
+  order,
+  { items, fulfilment, address, coins },
+) {
+  const { coinsUsed } = await findPurchase(trx, order.id);
+  assertSameRequest(
+    { ...order, items: listQuantities(order.items), coins: coinsUsed },
+    {
+      items: listQuantities(items),
+      fulfilment,
+      address: address ?? null,
+      coins: coins ?? 0,
+    },
+  );
+}
+
 export async function createOrder(context, request) {
   const { userId, idempotencyKey } = request;
   const order = await context.db.transaction(async trx => {
@@ -170,10 +193,12 @@ export async function createOrder(context, request) {
     await lockUser(trx, userId);
     const existingOrder =
       idempotencyKey &&
-      (await trx('orders')
-        .where({ buyerId: userId, idempotencyKey })
-        .first('id'));
-    return existingOrder ?? insertOrder(context, trx, request);
+      (await trx('orders').where({ buyerId: userId, idempotencyKey }).first());
+    if (!existingOrder) {
+      return insertOrder(context, trx, request);
+    }
+    await assertSameOrder(trx, existingOrder, request);
+    return existingOrder;
   });
   return getOrder(context, { userId, orderId: order.id });
 }

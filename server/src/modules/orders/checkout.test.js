@@ -291,3 +291,13 @@ test('confirms a free order without a payment', async () => {
 
   assert.deepEqual([order.status, order.paymentRef], ['paid', null]);
 });
+
+test('rejects a repeated idempotency key with other coins', async () => {
+  const { listing, buyer } = await createListingAndBuyer();
+  const body = buildOrder(listing, { coins: 500, idempotencyKey: 'edited' });
+  await buyer.client.post('/orders', body);
+
+  const response = await buyer.client.post('/orders', { ...body, coins: 100 });
+
+  assertApiError(response, 409, 'IDEMPOTENCY_KEY_REUSED');
+});

@@ -1,6 +1,7 @@
 import { MIN_WITHDRAWAL_COINS } from '@dandali/common/withdrawals.js';
 import { insertIdempotently } from '../../lib/database.js';
 import { BusinessRuleError, NotFoundError } from '../../lib/errors.js';
+import { assertSameRequest } from '../../lib/idempotency.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { notifyStaff } from '../notifications/staff.js';
 import { debitCoins, getCoinBalance } from '../wallet/ledger.js';
@@ -33,6 +34,8 @@ export function createWithdrawal(context, { userId, values }) {
         type: 'withdrawal_requested',
         params: { withdrawalId: row.id, coins },
       });
+    } else {
+      assertSameRequest(row, values);
     }
     return row;
   });

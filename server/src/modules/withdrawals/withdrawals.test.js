@@ -68,7 +68,11 @@ test('debits the coins at request time', async () => {
 
 test('debits once for a repeated idempotency key', async () => {
   const user = await createTestUser(app, { coinBalance: 5000 });
-  const options = { user, idempotencyKey: 'repeated' };
+  const options = {
+    user,
+    accountNumber: '0040000099',
+    idempotencyKey: 'repeated',
+  };
 
   await Promise.all([
     createTestWithdrawal(app, options),
@@ -256,4 +260,18 @@ test('lists the latest rejection first', async () => {
   );
 
   assert.equal(getItemIds(response)[0], withdrawal.id);
+});
+
+test('rejects a repeated idempotency key with another account number', async () => {
+  const { user } = await createTestWithdrawal(app, {
+    accountNumber: '0040000098',
+    idempotencyKey: 'edited',
+  });
+
+  const response = await user.client.post(
+    '/withdrawals',
+    buildWithdrawal({ accountNumber: '0040000089', idempotencyKey: 'edited' }),
+  );
+
+  assertApiError(response, 409, 'IDEMPOTENCY_KEY_REUSED');
 });
