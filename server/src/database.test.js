@@ -92,3 +92,30 @@ test('runs a compiled query in the transaction that it receives', async () => {
 
   assert.deepEqual(rows, [{ name: 'Scholarships', memberCount: 7 }]);
 });
+
+for (const [timeZone, expectedTime] of [
+  ['UTC', '2027-01-08T20:55:31.120Z'],
+  ['Africa/Lagos', '2027-01-08T23:55:31.000Z'],
+  ['America/St_Johns', '2027-01-08T20:55:31.001Z'],
+  ['Africa/Monrovia', '1927-01-08T20:55:31.123Z'],
+]) {
+  test(`parses ${expectedTime} in a session with the time zone ${timeZone}`, async () => {
+    const { time } = await db.transaction(async trx => {
+      await trx.raw("SELECT set_config('TimeZone', ?, true)", [timeZone]);
+      return trx.first({ time: trx.raw('?::timestamptz', [expectedTime]) });
+    });
+
+    assert.equal(time.toISOString(), expectedTime);
+  });
+}
+
+for (const expectedIds of [
+  [],
+  ['01900000-0000-7000-8000-000000000001', null],
+]) {
+  test(`parses a uuid array of length ${expectedIds.length}`, async () => {
+    const { ids } = await db.first({ ids: db.raw('?::uuid[]', [expectedIds]) });
+
+    assert.deepEqual(ids, expectedIds);
+  });
+}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { selectOwnBookings } from '../bookings/queries.js';
 import {
   bookingSummarySchema,
@@ -47,8 +48,8 @@ function selectUnreadCount(db, userId) {
     );
 }
 
-function getAttentionCounts({ db }, userId) {
-  return db.first({
+const fetchAttentionCounts = compileQuery((db, { userId }) =>
+  db.select({
     unreadMessageCount: selectUnreadCount(db, userId).where(
       'threads.kind',
       'direct',
@@ -63,8 +64,8 @@ function getAttentionCounts({ db }, userId) {
     unpaidOrderCount: db('orders')
       .where({ buyerId: userId, status: 'pending_payment' })
       .count(),
-  });
-}
+  }),
+);
 
 async function findNextBooking({ db }, userId) {
   const booking = await selectOwnBookings(db, { userId, isActive: true })
@@ -75,14 +76,19 @@ async function findNextBooking({ db }, userId) {
 }
 
 async function getMeOverview(context, { userId, roles }) {
-  const [counts, trackRecord, nextBooking, unreviewedPurchase, roleSummaries] =
-    await Promise.all([
-      getAttentionCounts(context, userId),
-      getOwnTrackRecord(context, { userId }),
-      findNextBooking(context, userId),
-      findUnreviewedPurchase(context, userId),
-      getRoleSummaries(context, { userId, roles }),
-    ]);
+  const [
+    [counts],
+    trackRecord,
+    nextBooking,
+    unreviewedPurchase,
+    roleSummaries,
+  ] = await Promise.all([
+    fetchAttentionCounts(context.db, { userId }),
+    getOwnTrackRecord(context, { userId }),
+    findNextBooking(context, userId),
+    findUnreviewedPurchase(context, userId),
+    getRoleSummaries(context, { userId, roles }),
+  ]);
   return {
     ...counts,
     trackRecord,

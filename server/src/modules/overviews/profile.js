@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { idParamsSchema } from '../../lib/schemas.js';
 import { badgeListSchema, selectBadges } from '../assessments/badges.js';
@@ -31,9 +32,8 @@ const profileSchema = authorSchema.extend({
   ...profilePostsShape,
 });
 
-async function getPublicProfile(context, { viewerId, userId }) {
-  const user = await context
-    .db('users')
+const fetchVisibleUsers = compileQuery((db, { viewerId, userId }) =>
+  db('users')
     .select('users.bio', 'users.skills', 'users.createdAt')
     .select('users.talentVisible', 'users.moderationStatus')
     .modify(selectBadges, 'users.id')
@@ -44,8 +44,11 @@ async function getPublicProfile(context, { viewerId, userId }) {
       authorColumn: 'id',
     })
     .where({ 'users.id': userId, 'users.deletedAt': null })
-    .whereNotNull('users.profileCompletedAt')
-    .first();
+    .whereNotNull('users.profileCompletedAt'),
+);
+
+async function getPublicProfile(context, { viewerId, userId }) {
+  const [user] = await fetchVisibleUsers(context.db, { viewerId, userId });
   if (!user) {
     throw new NotFoundError(
       `User ${userId} not found for viewerId ${viewerId}`,

@@ -1,5 +1,6 @@
 import { TRACK_RECORD_PARTS } from '@dandali/common/reviews.js';
 import { z } from 'zod';
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { ratingSchema, selectRating } from '../reviews/ratings.js';
 
 const partSchema = z.enum(TRACK_RECORD_PARTS);
@@ -18,11 +19,11 @@ export const publicTrackRecordSchema = ownTrackRecordSchema
   .omit({ badgeCount: true, publicParts: true })
   .partial();
 
-export function getOwnTrackRecord({ db }, { userId }) {
-  return db('users')
+const fetchTrackRecords = compileQuery((db, { userId }) =>
+  db('users')
     .where({ id: userId })
     .modify(selectRating, 'member', 'users.id')
-    .first({
+    .select({
       orderCount: db('orders')
         .where({ sellerId: userId, status: 'delivered' })
         .count(),
@@ -36,7 +37,12 @@ export function getOwnTrackRecord({ db }, { userId }) {
         .count(),
       badgeCount: db('badges').where({ userId }).count(),
       publicParts: 'publicRecordParts',
-    });
+    }),
+);
+
+export async function getOwnTrackRecord({ db }, { userId }) {
+  const [trackRecord] = await fetchTrackRecords(db, { userId });
+  return trackRecord;
 }
 
 /** Returns only the parts that the member has made public. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { selectVisiblePosts } from './queries.js';
 import { postResponseSchema, serializePost } from './serializers.js';
 
@@ -22,15 +23,27 @@ export const profilePostsShape = {
   workPosts: z.array(postPreviewSchema),
 };
 
-/** Returns previews of the latest posts of `userId`: their portfolio as `workPosts`, and the others as `recentPosts`. */
-export async function getProfilePosts({ db }, { viewerId, userId }) {
-  async function listPreviews(types, count) {
-    const rows = await selectVisiblePosts(db, viewerId)
+function compileLatestPostsQuery(types, count) {
+  return compileQuery((db, { viewerId, userId }) =>
+    selectVisiblePosts(db, viewerId)
       .where({ 'posts.authorId': userId, 'posts.roomId': null })
       .whereIn('posts.type', types)
       .orderBy('posts.createdAt', 'desc')
       .orderBy('posts.id', 'desc')
-      .limit(count);
+      .limit(count),
+  );
+}
+
+const fetchRecentPosts = compileLatestPostsQuery(
+  ['post', 'question'],
+  RECENT_POST_COUNT,
+);
+const fetchWorkPosts = compileLatestPostsQuery(['work'], WORK_POST_COUNT);
+
+/** Returns previews of the latest posts of `userId`: their portfolio as `workPosts`, and the others as `recentPosts`. */
+export async function getProfilePosts({ db }, { viewerId, userId }) {
+  async function listPreviews(fetchPosts) {
+    const rows = await fetchPosts(db, { viewerId, userId });
     return rows.map(row => ({
       ...serializePost(row, viewerId),
       body: Array.from(row.body).slice(0, EXCERPT_CHARACTER_COUNT).join(''),
@@ -38,8 +51,8 @@ export async function getProfilePosts({ db }, { viewerId, userId }) {
   }
 
   const [recentPosts, workPosts] = await Promise.all([
-    listPreviews(['post', 'question'], RECENT_POST_COUNT),
-    listPreviews(['work'], WORK_POST_COUNT),
+    listPreviews(fetchRecentPosts),
+    listPreviews(fetchWorkPosts),
   ]);
   return { recentPosts, workPosts };
 }
