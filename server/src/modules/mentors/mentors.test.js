@@ -191,6 +191,18 @@ test('matches search tokens across the name and the profile', async () => {
   assert.deepEqual(await listMatchingIndexes(profiles, 'q=olayemi+brand'), [0]);
 });
 
+test('requires every token of a long search', async () => {
+  const profiles = [
+    { about: 'one two three four five' },
+    { about: 'one two three four' },
+  ];
+
+  assert.deepEqual(
+    await listMatchingIndexes(profiles, 'q=one+two+three+four+five'),
+    [0],
+  );
+});
+
 test('lists no mentor who is paused or has no hours', async () => {
   assert.deepEqual(
     await listMatchingIndexes([{ isPaused: true }, { slots: [] }, {}]),

@@ -14,6 +14,10 @@ import { generateSlots } from './slots.js';
 
 const TOPIC_SAMPLE_SIZE = 100;
 const MAX_LISTED_TOPIC_COUNT = 40;
+// Each indexed token adds a join, and planning time grows steeply with the number of joins.
+const MAX_INDEXED_TOKEN_COUNT = 3;
+const COMBINED_SEARCH_VECTOR_SQL =
+  '(mentor_profiles.search_vector || (SELECT search_vector FROM users WHERE users.id = mentor_profiles.id))';
 
 function selectMatchingIds(db, table, token) {
   return db(table)
@@ -27,7 +31,16 @@ function applyMentorFilters(
   { q: searchText = '', topic, beginnerFriendly, maxPriceCoins },
 ) {
   // Each token may match either the mentor profile or the member's name, headline and skills.
-  for (const token of extractSearchTokens(searchText)) {
+  query.modify(
+    applySearchFilter,
+    db.raw(COMBINED_SEARCH_VECTOR_SQL),
+    searchText,
+  );
+  // No index covers the combined vector, so the first tokens also select candidates from the two indexes.
+  for (const token of extractSearchTokens(searchText).slice(
+    0,
+    MAX_INDEXED_TOKEN_COUNT,
+  )) {
     query.whereIn(
       'mentorProfiles.id',
       selectMatchingIds(db, 'mentorProfiles', token).union(
