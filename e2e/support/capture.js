@@ -32,6 +32,8 @@ async function runInNarrowViewport(page, action) {
 /** Saves the current state on a narrow phone as `<language>/<name>.png`. Clipped text fails the test. */
 function captureTranslation(page, name, language) {
   return runInNarrowViewport(page, async () => {
+    // Lists lay out their rows again after a resize.
+    await page.waitForTimeout(SETTLE_DELAY_MS);
     const problems = await captureInLanguage(page, language, () =>
       saveScreenshot(page, `${language}/${name}`),
     );

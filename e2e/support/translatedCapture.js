@@ -117,6 +117,10 @@ export async function captureInLanguage(page, language, capture) {
   );
   const defaultResults = await page.evaluateHandle(inspectTexts);
 
+  // A successful write would refresh the overview tabs, and change the state that is being captured.
+  await page
+    .context()
+    .route('**/me/language', route => route.fulfill({ status: 422 }));
   await switchLanguage(page, language);
   await replaceStoredTexts(page, replacements);
   await capture();
