@@ -6,6 +6,8 @@ import {
 } from '@dandali/dev/testing/translations.js';
 import { inspectTexts } from './clippedText.js';
 
+const RENDER_DELAY_MS = 100;
+
 // These receive their text when they appear, so a change of language does not reach them.
 const STORED_TEXT_SELECTOR = [
   '[role=alertdialog] *',
@@ -115,7 +117,6 @@ export async function captureInLanguage(page, language, capture) {
   const deviceLanguage = selectLanguage(
     await page.evaluate(() => navigator.languages),
   );
-  const defaultResults = await page.evaluateHandle(inspectTexts);
 
   // A successful write would refresh the overview tabs, and change the state that is being captured.
   await page
@@ -124,16 +125,18 @@ export async function captureInLanguage(page, language, capture) {
   await switchLanguage(page, language);
   await replaceStoredTexts(page, replacements);
   await capture();
-  const problems = await page.evaluate(describeNewProblems, [
-    defaultResults,
-    await page.evaluateHandle(inspectTexts),
-    [...translatedTexts.values()],
-  ]);
+  const translatedResults = await page.evaluateHandle(inspectTexts);
 
   await replaceStoredTexts(
     page,
     replacements.map(pair => pair.toReversed()),
   );
   await switchLanguage(page, deviceLanguage);
-  return problems;
+  await page.waitForTimeout(RENDER_DELAY_MS);
+  const defaultResults = await page.evaluateHandle(inspectTexts);
+  return page.evaluate(describeNewProblems, [
+    defaultResults,
+    translatedResults,
+    [...translatedTexts.values()],
+  ]);
 }
