@@ -47,3 +47,8 @@ textarea {
 .system-banner::first-line {
   font-weight: 700;
 }
+
+/* Focusing a field while a sheet slides in would scroll this wrapper and leave the sheet at the top. */
+[data-vaul-detached-wrapper] {
+  overflow: clip !important;
+}

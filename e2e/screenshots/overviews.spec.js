@@ -2,6 +2,8 @@ import { getControl, selectTab } from '../support/actions.js';
 import { captureQueryStates, captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
+test.use({ workerName: 'overviews' });
+
 async function captureSection(page, heading, name) {
   await getControl(page, 'heading', heading).evaluate(element =>
     element.scrollIntoView(),

@@ -7,6 +7,8 @@ import { captureQueryStates, captureScreen } from '../support/capture.js';
 import { getCheckoutButton } from '../support/checkout.js';
 import { test } from '../support/test.js';
 
+test.use({ workerName: 'payments' });
+
 const LISTING = {
   title: 'Carved sabar drum',
   priceMinor: 45000,

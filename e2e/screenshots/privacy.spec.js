@@ -13,6 +13,8 @@ import {
 import { captureQueryStates, captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
+test.use({ workerName: 'privacy' });
+
 function scrollToHeading(page, name) {
   return getControl(page, 'heading', name).evaluate(heading =>
     heading.scrollIntoView(),

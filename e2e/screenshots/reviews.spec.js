@@ -9,6 +9,8 @@ import {
 import { captureQueryStates, captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
+test.use({ workerName: 'reviews' });
+
 async function findId(app, table, filter) {
   return (await app.context.db(table).where(filter).first('id')).id;
 }

@@ -41,6 +41,9 @@ export const test = baseTest.extend({
   /** Space-separated names of the seeds in dev/seed/features that `members` loads; null loads all. */
   seedNames: [null, { scope: 'worker', option: true }],
 
+  /** Files with equal options share a worker, and so a database. A distinct name gives a file its own. */
+  workerName: [null, { scope: 'worker', option: true }],
+
   app: [
     async ({}, provide) => {
       const app = await createTestApp();

@@ -38,13 +38,11 @@ function selectFirstListingTitle(db, viewerId) {
 }
 
 export function selectVisibleReviews(db, viewerId) {
-  return db('reviews')
-    .select('reviews.*')
-    .modify(applyVisibilityFilter, {
-      viewerId,
-      table: 'reviews',
-      authorColumn: 'authorId',
-    });
+  return db('reviews').select('reviews.*').modify(applyVisibilityFilter, {
+    viewerId,
+    table: 'reviews',
+    authorColumn: 'authorId',
+  });
 }
 
 /** Selects the input of `serializeReview`. */
