@@ -1,11 +1,6 @@
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  useTheme,
-} from 'react-native-paper';
+import { PaperProvider, useTheme } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS } from '../assets/theme';
 import { useDeviceAdapters } from './DeviceProvider';
 import { usePreferences } from './PreferencesProvider';
@@ -14,10 +9,10 @@ import { usePreferences } from './PreferencesProvider';
 export { useTheme };
 
 /** Assigns every Material colour role, so that none of Paper's default palette shows. */
-function createTheme(baseTheme, colors) {
+function createTheme({ isDark, colors }) {
   const { primary, onPrimary, primaryContainer, surface, text } = colors;
   return {
-    ...baseTheme,
+    dark: isDark,
     colors: {
       ...colors,
       onPrimaryContainer: primary,
@@ -53,8 +48,8 @@ function createTheme(baseTheme, colors) {
   };
 }
 
-const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
-const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+const LIGHT_THEME = createTheme({ isDark: false, colors: LIGHT_COLORS });
+const DARK_THEME = createTheme({ isDark: true, colors: DARK_COLORS });
 
 export function ThemeProvider({ children }) {
   const { systemUi } = useDeviceAdapters();
