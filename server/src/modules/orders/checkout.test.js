@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createTestBusiness } from '@dandali/dev/testing/fixtures/businesses.js';
 import {
   createTestListing,
   getListingStock,
 } from '@dandali/dev/testing/fixtures/listings.js';
 import {
-  addToCart,
   buildOrder,
+  createListingAndBuyer,
   createTestOrder,
   TEST_ADDRESS,
 } from '@dandali/dev/testing/fixtures/orders.js';
@@ -16,20 +15,12 @@ import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
   createSharedTestApp,
-  getItemIds,
 } from '@dandali/dev/testing/serverTest.js';
 
 const app = await createSharedTestApp();
 
-async function createListingAndBuyer(listingOptions) {
-  return {
-    ...(await createTestListing(app, listingOptions)),
-    buyer: await createTestUser(app, { coinBalance: 5000 }),
-  };
-}
-
 async function postOrder(overrides, listingOptions) {
-  const { listing, buyer } = await createListingAndBuyer(listingOptions);
+  const { listing, buyer } = await createListingAndBuyer(app, listingOptions);
   return buyer.client.post('/orders', buildOrder(listing, overrides));
 }
 
@@ -38,98 +29,6 @@ async function postOrderOfListings(listings) {
   const items = listings.map(({ id }) => ({ listingId: id, qty: 1 }));
   return buyer.client.post('/orders', buildOrder(listings[0], { items }));
 }
-
-async function createCartWithDeletedListing() {
-  const { listing, seller, buyer } = await createListingAndBuyer();
-  await addToCart(app, buyer, listing);
-  await seller.client.delete(`/listings/${listing.id}`);
-  return buyer;
-}
-
-test('replaces the quantity of an item that is already in the cart', async () => {
-  const { listing, buyer } = await createListingAndBuyer({ stock: 5 });
-  await addToCart(app, buyer, listing, 2);
-
-  const cart = await addToCart(app, buyer, listing, 3);
-
-  assert.deepEqual(
-    cart.items.map(item => item.qty),
-    [3],
-  );
-});
-
-for (const [qty, expectedStatus, expectedCode] of [
-  [0, 400, 'VALIDATION_FAILED'],
-  [1.5, 400, 'VALIDATION_FAILED'],
-  [3, 422, 'INSUFFICIENT_STOCK'],
-]) {
-  test(`rejects a cart quantity of ${qty} for a stock of 2`, async () => {
-    const { listing, buyer } = await createListingAndBuyer({ stock: 2 });
-
-    const response = await buyer.client.put(`/cart/items/${listing.id}`, {
-      qty,
-    });
-
-    assertApiError(response, expectedStatus, expectedCode);
-  });
-}
-
-test('rejects a service in the cart', async () => {
-  const { owner } = await createTestBusiness(app);
-  const { listing, buyer } = await createListingAndBuyer({
-    kind: 'service',
-    seller: owner,
-  });
-
-  const response = await buyer.client.put(`/cart/items/${listing.id}`, {
-    qty: 1,
-  });
-
-  assertApiError(response, 422, 'LISTING_UNAVAILABLE');
-});
-
-test('keeps a sold-out item in the cart with its stock', async () => {
-  const { listing, buyer } = await createListingAndBuyer();
-  await addToCart(app, buyer, listing);
-  await createTestOrder(app, { listing, status: 'paid' });
-
-  const response = await buyer.client.get('/cart');
-
-  assert.deepEqual(
-    response.json().items.map(item => item.stock),
-    [0],
-  );
-});
-
-test('counts a deleted listing in the cart without showing it', async () => {
-  const buyer = await createCartWithDeletedListing();
-
-  const cart = (await buyer.client.get('/cart')).json();
-
-  assert.deepEqual([cart.items, cart.unavailableCount], [[], 1]);
-});
-
-test('removes only the unavailable items from the cart', async () => {
-  const buyer = await createCartWithDeletedListing();
-  await addToCart(app, buyer, (await createTestListing(app)).listing);
-
-  const cart = (await buyer.client.delete('/cart/unavailable-items')).json();
-
-  assert.deepEqual([cart.items.length, cart.unavailableCount], [1, 0]);
-});
-
-test('removes the ordered items from the cart', async () => {
-  const { listing, buyer } = await createListingAndBuyer();
-  const { listing: otherListing } = await createTestListing(app);
-  await addToCart(app, buyer, listing);
-  await addToCart(app, buyer, otherListing);
-
-  await createTestOrder(app, { listing, buyer });
-
-  assert.deepEqual(getItemIds(await buyer.client.get('/cart')), [
-    otherListing.id,
-  ]);
-});
 
 test('prices an order from its listing, with one delivery fee', async () => {
   const response = await postOrder(
@@ -248,7 +147,9 @@ test('remembers the address of the latest delivery order', async () => {
 });
 
 test('debits coins for half of the order when it is created', async () => {
-  const { listing, buyer } = await createListingAndBuyer({ priceMinor: 2000 });
+  const { listing, buyer } = await createListingAndBuyer(app, {
+    priceMinor: 2000,
+  });
 
   await createTestOrder(app, { listing, buyer, coins: 1000 });
 
@@ -262,7 +163,7 @@ test('rejects coins for more than half of the order', async () => {
 });
 
 test('debits coins once for concurrent requests with one idempotency key', async () => {
-  const { listing, buyer } = await createListingAndBuyer();
+  const { listing, buyer } = await createListingAndBuyer(app);
   const body = buildOrder(listing, { coins: 500, idempotencyKey: 'key-1' });
 
   const responses = await Promise.all([
@@ -293,7 +194,7 @@ test('confirms a free order without a payment', async () => {
 });
 
 test('rejects a repeated idempotency key with other coins', async () => {
-  const { listing, buyer } = await createListingAndBuyer();
+  const { listing, buyer } = await createListingAndBuyer(app);
   const body = buildOrder(listing, { coins: 500, idempotencyKey: 'edited' });
   await buyer.client.post('/orders', body);
 
