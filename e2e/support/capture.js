@@ -21,8 +21,6 @@ async function saveScreenshot(page, fileName) {
 }
 
 async function runInNarrowViewport(page, action) {
-  // The sheet library takes a resize with a focused input for a keyboard opening.
-  await page.evaluate(() => document.activeElement.blur());
   const viewport = page.viewportSize();
   await page.setViewportSize(NARROW_VIEWPORT);
   await action();
