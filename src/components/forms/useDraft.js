@@ -7,6 +7,15 @@ import { useUserId } from '../../api/context';
 const SAVE_DELAY_MS = 500;
 const MAX_SAVE_DELAY_MS = 3000;
 
+function pickChangedValues(values, initialValues) {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(initialValues[name]),
+    ),
+  );
+}
+
 /**
  * Keeps the values of `form` (from `useApiForm`) on the phone, per account and `draftName`, until the form is saved.
  * A null `draftName` keeps nothing. Use the result in place of `form`: leaving the screen then needs no
@@ -39,19 +48,25 @@ export function useDraft(form, draftName, { hasContent = () => true } = {}) {
     }
     AsyncStorage.getItem(storageKey).then(json => {
       if (json) {
-        reset(
-          { ...getValues(), ...JSON.parse(json) },
-          { keepDefaultValues: true },
+        // The form accepts input during the read, so only the draft's changed fields replace its values.
+        const draftValues = pickChangedValues(
+          JSON.parse(json),
+          JSON.parse(initialJson),
         );
+        reset({ ...getValues(), ...draftValues }, { keepDefaultValues: true });
       }
       setStatus(json ? 'restored' : 'empty');
     });
-  }, [storageKey, getValues, reset]);
+  }, [storageKey, getValues, reset, initialJson]);
 
   const canSave = Boolean(storageKey) && status !== 'loading';
   useEffect(() => {
     if (!canSave) {
       return undefined;
+    }
+    // Input that arrived during the read precedes the subscription.
+    if (JSON.stringify(getValues()) !== initialJson) {
+      saveDraft();
     }
     const unsubscribe = subscribe({
       formState: { values: true },
@@ -61,7 +76,7 @@ export function useDraft(form, draftName, { hasContent = () => true } = {}) {
       unsubscribe();
       saveDraft.flush();
     };
-  }, [canSave, saveDraft, subscribe]);
+  }, [canSave, saveDraft, subscribe, getValues, initialJson]);
 
   async function submitForm() {
     await form.submitForm();
