@@ -10,7 +10,8 @@ export function useInputBoxStyle({ hasError, isFocused }) {
   const { colors } = useTheme();
   return [
     styles.box,
-    { backgroundColor: colors.surface, borderColor: colors.border },
+    { backgroundColor: colors.surface, borderColor: colors.outline },
+    (isFocused || hasError) && styles.emphasizedBox,
     isFocused && { borderColor: colors.primary },
     hasError && { borderColor: colors.error },
   ];
@@ -63,8 +64,9 @@ const styles = StyleSheet.create({
   box: {
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: 14,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderRadius: RADIUS.card,
   },
+  emphasizedBox: { paddingHorizontal: 13.5, borderWidth: 1.5 },
   message: { flex: 1 },
 });

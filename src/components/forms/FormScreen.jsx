@@ -5,7 +5,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PAGE_MARGIN } from '../../assets/theme';
+import { CARD_GAP, PAGE_MARGIN } from '../../assets/theme';
 import { ActionBar } from '../layout/ActionBar';
 import { Row } from '../layout/Flex';
 import { Header } from '../layout/Header';
@@ -89,8 +89,8 @@ export function EditorLoader({ query, title, renderEditor }) {
 
 const styles = StyleSheet.create({
   content: {
-    gap: 18,
-    paddingTop: 8,
+    gap: CARD_GAP,
+    paddingTop: 4,
     paddingBottom: 24,
     paddingHorizontal: PAGE_MARGIN,
   },

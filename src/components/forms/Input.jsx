@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     fontSize: TYPOGRAPHY.body.fontSize,
   },
   multiline: {
-    minHeight: 140,
+    minHeight: 112,
     maxHeight: 240,
     lineHeight: TYPOGRAPHY.body.lineHeight,
     textAlignVertical: 'top',

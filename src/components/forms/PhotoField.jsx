@@ -1,55 +1,48 @@
-import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../assets/theme';
+import { useTheme } from '../../providers/ThemeProvider';
+import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
-import { Touchable } from '../controls/Touchable';
-import { Column } from '../layout/Flex';
-import { ActionSheet } from '../overlays/ActionSheet';
-import { useSheet } from '../overlays/Sheet';
-import { usePhotoActions } from '../overlays/usePhotoActions';
-import { UploadStatus } from './UploadStatus';
-import { useUpload } from './useUpload';
+import { Column, Row } from '../layout/Flex';
+import { PhotoPicker } from './PhotoPicker';
 
-/** Uploads one picture and stores its URL. `renderPreview` receives the current URL or null. */
-export function PhotoField({ name, addLabel, changeLabel, renderPreview }) {
-  const { t } = useTranslation();
-  const sheet = useSheet();
-  const { field } = useController({ name });
-  const uploader = useUpload({
-    kind: 'image',
-    onUploaded: media => field.onChange(media.url),
-  });
-  const photoActions = usePhotoActions({
-    onPick: ([file]) => uploader.startUpload(file),
-  });
-  const removeAction = {
-    icon: 'trash-can-outline',
-    tone: 'error',
-    title: t('photo.remove'),
-    onPress: () => field.onChange(null),
+/** A PhotoPicker with a thumbnail beside its label. `renderPreview` receives the current URL or null. */
+export function PhotoField({ hint, renderPreview, ...pickerProps }) {
+  const { colors } = useTheme();
+  const badgeColors = {
+    backgroundColor: colors.primary,
+    borderColor: colors.surface,
   };
-  const label = field.value ? changeLabel : addLabel;
-  return (
-    <Column gap={12}>
-      <Touchable
-        aria-label={label}
-        requiresNetwork
-        onPress={sheet.open}
-        style={styles.button}
-      >
-        {renderPreview(field.value)}
-        <Text variant="bodyStrong" color="primary">
-          {label}
-        </Text>
-      </Touchable>
-      {uploader.upload ? <UploadStatus uploader={uploader} /> : null}
-      <ActionSheet
-        sheet={sheet}
-        title={label}
-        actions={field.value ? [...photoActions, removeAction] : photoActions}
-      />
-    </Column>
-  );
+
+  function renderButton(url, label) {
+    return (
+      <Row gap={16}>
+        <View>
+          {renderPreview(url)}
+          <View style={[styles.badge, badgeColors]}>
+            <Icon name="camera" size={14} color="onPrimary" />
+          </View>
+        </View>
+        <Column flex={1} gap={2}>
+          <Text variant="bodyStrong" color="primary">
+            {label}
+          </Text>
+          {hint ? <Text variant="secondary">{hint}</Text> : null}
+        </Column>
+      </Row>
+    );
+  }
+
+  return <PhotoPicker renderButton={renderButton} {...pickerProps} />;
 }
 
-const styles = StyleSheet.create({ button: { alignItems: 'center', gap: 8 } });
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    padding: 5,
+    borderWidth: 2,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -117,14 +117,24 @@ export function DetailSkeleton() {
   );
 }
 
+function FieldPlaceholder() {
+  return (
+    <Column gap={10}>
+      <SkeletonBlock width="30%" height={14} />
+      <SkeletonBlock height={48} />
+    </Column>
+  );
+}
+
 export function FormSkeleton() {
   return (
     <Skeleton>
-      {PLACEHOLDER_INDEXES.map(index => (
-        <Column key={index} gap={10} style={styles.field}>
-          <SkeletonBlock width="30%" height={14} />
-          <SkeletonBlock height={48} />
-        </Column>
+      {PLACEHOLDER_INDEXES.slice(0, 2).map(index => (
+        <Card key={index} gap={18}>
+          <RowPlaceholder borderRadius={RADIUS.pill} />
+          <FieldPlaceholder />
+          <FieldPlaceholder />
+        </Card>
       ))}
     </Skeleton>
   );
@@ -132,5 +142,4 @@ export function FormSkeleton() {
 
 const styles = StyleSheet.create({
   skeleton: { gap: CARD_GAP },
-  field: { paddingTop: 8 },
 });

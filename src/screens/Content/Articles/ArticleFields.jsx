@@ -22,10 +22,8 @@ export function ArticleCoverField() {
   const placeholder = (
     <Column
       align="center"
-      style={[
-        styles.coverPlaceholder,
-        { backgroundColor: colors.primaryContainer },
-      ]}
+      justify="center"
+      style={[styles.cover, { backgroundColor: colors.primaryContainer }]}
     >
       <Icon name="image-plus-outline" size={28} color="primary" />
     </Column>
@@ -104,8 +102,7 @@ export function ArticleBodyField({ editorRef, onFormatsChange }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { height: 104, aspectRatio: 16 / 9, borderRadius: RADIUS.card },
-  coverPlaceholder: { width: '100%', padding: 18, borderRadius: RADIUS.card },
+  cover: { height: 54, aspectRatio: 16 / 9, borderRadius: RADIUS.card },
   title: { maxHeight: 3 * ARTICLE_TITLE_STYLE.lineHeight, padding: 0 },
   bodyError: { paddingTop: 8, paddingHorizontal: PAGE_MARGIN },
 });
