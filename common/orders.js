@@ -42,7 +42,7 @@ export function hasFulfilmentMethod(listing, fulfilment) {
     : listing.offersPickup;
 }
 
-/** `items` are listings with a `qty`. They travel as one parcel, which costs the highest of their delivery fees. */
+/** `items` are listings with a `qty`. An order has one delivery fee, the highest among its items. */
 export function calculateOrderTotals(items, fulfilment) {
   const subtotalMinor = items.reduce(
     (sum, item) => sum + item.priceMinor * item.qty,
@@ -115,7 +115,7 @@ export const orderSchema = createCheckoutSchema({
       items => new Set(items.map(item => item.listingId)).size === items.length,
       buildIssueOptions('INVALID_FORMAT'),
     ),
-  // The total that the buyer saw. The server prices the order, and refuses it if the two differ.
+  // The total that the buyer saw. The server prices the order, and rejects it if the two differ.
   expectedTotal: z
     .object({ amountMinor: amountMinorSchema, currency: z.string() })
     .optional(),

@@ -1,7 +1,7 @@
 /** The number of days within which a deleted account's personal data is erased. */
 export const ERASURE_DEADLINE_DAYS = 30;
 
-/** What deleting an account ends at once, in the order in which the confirmation lists it. */
+/** What deleting an account ends immediately, in the order in which the confirmation lists it. */
 export const DELETION_EFFECTS = [
   'orders',
   'bookings',

@@ -69,7 +69,7 @@ async function main() {
     if (error) {
       console.error(error);
     }
-    await Promise.all([preview.close(), worker.stop()]);
+    await Promise.all([preview.close(), worker.stopWorker()]);
     await app.close();
   });
 

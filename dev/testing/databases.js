@@ -36,7 +36,7 @@ async function createTemplateIfMissing(db, templateName) {
   await db.raw('SELECT pg_advisory_unlock(hashtext(?))', [templateName]);
 }
 
-/** Clones a migrated template. Returns the new database's `url` and a `drop` function. */
+/** Clones a migrated template. Returns the new database's `url` and `dropDatabase`. */
 export async function createTestDatabase() {
   const databaseName = `dandali_test_${randomBytes(8).toString('hex')}`;
   const templateName = getTemplateName();
@@ -46,7 +46,7 @@ export async function createTestDatabase() {
   });
   return {
     url: getDatabaseUrl(databaseName),
-    drop: () =>
+    dropDatabase: () =>
       runAsAdministrator(db =>
         db.raw(`DROP DATABASE ${databaseName} WITH (FORCE)`),
       ),

@@ -16,7 +16,7 @@ const targets = new Map();
 
 const STUB_HOOKS = {
   lockTarget: (trx, id) => targets.get(id),
-  confirm(context, trx, target) {
+  confirmTarget(context, trx, target) {
     target.confirmationCount += 1;
     return !target.isSoldOut;
   },

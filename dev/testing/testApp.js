@@ -5,7 +5,7 @@ import { buildDevelopmentApp } from '../app.js';
 import { renewSampleRates } from '../sampleRates.js';
 import { createTestDatabase } from './databases.js';
 
-// Tests move the clock by months, and the sample rates must outlast that.
+// Tests advance the clock by months, and the sample rates must not expire.
 const RATE_EXPIRY_TIME = '2999-01-01T00:00:00Z';
 
 /**
@@ -30,7 +30,7 @@ export async function createTestApp({ environment, dependencies } = {}) {
   app.decorate('destroy', async () => {
     await app.close();
     await Promise.all([
-      database.drop(),
+      database.dropDatabase(),
       rm(mediaDirectory, { recursive: true, force: true }),
     ]);
   });

@@ -14,7 +14,7 @@ async function openBothLobbies(app, openApp) {
   };
 }
 
-function joinAtOnce(pages) {
+function joinConcurrently(pages) {
   return Promise.all(pages.map(page => pressButton(page, 'Join now')));
 }
 
@@ -31,10 +31,13 @@ test('acceptance 6: both participants see and hear each other 5 minutes before t
   await expectMediaReceived([mentorPage, menteePage]);
 });
 
-test('connects two participants who join at once', async ({ app, openApp }) => {
+test('connects two participants who join concurrently', async ({
+  app,
+  openApp,
+}) => {
   const { mentorPage, menteePage } = await openBothLobbies(app, openApp);
 
-  await joinAtOnce([mentorPage, menteePage]);
+  await joinConcurrently([mentorPage, menteePage]);
 
   await expectMediaReceived([mentorPage, menteePage]);
 });
@@ -47,7 +50,7 @@ test('connects again after a participant drops and rejoins', async ({
     app,
     openApp,
   );
-  await joinAtOnce([mentorPage, menteePage]);
+  await joinConcurrently([mentorPage, menteePage]);
   await expectMediaReceived([mentorPage, menteePage]);
 
   await mentorPage.reload();

@@ -100,7 +100,7 @@ test('runs a periodic task in the worker', async testContext => {
   const session = await createTestSession(app);
   app.context.clock.advanceTime(3 * DAY_MS);
   const worker = await startWorker(app);
-  testContext.after(() => worker.stop());
+  testContext.after(() => worker.stopWorker());
 
   await worker.addJob('deleteAbandonedSignUps');
   let completedTaskName;

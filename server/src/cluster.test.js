@@ -54,7 +54,7 @@ function runTaskOnPeer(taskName) {
 }
 
 /** A lock on `table` makes both processes select the due rows before either can change one. */
-async function raceTask({ taskName, table }) {
+async function runTaskConcurrently({ taskName, table }) {
   const task = app.periodicTasks.find(({ name }) => name === taskName);
   const trx = await lockTable(db, table);
   const runs = Promise.all([task(app.context), runTaskOnPeer(taskName)]);
@@ -156,7 +156,10 @@ test('cancels an unpaid order once', async () => {
   const { buyer } = await createTestOrder(app, { coins: 500 });
   clock.advanceTime(DAY_MS);
 
-  await raceTask({ taskName: 'cancelUnpaidOrders', table: 'orders' });
+  await runTaskConcurrently({
+    taskName: 'cancelUnpaidOrders',
+    table: 'orders',
+  });
 
   assert.equal(await countNotifications(buyer, 'order_cancelled'), 1);
 });
@@ -165,7 +168,10 @@ test('releases a due payout once', async () => {
   const { seller } = await createTestOrder(app, { status: 'shipped' });
   clock.advanceTime(14 * DAY_MS);
 
-  await raceTask({ taskName: 'releaseDuePayouts', table: 'purchases' });
+  await runTaskConcurrently({
+    taskName: 'releaseDuePayouts',
+    table: 'purchases',
+  });
 
   assert.equal(await countNotifications(seller, 'payout_released'), 1);
 });
@@ -174,7 +180,10 @@ test('releases an unpaid booking once', async () => {
   const { mentee } = await createTestBooking(app, { payMethod: 'card' });
   clock.advanceTime(DAY_MS);
 
-  await raceTask({ taskName: 'expireUnpaidBookings', table: 'bookings' });
+  await runTaskConcurrently({
+    taskName: 'expireUnpaidBookings',
+    table: 'bookings',
+  });
 
   assert.equal(await countNotifications(mentee, 'booking_expired'), 1);
 });
@@ -184,7 +193,7 @@ test('closes a pitch at its deadline once', async () => {
   await createTestBacking(app, pitch);
   clock.advanceTime(32 * DAY_MS);
 
-  await raceTask({ taskName: 'settleDuePitches', table: 'pitches' });
+  await runTaskConcurrently({ taskName: 'settleDuePitches', table: 'pitches' });
 
   assert.equal(await countNotifications(founder, 'pitch_missed_goal'), 1);
 });
@@ -193,7 +202,7 @@ test('submits a refund to the gateway once', async () => {
   const { order, buyer } = await createTestOrder(app, { status: 'paid' });
   await buyer.client.post(`/orders/${order.id}/cancel`);
 
-  await raceTask({ taskName: 'processRefunds', table: 'refunds' });
+  await runTaskConcurrently({ taskName: 'processRefunds', table: 'refunds' });
 
   assert.equal(
     paymentGateway.findRecord(order.paymentRef).refundRequestCount,

@@ -10,7 +10,7 @@ const database = await createTestDatabase();
 const db = await connectDatabase(database.url, 1);
 after(async () => {
   await db.destroy();
-  await database.drop();
+  await database.dropDatabase();
 });
 
 function countPreparedStatements(table) {

@@ -39,7 +39,7 @@ async function main() {
     if (error) {
       app.log.error({ err: error }, 'Stopping after an uncaught error');
     }
-    await worker.stop();
+    await worker.stopWorker();
     await app.close();
     await db.destroy();
   });

@@ -16,7 +16,7 @@ const environment = {
   PORT: '0',
   LOG_LEVEL: 'info',
 };
-after(() => database.drop());
+after(() => database.dropDatabase());
 
 function getStartupError(overrides) {
   return spawnSync(process.execPath, [MAIN_PATH], {

@@ -42,7 +42,7 @@ function takeSnapshot(db) {
 }
 
 /** Runs `action` twice, asserts that the second run changes nothing, and returns the first result. */
-async function runTwice(db, description, action) {
+async function assertIdempotent(db, description, action) {
   const result = await action();
   const snapshot = await takeSnapshot(db);
   await action();
@@ -67,8 +67,8 @@ async function checkSteps(app, steps) {
   const simulation = await createSimulation(app, {
     memberCount: 6,
     sendRequest: request =>
-      runTwice(db, request.url, () => injectWithRetry(app, request)),
-    runTask: task => runTwice(db, task.name, () => task(context)),
+      assertIdempotent(db, request.url, () => injectWithRetry(app, request)),
+    runTask: task => assertIdempotent(db, task.name, () => task(context)),
   });
 
   for (const step of steps) {

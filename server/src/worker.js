@@ -57,7 +57,7 @@ function startRunner({ context, periodicTasks, log }, { pgPool, events }) {
 
 /**
  * Runs each of `app.periodicTasks` once a minute, in one of the processes that share the database.
- * A runner that stops after losing its connection is replaced. Returns `{ events, addJob, stop }`.
+ * A runner that stops after losing its connection is replaced. Returns `{ events, addJob, stopWorker }`.
  */
 export async function startWorker(app) {
   const pgPool = createPool(app);
@@ -90,7 +90,7 @@ export async function startWorker(app) {
   return {
     events,
     addJob: taskName => runner.addJob(taskName),
-    stop() {
+    stopWorker() {
       stopController.abort();
       return supervision;
     },

@@ -82,21 +82,21 @@ test('runs further jobs after losing its connection while completing one', async
       'SELECT FROM graphile_worker._private_jobs WHERE locked_at IS NOT NULL FOR UPDATE',
     );
   }
-  async function doNothing() {}
+  async function runNoopTask() {}
   const worker = await startWorker({
     context: app.context,
     log: app.log,
-    periodicTasks: [lockOwnJob, doNothing],
+    periodicTasks: [lockOwnJob, runNoopTask],
   });
-  testContext.after(() => worker.stop());
+  testContext.after(() => worker.stopWorker());
   await worker.addJob('lockOwnJob');
   await terminateBlockedConnection(db);
   await trx.commit();
 
   const [[{ job }]] = await Promise.all([
     once(worker.events, 'job:success'),
-    db.raw("SELECT graphile_worker.add_job('doNothing')"),
+    db.raw("SELECT graphile_worker.add_job('runNoopTask')"),
   ]);
 
-  assert.equal(job.task_identifier, 'doNothing');
+  assert.equal(job.task_identifier, 'runNoopTask');
 });

@@ -3,7 +3,7 @@ import { LISTINGS_KEY } from './listings';
 
 export const BUSINESSES_KEY = ['businesses'];
 // A profile holds listings, so it is invalidated with them.
-const PROFILES_KEY = [...LISTINGS_KEY, 'business'];
+const BUSINESS_PROFILES_KEY = [...LISTINGS_KEY, 'business'];
 
 export function useBusinesses(filters) {
   return usePagedQuery({
@@ -15,14 +15,14 @@ export function useBusinesses(filters) {
 
 export function useBusiness(businessId) {
   return useApiQuery({
-    queryKey: [...PROFILES_KEY, businessId],
+    queryKey: [...BUSINESS_PROFILES_KEY, businessId],
     path: `/businesses/${businessId}`,
   });
 }
 
 export function useOwnBusiness() {
   return useApiQuery({
-    queryKey: [...PROFILES_KEY, 'own'],
+    queryKey: [...BUSINESS_PROFILES_KEY, 'own'],
     path: '/me/business',
   });
 }

@@ -19,7 +19,7 @@ function trimPages(data) {
 }
 
 function serializeQuery({ queryKey, queryHash, meta, state }) {
-  // A restored query shows at once and is refetched when the network allows.
+  // A restored query shows immediately and is refetched when the network allows.
   const restoredState = {
     data: trimPages(state.data),
     dataUpdatedAt: state.dataUpdatedAt,

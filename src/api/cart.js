@@ -49,7 +49,7 @@ export function useAddToCart() {
   });
 }
 
-/** Updates the cached cart at once. A `qty` of 0 removes the item. */
+/** Updates the cached cart immediately. A `qty` of 0 removes the item. */
 export function useSetCartQuantity() {
   const queryClient = useQueryClient();
   return useCartMutation({

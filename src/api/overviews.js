@@ -9,7 +9,7 @@ const REFETCH_DELAY_MS = 300;
 
 /**
  * A tab stays mounted while other screens change the data that it summarizes. Its query is therefore
- * always stale and subscribed only while `isFocused`: it refetches on focus, and never while covered.
+ * always stale and subscribed only while `isFocused`: it refetches on focus, and never while unfocused.
  */
 function useTabQuery({ isFocused, ...options }) {
   const queryClient = useQueryClient();

@@ -37,7 +37,7 @@ export function useCreatePitch() {
   return usePitchMutation(useCreateRequest('/pitches'));
 }
 
-export function useEditPitch(pitchId) {
+export function useUpdatePitch(pitchId) {
   return usePitchMutation((client, changes) =>
     client.patch(`/pitches/${pitchId}`, changes),
   );

@@ -26,7 +26,7 @@ async function sendPost({ queue, client, signal }, post) {
           progress: (index + fraction) / images.length,
         }),
     });
-    // The stored URL spares a later attempt the data of this upload.
+    // With the URL stored, a retry skips this upload.
     await queue.updatePost(id, { images: [...images] });
   }
   return client.post(

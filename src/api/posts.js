@@ -131,7 +131,7 @@ export function ignoreNotFound(error) {
   }
 }
 
-/** The mutation takes the post as it is displayed, and inverts its `isLiked` at once. */
+/** The mutation takes the post as it is displayed, and inverts its `isLiked` immediately. */
 export function useToggleLike() {
   const queryClient = useQueryClient();
   return useApiMutation({

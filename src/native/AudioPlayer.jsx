@@ -12,7 +12,7 @@ const PROGRESS_INTERVAL_MS = 1000;
 const PAUSE_CONFIRMATION_DELAY_MS = 500;
 // Android only. A rewind or a replay then costs no data.
 const CACHE_MEGABYTES = 64;
-// iOS would otherwise download far beyond what the member hears.
+// iOS would otherwise buffer far beyond the playback position.
 const FORWARD_BUFFER_SECONDS = 60;
 
 function buildVideoSource({

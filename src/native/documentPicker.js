@@ -12,7 +12,7 @@ const PICKER_TYPES_BY_KIND = { document: types.pdf, audio: types.audio };
 async function pickLocalCopy(kind) {
   const [file] = await pick({ type: [PICKER_TYPES_BY_KIND[kind]] });
   const name = file.name ?? kind;
-  // The app refuses an oversized file without reading it, so a copy would only fill the phone's storage.
+  // The app rejects an oversized file without reading it, so a copy would only fill the phone's storage.
   if (file.size > MAX_UPLOAD_BYTES[kind]) {
     return { ...file, name };
   }
@@ -24,7 +24,7 @@ async function pickLocalCopy(kind) {
   if (copy.status === 'error') {
     throw new Error(copy.copyError);
   }
-  // Android rejects a form part without a type. The server judges the file by its bytes.
+  // Android rejects a form part without a type. The server detects the type from the file signature.
   return {
     uri: copy.localUri,
     name,

@@ -24,7 +24,7 @@ export const fileStorage = {
     if (!(await BlobUtil.fs.exists(path))) {
       return null;
     }
-    // Android rejects a form part without a type. The server judges the file by its bytes.
+    // Android rejects a form part without a type. The server detects the type from the file signature.
     return {
       uri: encodeURI(`file://${path}`),
       name,

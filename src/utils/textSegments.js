@@ -2,7 +2,7 @@ import { find } from 'linkifyjs';
 
 const FOLDED_CHARACTER_COUNT = 220;
 const FOLDED_LINE_COUNT = 5;
-// Folding is not worth a tap when it would hide fewer characters than this.
+// Text is not folded if that would hide fewer characters than this.
 const MIN_HIDDEN_LENGTH = 40;
 const SAFE_LINK_PATTERN = /^(https?:\/\/|mailto:)/i;
 

@@ -1,6 +1,6 @@
 import { showSystemBanner } from './systemBanner';
 
-// setTimeout fires at once for a longer delay.
+// setTimeout fires immediately for a longer delay.
 const MAX_DELAY_MS = 2 ** 31 - 1;
 
 let pressListener = null;

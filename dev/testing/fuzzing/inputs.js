@@ -20,9 +20,9 @@ function mergeObjectSchemas(left, right) {
 /** Expands the unions and intersections at the top of `jsonSchema`. */
 function listAlternatives(jsonSchema) {
   if (jsonSchema.allOf) {
-    const [lefts, rights] = jsonSchema.allOf.map(listAlternatives);
-    return lefts.flatMap(left =>
-      rights.map(right => mergeObjectSchemas(left, right)),
+    const [leftSchemas, rightSchemas] = jsonSchema.allOf.map(listAlternatives);
+    return leftSchemas.flatMap(left =>
+      rightSchemas.map(right => mergeObjectSchemas(left, right)),
     );
   }
   return (

@@ -52,7 +52,7 @@ function buildUrl(pattern, { params, querystring }) {
   return `${path}?${pairs.join('&')}`;
 }
 
-/** Sends `request` in a transaction that is rolled back, so that every request meets the same rows. */
+/** Sends `request` in a transaction that is rolled back, so that every request reads the same rows. */
 export async function sendAndRollBack(app, route, request) {
   const { db } = app.context;
   const trx = await db.transaction();

@@ -1,4 +1,4 @@
-// Checks against what the database cannot know: the replies that clients saw and the records of the gateway.
+// Compares the database with external state: the replies that clients received and the records of the gateway.
 import { BOOKING_TRANSITIONS } from '@dandali/common/bookings.js';
 import { ORDER_TRANSITIONS } from '@dandali/common/orders.js';
 import { PITCH_TRANSITIONS } from '@dandali/common/pitches.js';

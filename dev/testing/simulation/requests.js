@@ -18,7 +18,7 @@ export function pickOtherMember({ members }, userId, index) {
   );
 }
 
-function isRefusal(statusCode, body) {
+function isRejection(statusCode, body) {
   // A concurrent clock jump can turn a valid deadline into a validation error.
   return (
     [404, 409, 422, 429].includes(statusCode) ||
@@ -26,7 +26,7 @@ function isRefusal(statusCode, body) {
   );
 }
 
-/** Sends `route` ("METHOD /path") as `user`. Returns the reply, or null for a refusal, which any step may meet. */
+/** Sends `route` ("METHOD /path") as `user`. Returns the reply, or null if a business rule rejects the request. */
 export async function sendAsUser({ sendRequest }, user, route, payload = {}) {
   const [method, url] = route.split(' ');
   const { statusCode, body } = await sendRequest({
@@ -38,7 +38,10 @@ export async function sendAsUser({ sendRequest }, user, route, payload = {}) {
     },
     payload: method === 'GET' ? undefined : JSON.stringify(payload),
   });
-  if (isRefusal(statusCode, body) || (statusCode === 401 && user.isSignedOut)) {
+  if (
+    isRejection(statusCode, body) ||
+    (statusCode === 401 && user.isSignedOut)
+  ) {
     return null;
   }
   if (statusCode >= 400) {
@@ -47,7 +50,7 @@ export async function sendAsUser({ sendRequest }, user, route, payload = {}) {
   return body ? JSON.parse(body) : {};
 }
 
-/** Records that a server has acknowledged `reply`, a row of `table`. A null `reply` is a refusal. */
+/** Records that a server has acknowledged `reply`, a row of `table`. A null `reply` is a rejection. */
 export function recordWrite({ acknowledgedWrites }, table, reply) {
   if (reply) {
     acknowledgedWrites.push({ table, id: reply.id, status: reply.status });

@@ -4,7 +4,7 @@ import { connectDatabase } from '../lib/database.js';
 import { getCutoffTime, MINUTE_MS, systemClock } from '../lib/time.js';
 import { findMoneyInvariantViolations } from '../modules/payments/invariants.js';
 
-// Periodic tasks run every minute, so a row that has been due for this long is stuck.
+// Periodic tasks run every minute, so a row that has been due for this long is not being processed.
 const MAX_TASK_DELAY_MS = 15 * MINUTE_MS;
 
 await runCommand(async () => {

@@ -48,7 +48,7 @@ export async function connectDatabase(databaseUrl, poolSize = 10) {
     connection: {
       connectionString: databaseUrl,
       keepAlive: true,
-      // A host that vanishes during a transaction would otherwise hold its row locks for hours.
+      // A host that becomes unreachable during a transaction would otherwise hold its row locks for hours.
       idle_in_transaction_session_timeout: 60000,
     },
     pool: { min: 0, max: poolSize, afterCreate: configureConnection },

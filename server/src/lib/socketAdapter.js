@@ -5,7 +5,7 @@ const CONNECTION_TIMEOUT_MS = 10000;
 
 /**
  * Returns `{ adapter, close }` for the Socket.IO adapter that connects the server processes.
- * `onReconnect` runs when a lost LISTEN connection has been replaced; events of the meantime never arrive.
+ * `onReconnect` runs when a lost LISTEN connection has been replaced; events published during the outage are lost.
  */
 export async function createSocketAdapter({ databaseUrl, log, onReconnect }) {
   function logError(error) {

@@ -20,7 +20,7 @@ const fetchSessionUsers = compileQuery((db, { sessionIds }) =>
 
 /**
  * Reads the sessions of the requests that arrive in one turn of the event loop in one statement.
- * Nothing is cached, so revocation takes effect at once in every process.
+ * Nothing is cached, so revocation takes effect immediately in every process.
  */
 function createSessionUserLoader(db) {
   async function loadUsers(sessionIds) {

@@ -31,7 +31,7 @@ export default fastifyPlugin(async function registerSocketEvents(app) {
   }
 
   io.on('connection', socket => {
-    // The events of one socket run one at a time, so that `room:leave` cannot overtake `room:join`.
+    // The events of one socket run one at a time, so that `room:leave` cannot finish before `room:join`.
     let queue = Promise.resolve();
     for (const [eventName, definition] of app.socketEvents) {
       socket.on(eventName, (...args) => {

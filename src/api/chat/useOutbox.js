@@ -13,7 +13,7 @@ import { mergeIntoCache } from './messageCache';
 
 // The unsent messages of all threads. The query cache persists them per account.
 const OUTBOX_KEY = ['outbox'];
-// React Query checks a pending mutation without an observer at this interval; the app's default of 0 would spin.
+// React Query checks a pending mutation without an observer at this interval; the app's default of 0 would busy-loop.
 const MUTATION_GC_TIME_MS = 500;
 
 function updateOutbox(queryClient, updateEntries) {

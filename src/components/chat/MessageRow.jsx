@@ -39,13 +39,13 @@ function AuthorAvatar({ author }) {
 
 function SendFailure({ entry, outboxActions }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const isNetworkFailure = ['NETWORK_ERROR', 'TIMEOUT'].includes(
     entry.errorCode,
   );
 
   async function handleDiscard() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('chat.discardTitle'),
       message: t('chat.discardMessage'),
       confirmLabel: t('chat.discard'),
@@ -108,7 +108,7 @@ export const MessageRow = memo(function MessageRowContent({
 }) {
   const { t } = useTranslation();
   const hasAvatarColumn = isGroup && !isOwn;
-  const shownAuthor =
+  const visibleAuthor =
     hasAvatarColumn && isFirstOfAuthor ? message.author : null;
   return (
     <Column style={[styles.row, isFirstOfAuthor && styles.firstRow]}>
@@ -121,11 +121,11 @@ export const MessageRow = memo(function MessageRowContent({
         </Row>
       ) : null}
       <Row align="flex-end" justify={isOwn ? 'flex-end' : 'flex-start'}>
-        {hasAvatarColumn ? <AuthorAvatar author={shownAuthor} /> : null}
+        {hasAvatarColumn ? <AuthorAvatar author={visibleAuthor} /> : null}
         <MessageContent
           message={message}
           isOwn={isOwn}
-          authorName={shownAuthor?.name}
+          authorName={visibleAuthor?.name}
           onOpenMenu={() => onOpenMenu(message)}
         />
       </Row>

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSocketEvent } from '../../api/context';
 
-/** Keeps the thread list under the constant `queryKey` current. A covered screen refetches when it regains focus. */
+/** Keeps the thread list under the constant `queryKey` current. An unfocused screen refetches when it regains focus. */
 export function useLiveThreadList(queryKey) {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();

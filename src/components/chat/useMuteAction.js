@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSetThreadMuted } from '../../api/messages';
 import { showErrorToast, showToast } from '../overlays/toast';
 
-/** Returns the ActionSheet action that mutes or unmutes a thread. `hint` says what muting does. */
+/** Returns the ActionSheet action that mutes or unmutes a thread. `hint` describes the effect of muting. */
 export function useMuteAction({ threadId, listKey, isMuted, hint }) {
   const { t } = useTranslation();
   const setMuted = useSetThreadMuted({ threadId, listKey });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from './Button';
 
-/** The `action` of a Section that shows the start of a list. Screen readers also hear `sectionTitle`. */
+/** The `action` of a Section that shows the start of a list. Its accessibility label includes `sectionTitle`. */
 export function SeeAllButton({ sectionTitle, onPress }) {
   const { t } = useTranslation();
   const label = t('common.seeAll');

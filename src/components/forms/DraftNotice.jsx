@@ -4,13 +4,13 @@ import { Notice } from '../content/Notice';
 import { Button } from '../controls/Button';
 import { useConfirm } from '../overlays/OverlayHost';
 
-/** Says that `form`, the result of `useDraft`, continues a draft, and offers to discard it. */
+/** Shows that `form`, the result of `useDraft`, continues a draft, and offers to discard it. */
 export function DraftNotice({ form }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   async function handlePress() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('draft.discard.title'),
       message: t('draft.discard.message'),
       confirmLabel: t('forms.discard.confirm'),

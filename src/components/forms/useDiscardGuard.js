@@ -6,10 +6,10 @@ import { useConfirm } from '../overlays/OverlayHost';
 export function useDiscardGuard(form) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   function confirmDiscard() {
-    return confirm({
+    return requestConfirmation({
       title: t('forms.discard.title'),
       message: t('forms.discard.message'),
       confirmLabel: t('forms.discard.confirm'),

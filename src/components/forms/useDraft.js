@@ -20,7 +20,7 @@ function pickChangedValues(values, initialValues) {
  * Keeps the values of `form` (from `useApiForm`) on the phone, per account and `draftName`, until the form is saved.
  * A null `draftName` keeps nothing. Use the result in place of `form`: leaving the screen then needs no
  * confirmation, and it adds `isDraftLoaded`, `isDraftRestored` and `discardDraft()`.
- * `hasContent(values)` can rule out changed values that are not worth keeping.
+ * `hasContent(values)` returns false for changed values that must not be stored.
  */
 export function useDraft(form, draftName, { hasContent = () => true } = {}) {
   const userId = useUserId();

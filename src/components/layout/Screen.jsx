@@ -16,7 +16,7 @@ export function useContentBottomPadding() {
   return useContext(BottomInsetContext) + PAGE_MARGIN;
 }
 
-/** The frame of every screen. `query` tells the offline banner when the content was saved. */
+/** The frame of every screen. The offline banner shows the fetch time of `query`. */
 export function Screen({ header, footer, query, offlineMessage, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

@@ -7,7 +7,7 @@ import { ToastHost } from './ToastHost';
 const ConfirmContext = createContext(null);
 
 /**
- * Returns `confirm({ title, message, confirmLabel, cancelLabel?, isDestructive? })`,
+ * Returns `requestConfirmation({ title, message, confirmLabel, cancelLabel?, isDestructive? })`,
  * which shows a dialog and resolves with true if the member confirms.
  */
 export function useConfirm() {
@@ -18,7 +18,7 @@ export function useConfirm() {
 export function OverlayHost({ children }) {
   const [dialog, setDialog] = useState(null);
 
-  const confirm = useCallback(options => {
+  const requestConfirmation = useCallback(options => {
     // The keyboard is drawn above the overlay and would cover the dialog.
     Keyboard.dismiss();
     return new Promise(resolve => setDialog({ options, resolve }));
@@ -30,7 +30,7 @@ export function OverlayHost({ children }) {
   }
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={requestConfirmation}>
       {children}
       <TrueSheetOverlay>
         {dialog ? (

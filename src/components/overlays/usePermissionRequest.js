@@ -6,13 +6,13 @@ import { useConfirm } from './OverlayHost';
 export function usePermissionRequest() {
   const { t } = useTranslation();
   const { permissions } = useDeviceAdapters();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   return async function requestPermission(name) {
     if (await permissions.requestPermission(name)) {
       return true;
     }
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t(`permissions.${name}.title`),
       message: t(`permissions.${name}.message`),
       confirmLabel: t('permissions.openSettings'),

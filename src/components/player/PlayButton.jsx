@@ -26,11 +26,11 @@ export function PlayButton({
   const isPlaying = usePlayerState(state => isLoaded && state.isPlaying);
   const isBuffering = usePlayerState(state => isPlaying && state.isBuffering);
   const { isDataSaverOn } = usePreferences();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { title } = episode;
 
   function confirmDataUse() {
-    return confirm({
+    return requestConfirmation({
       title: t('dataSaver.playEpisode.title', {
         size: formatFileSize(episode.byteCount),
       }),

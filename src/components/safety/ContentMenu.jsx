@@ -31,7 +31,7 @@ export function useContentMenu() {
 function TargetSheets({ sheet, target }) {
   const { t } = useTranslation();
   const userId = useUserId();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const reportSheet = useSheet();
   const blockMember = useBlockMember();
   const staffActions = useStaffMenuActions(target);
@@ -44,7 +44,7 @@ function TargetSheets({ sheet, target }) {
   }
 
   async function handleBlock() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('safety.block.title', { name }),
       message: t('safety.block.message'),
       confirmLabel: t('safety.block.confirm'),

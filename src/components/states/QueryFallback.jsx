@@ -8,7 +8,7 @@ function isNotFound(query) {
   return query.error?.statusCode === 404;
 }
 
-/** Cached data stays on screen after a failed refetch, unless the server says that it is gone. */
+/** Cached data stays on screen after a failed refetch, unless the server returns 404. */
 export function hasContent(query) {
   return query.data !== undefined && !isNotFound(query);
 }

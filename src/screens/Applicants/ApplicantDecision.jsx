@@ -23,7 +23,7 @@ function listOfferedStatuses(
 /** The reviewer's next steps for `application`, or its outcome. */
 export function ApplicantDecision({ workflow, application }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const decideApplication = useDecideApplication(
     workflow.resource,
     application.id,
@@ -32,7 +32,7 @@ export function ApplicantDecision({ workflow, application }) {
   const statuses = listOfferedStatuses(workflow, application.status);
 
   function confirmDecision(status) {
-    return confirm({
+    return requestConfirmation({
       title: t(`applicants.decisions.${status}.title`, { name }),
       message: t(`applicants.decisions.${status}.message`),
       confirmLabel: t(`applicants.decisions.${status}.confirm`),

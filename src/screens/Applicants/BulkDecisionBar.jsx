@@ -11,7 +11,7 @@ import { DecisionButtons } from './DecisionButtons';
 /** Rejects or shortlists every application in `selection`. */
 export function BulkDecisionBar({ workflow, selection }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const decideApplications = useDecideApplications(workflow.resource);
   const applicationIds = selection.ids;
 
@@ -28,7 +28,7 @@ export function BulkDecisionBar({ workflow, selection }) {
   }
 
   async function handleDecide(status) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t(`applicants.decisions.${status}.bulkTitle`, {
         count: applicationIds.length,
       }),

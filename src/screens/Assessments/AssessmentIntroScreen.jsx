@@ -89,7 +89,7 @@ function AssessmentDetails({ assessment: { track, passMark, badgeScore } }) {
 function AssessmentAction({ assessment: { track, status, lastAttempt } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const startAttempt = useStartAttempt();
 
   function openAttempt(attempt) {
@@ -97,7 +97,7 @@ function AssessmentAction({ assessment: { track, status, lastAttempt } }) {
   }
 
   async function handleStart() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('assessments.start.title'),
       message: t('assessments.start.message', LIMITS),
       confirmLabel: t('assessments.start.confirm'),

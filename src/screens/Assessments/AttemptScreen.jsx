@@ -42,7 +42,7 @@ export function AttemptScreen({ route }) {
       key={attempt.id}
       attempt={attempt}
       deadlineMs={query.dataUpdatedAt + attempt.remainingMs}
-      // Only the server ends an attempt: it replies with the result, or with the time that really remains.
+      // Only the server ends an attempt: it replies with the result, or with the actual remaining time.
       onTimeout={query.refetch}
     />
   );

@@ -24,9 +24,9 @@ import { getTrackName } from './tracks';
 function useLeaveConfirmation() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   usePreventRemove(true, async ({ data }) => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('assessments.leave.title'),
       message: t('assessments.leave.message'),
       confirmLabel: t('assessments.leave.confirm'),
@@ -40,11 +40,11 @@ function useLeaveConfirmation() {
 
 function SubmitAnswersButton({ attemptId, answers }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const submitAttempt = useSubmitAttempt(attemptId);
 
   async function handleSubmit() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('assessments.submit.title'),
       message: t('assessments.submit.message', {
         count: answers.filter(answer => answer === null).length,

@@ -25,7 +25,7 @@ const INITIAL_BIRTH_DATE = '2000-01-01';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const signOut = useSignOut();
   const completeProfile = useCompleteProfile();
   const form = useApiForm({
@@ -35,7 +35,7 @@ export function ProfileSetupScreen() {
   });
 
   async function handleBack() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('auth.setup.leave.title'),
       message: t('auth.setup.leave.message'),
       confirmLabel: t('auth.setup.leave.confirm'),

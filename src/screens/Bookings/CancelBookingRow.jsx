@@ -53,13 +53,13 @@ function describeCancellation(t, booking, isLate) {
 
 export function CancelBookingRow({ booking }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const cancelBooking = useCancelBooking(booking.id);
   const isLate = useHasPassed(booking.refundEndsAt);
   const { hint, consequence } = describeCancellation(t, booking, isLate);
 
   async function handleCancel() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('bookings.cancel.title'),
       message: consequence,
       confirmLabel: t('bookings.cancel.confirm'),

@@ -54,7 +54,7 @@ export function ActiveCall({ booking, localMedia, onEnd }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { VideoView } = useDeviceAdapters().calls;
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const isFocused = useIsFocused();
   const call = useCallSession(booking.id, localMedia);
   const { isAudioOnly } = localMedia;
@@ -69,7 +69,7 @@ export function ActiveCall({ booking, localMedia, onEnd }) {
   }, [call.status, onEnd]);
 
   usePreventRemove(true, async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('call.leaveDialog.title'),
       message: t('call.leaveDialog.message'),
       confirmLabel: t('call.leaveDialog.confirm'),

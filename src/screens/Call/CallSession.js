@@ -194,7 +194,7 @@ export class CallSession {
     }
   }
 
-  /** A candidate can overtake its offer or answer, and WebRTC rejects it until that description is set. */
+  /** A candidate can arrive before its offer or answer, and WebRTC rejects it until that description is set. */
   async handleCandidate(signal) {
     this.pendingCandidates.push(signal);
     await this.flushCandidates();

@@ -3,7 +3,7 @@ import { useApi } from '../../api/context';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { CallSession, INITIAL_CALL_STATE } from './CallSession';
 
-/** Takes part in the call while mounted. Returns the state of the CallSession, and `retryCall`. */
+/** Joins the call while mounted. Returns the state of the CallSession, and `retryCall`. */
 export function useCallSession(bookingId, localMedia) {
   const { socket } = useApi();
   const { calls } = useDeviceAdapters();

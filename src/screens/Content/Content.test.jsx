@@ -155,7 +155,7 @@ describe('events', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a start in the past is refused at its field', async () => {
+  test('a start in the past is rejected at its field', async () => {
     await fillEventForm(new Date(2020, 4, 12, 9, 30));
 
     await pressButton('Publish');

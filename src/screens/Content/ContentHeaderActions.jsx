@@ -13,7 +13,7 @@ import { usePlayer, usePlayerState } from '../../providers/PlayerProvider';
 
 function useDeleteAction(content, confirmation) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const deleteContent = useDeleteContent(content.id);
   const closeWithToast = useCloseWithToast(t('content.deleted'));
   const { stopPlayback } = usePlayer();
@@ -29,7 +29,7 @@ function useDeleteAction(content, confirmation) {
   }
 
   async function handleDelete() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       ...confirmation,
       confirmLabel: t('common.delete'),
       cancelLabel: t('content.keep'),

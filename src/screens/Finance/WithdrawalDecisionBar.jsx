@@ -18,13 +18,13 @@ import { NoteSheet } from './NoteSheet';
 
 function DecisionButtons({ withdrawal, onReject, onMarkPaid }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const userId = useUserId();
   const { id, member, status, coins, note } = withdrawal;
   const decideWithdrawal = useDecideWithdrawal(id);
 
   async function handleApprove() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('finance.approve.title', { coins }),
       message: t('finance.approve.message', { name: member.name }),
       confirmLabel: t('finance.approve.action'),

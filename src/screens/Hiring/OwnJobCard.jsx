@@ -11,7 +11,7 @@ import { PostingCard } from '../Applicants/PostingCard';
 function useOwnJobActions(job) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const updateJob = useUpdateJob(job.id);
 
   function setStatus(status) {
@@ -19,7 +19,7 @@ function useOwnJobActions(job) {
   }
 
   async function handleClose() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('hiring.close.title'),
       message: t('hiring.close.message'),
       confirmLabel: t('hiring.close.confirm'),

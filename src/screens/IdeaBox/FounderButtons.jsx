@@ -14,11 +14,11 @@ import { PITCH_ROUTES } from '../../utils/routes/pitches';
 
 function PublishButton({ pitch, ...props }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const publishPitch = usePublishPitch(pitch.id);
 
   async function handlePublish() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('pitches.publish.title'),
       message: t('pitches.publish.message', {
         goal: formatMoney(pitch.goalMinor, pitch.currency),

@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCreatePitch, useEditPitch, usePitch } from '../../api/pitches';
+import { useCreatePitch, usePitch, useUpdatePitch } from '../../api/pitches';
 import { usePricing } from '../../api/pricing';
 import {
   CoverField,
@@ -140,7 +140,7 @@ function NewPitchEditor() {
 function ExistingPitchEditor({ pitchId }) {
   const { t } = useTranslation();
   const query = usePitch(pitchId);
-  const editPitch = useEditPitch(pitchId);
+  const updatePitch = useUpdatePitch(pitchId);
   const handleSaved = useCloseWithToast(t('common.changesSaved'));
   const title = t('pitches.editPitch');
   return (
@@ -150,7 +150,7 @@ function ExistingPitchEditor({ pitchId }) {
       renderEditor={pitch => (
         <PitchForm
           pitch={pitch}
-          mutation={editPitch}
+          mutation={updatePitch}
           title={title}
           submitLabel={t('common.save')}
           onSaved={handleSaved}

@@ -18,13 +18,13 @@ import { formatElapsedTime } from '../../utils/dates';
 
 export function PitchUpdateCard({ update }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const deleteUpdate = useDeletePitchUpdate();
   const { author } = update;
   const isOwn = useUserId() === author.id;
 
   async function handleDelete() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('pitches.updates.deleteTitle'),
       message: t('pitches.updates.deleteMessage'),
       confirmLabel: t('common.delete'),

@@ -14,13 +14,13 @@ import { PITCH_ROUTES } from '../../utils/routes/pitches';
 export function useFounderActions(pitch) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const cancelPitch = useCancelPitch(pitch.id);
   const deletePitch = useDeletePitch(pitch.id);
   const handleDeleted = useCloseWithToast(t('pitches.delete.done'));
 
   async function handleCancel() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('pitches.cancel.title'),
       message: t('pitches.cancel.message', { count: pitch.backerCount }),
       confirmLabel: t('pitches.cancel.confirm'),
@@ -36,7 +36,7 @@ export function useFounderActions(pitch) {
   }
 
   async function handleDelete() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('pitches.delete.title'),
       message: t('pitches.delete.message'),
       confirmLabel: t('common.delete'),

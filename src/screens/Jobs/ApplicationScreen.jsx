@@ -17,11 +17,11 @@ import { ApplicationContent } from './ApplicationContent';
 
 function WithdrawBar({ application }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const withdrawApplication = useWithdrawApplication();
 
   async function handleWithdraw() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('applications.withdraw.title'),
       message: t('applications.withdraw.message', {
         company: application.job.company.name,

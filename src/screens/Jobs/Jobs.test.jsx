@@ -80,7 +80,7 @@ test('acceptance 2: the tracker shows a new application as submitted', async () 
   ).toHaveTextContent(/Kijani LabsSubmitted/);
 });
 
-test('acceptance 2: a second application to the same job is refused', async () => {
+test('acceptance 2: a second application to the same job is rejected', async () => {
   const { job, user } = await startApplication();
   await server.callFixture(
     'callApi',

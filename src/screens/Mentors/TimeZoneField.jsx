@@ -10,11 +10,11 @@ export function getDeviceTimeZone() {
 }
 
 function buildOption(t, { name, utcOffset }) {
-  const [region, ...places] = name.replaceAll('_', ' ').split('/');
+  const [region, ...locationNames] = name.replaceAll('_', ' ').split('/');
   const regionName = t(`timeZoneRegions.${region}`, { defaultValue: region });
   return {
     value: name,
-    label: joinDetails(...places.reverse(), regionName),
+    label: joinDetails(...locationNames.reverse(), regionName),
     detail: utcOffset && `GMT${utcOffset}`,
   };
 }

@@ -25,7 +25,7 @@ const KIND_ICONS = {
   trackingNote: 'truck-outline',
 };
 
-/** Returns `{ icon, label }`. The server may report a `kind` that the installed app does not know. */
+/** Returns `{ icon, label }`. The server may report a `kind` that the installed app does not define. */
 export function describeKind(t, kind) {
   return {
     icon: KIND_ICONS[kind] ?? 'flag-outline',

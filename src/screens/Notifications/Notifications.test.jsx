@@ -54,7 +54,7 @@ test("disabling a category's alerts cancels only its reminders", async () => {
   );
 });
 
-test('a preference that changes on another device shows at once', async () => {
+test('a preference that changes on another device shows immediately', async () => {
   const { user } = await renderAppForNewUser(server);
   await server.callFixture('waitUntilConnected', user);
   await openScreen('NotificationSettings');

@@ -26,11 +26,11 @@ import { TotalRow } from './OrderItems';
 function CartGroup({ group }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { seller, currency, items } = group;
 
   function confirmStockRisk() {
-    return confirm({
+    return requestConfirmation({
       title: t('cart.stockWarning.title'),
       message: t('cart.stockWarning.message'),
       confirmLabel: t('cart.stockWarning.confirm'),

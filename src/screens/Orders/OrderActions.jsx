@@ -25,10 +25,10 @@ import { PAYMENT_ROUTES } from '../../utils/routes/payments';
 
 /** Runs `mutation` once the member accepts `dialog`. Other props go to Button. */
 function ConfirmedActionButton({ mutation, dialog, successMessage, ...props }) {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   async function handlePress() {
-    if (await confirm(dialog)) {
+    if (await requestConfirmation(dialog)) {
       await mutation
         .mutateAsync()
         .then(() => showToast(successMessage), showErrorToast);
@@ -195,7 +195,7 @@ function getMainAction({ role, status, fulfilment, isDisputed }) {
   return status === 'paid' || status === 'shipped' ? ShipButton : null;
 }
 
-/** Returns the bar with the viewer's next step, or null, which tells Screen to pad for the system navigation bar. */
+/** Returns the bar with the viewer's next step, or null, for which Screen pads for the system navigation bar. */
 export function renderOrderFooter(order) {
   const MainAction = getMainAction(order);
   return MainAction ? (

@@ -39,7 +39,7 @@ export function listOrderSteps(t, order) {
   }));
 }
 
-/** Tells the viewer what has happened to `order` and what happens next. */
+/** Returns the text for the status of `order` and the viewer's next step. */
 export function describeOrderProgress(t, order) {
   const { role, status, cancellationReason, dueAt } = order;
   const { name } = order.counterparty;

@@ -97,7 +97,7 @@ test('disables paying while offline', async () => {
   expect(screen.getByRole('button', { name: /^Pay / })).toBeDisabled();
 });
 
-test('says that card payment is unavailable without a gateway', async () => {
+test('shows that card payment is unavailable without a gateway', async () => {
   const { order, buyer } = await server.callFixture('createTestOrder');
   await server.callFixture('setCardPaymentAvailable', false);
   await renderApp(server, { user: buyer });
@@ -154,7 +154,7 @@ test('lets staff release a disputed payment', async () => {
   expect(await server.callFixture('getWalletBalance', seller)).toBe(2000);
 });
 
-test('lets staff record a refund that the gateway refused', async () => {
+test('lets staff record a refund that the gateway rejected', async () => {
   const { order, buyer } = await server.callFixture('createTestOrder', {
     status: 'paid',
   });

@@ -22,7 +22,7 @@ export function useCheckout(purchaseId) {
     verifyPurchase.mutate(undefined, { onError: setError });
   }
 
-  // Leaving the page says nothing about the outcome, so the server asks the gateway.
+  // Closing the checkout does not determine the outcome, so the server queries the gateway.
   function closeCheckout() {
     setPayment(null);
     verifyPayment();

@@ -10,7 +10,7 @@ import {
 
 export function DeleteAccountButton({ forfeitedCoins, shouldErasePosts }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const deleteAccount = useDeleteAccount();
   const queuedPostCount = useQueuedPostCount();
 
@@ -24,7 +24,7 @@ export function DeleteAccountButton({ forfeitedCoins, shouldErasePosts }) {
       queuedPostCount > 0 &&
         t('deletion.confirm.queuedPosts', { count: queuedPostCount }),
     ];
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('deletion.confirm.title'),
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('deletion.confirm.action'),

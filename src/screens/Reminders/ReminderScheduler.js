@@ -39,7 +39,7 @@ export function ReminderScheduler() {
 
   useEffect(() => {
     async function scheduleReminders() {
-      // iOS can refuse to schedule a notification before the member has allowed notifications.
+      // iOS can reject a scheduled notification before the member has allowed notifications.
       if (reminders && (await permissions.checkPermission('notifications'))) {
         await notifications.replaceScheduledNotifications(
           reminders

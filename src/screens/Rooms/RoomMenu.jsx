@@ -18,7 +18,7 @@ import { RoomOverview } from './RoomPreviewScreen';
 export function RoomMenu({ room, isMuted }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const menuSheet = useSheet();
   const aboutSheet = useSheet();
   const isStaff = useIsStaff();
@@ -33,7 +33,7 @@ export function RoomMenu({ room, isMuted }) {
   });
 
   async function handleLeave() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('rooms.leave.title', { name }),
       message: t('rooms.leave.message'),
       confirmLabel: t('rooms.leave.confirm'),

@@ -17,12 +17,12 @@ import {
 
 function BlockedMemberRow({ member }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const unblockMember = useUnblockMember();
   const { id, name } = member;
 
   async function handleUnblock() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('safety.unblock.title', { name }),
       message: t('safety.unblock.message'),
       confirmLabel: t('safety.unblock.action'),

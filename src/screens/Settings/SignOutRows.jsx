@@ -6,7 +6,7 @@ import { ListRow, showErrorToast, useConfirm } from '../../components';
 /** Runs `mutation` after a confirmation, which also warns about queued posts. */
 function ConfirmedSignOutRow({ mutation, confirmation, ...props }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const queuedPostCount = useQueuedPostCount();
 
   async function handlePress() {
@@ -16,7 +16,7 @@ function ConfirmedSignOutRow({ mutation, confirmation, ...props }) {
         t('postQueue.signOutWarning', { count: queuedPostCount }),
       );
     }
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: confirmation.title,
       message: paragraphs.join('\n\n'),
       confirmLabel: t('settings.signOut.confirm'),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../components';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
 
-/** Tells a seller that nobody else sees their services and property until their business is published. */
+/** Warns a seller that their services and property stay private until their business is published. */
 export function DraftBusinessNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();

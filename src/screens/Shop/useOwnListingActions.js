@@ -10,7 +10,7 @@ export function useOwnListingActions(listing, { onDeleted } = {}) {
   const updateListing = useUpdateListing();
   const deleteListing = useDeleteListing();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { id: listingId, kind, status } = listing;
 
   function buildUpdateAction(icon, title, changes) {
@@ -30,7 +30,7 @@ export function useOwnListingActions(listing, { onDeleted } = {}) {
   }
 
   async function handleDelete() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('selling.delete.title'),
       message: t('selling.delete.message'),
       confirmLabel: t('common.delete'),

@@ -11,7 +11,7 @@ import {
   usePhotoActions,
 } from '../../components';
 
-/** Adds photos from the camera or library to the `images` field of `form`. `shouldPickPhotos` opens the library at once. */
+/** Adds photos from the camera or library to the `images` field of `form`. `shouldPickPhotos` opens the library immediately. */
 export function PhotoToolbar({ form, photoCount, shouldPickPhotos }) {
   const { t } = useTranslation();
   const { photoStore } = usePostQueue();

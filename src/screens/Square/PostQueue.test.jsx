@@ -131,7 +131,7 @@ test('sign-out warns about a queued post and erases it with its photos', async (
   expect(await readStorageText()).not.toContain('queuedPost');
 });
 
-test('a queued post outlasts a revoked session and sends at the next sign-in', async () => {
+test('a post that was queued in a revoked session is sent at the next sign-in', async () => {
   const { user, device } = await queuePostOffline();
   await server.callFixture('callApi', user, 'POST', '/auth/sign-out');
   await device.setOnline(true);

@@ -38,14 +38,14 @@ function describeStatus(t, { status, error }, isOnline) {
 function QueuedPostCard({ post }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const queue = usePostQueue();
   const isOnline = useIsOnline();
   const { id, status } = post;
   const statusLabel = t(`postQueue.statuses.${status}`);
 
   async function handleDiscard() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('postQueue.discard.title'),
       message: t('postQueue.discard.message'),
       confirmLabel: t('postQueue.discard.confirm'),

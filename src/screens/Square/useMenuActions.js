@@ -10,7 +10,7 @@ import { useDeviceAdapters } from '../../providers/DeviceProvider';
 export function useMenuActions({ item, localeSection, onEdit, deleteItem }) {
   const { t } = useTranslation();
   const { sharing } = useDeviceAdapters();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const isAuthor = useUserId() === item.authorId;
 
   function handleCopy() {
@@ -19,7 +19,7 @@ export function useMenuActions({ item, localeSection, onEdit, deleteItem }) {
   }
 
   async function handleDelete() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t(`${localeSection}.delete.title`),
       message: t(`${localeSection}.delete.message`),
       confirmLabel: t('common.delete'),

@@ -43,7 +43,7 @@ test('shares the referral code', async () => {
   );
 });
 
-test('acceptance 8: refuses a withdrawal from 900 coins with the 1,000 minimum', async () => {
+test('acceptance 8: rejects a withdrawal from 900 coins with the 1,000 minimum', async () => {
   await renderAppForNewUser(server, { coinBalance: 900 });
 
   await submitWithdrawalForm({ coins: '900' });

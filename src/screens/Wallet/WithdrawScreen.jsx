@@ -65,7 +65,7 @@ function AvailableBalance({ balance, onUseAll }) {
 function WithdrawForm({ balance, previousWithdrawal }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const schema = createWithdrawalFormSchema(balance);
   const form = useApiForm({
     schema,
@@ -83,7 +83,7 @@ function WithdrawForm({ balance, previousWithdrawal }) {
   });
 
   function confirmWithdrawal(values) {
-    return confirm({
+    return requestConfirmation({
       title: t('withdraw.confirm.title', values),
       message: t('withdraw.confirm.message', values),
       confirmLabel: t('withdraw.confirm.action'),

@@ -202,7 +202,7 @@ test('after erasure every money invariant holds', async () => {
   assert.deepEqual(await findMoneyInvariantViolations(db), []);
 });
 
-test('without shouldErasePosts only published text outlasts the erasure', async testContext => {
+test('without shouldErasePosts only published text remains after the erasure', async testContext => {
   const otherApp = await createIsolatedTestApp(testContext);
   const { user: author } = await createActiveMember(otherApp);
   await author.client.delete('/me');

@@ -84,12 +84,12 @@ test('counts the applicants of every status while one status is shown', async ()
 
 test('sorts applicants by their best score, with those without a badge last', async () => {
   const posting = await createTestJob(app);
-  const bestId = await addApplicant(posting.job, { sales: 95 });
+  const topScorerId = await addApplicant(posting.job, { sales: 95 });
   const secondId = await addApplicant(posting.job, { design: 80 });
   const lastId = await addApplicant(posting.job);
 
   assert.deepEqual(getItemIds(await listApplicants(posting, 'sort=score')), [
-    bestId,
+    topScorerId,
     secondId,
     lastId,
   ]);
@@ -97,13 +97,13 @@ test('sorts applicants by their best score, with those without a badge last', as
 
 test('ranks only the holders of the filtered badge, by its score', async () => {
   const posting = await createTestJob(app);
-  const bestId = await addApplicant(posting.job, { design: 90 });
+  const topScorerId = await addApplicant(posting.job, { design: 90 });
   const secondId = await addApplicant(posting.job, { design: 70, sales: 100 });
   await addApplicant(posting.job, { sales: 95 });
 
   assert.deepEqual(
     getItemIds(await listApplicants(posting, 'track=design&sort=score')),
-    [bestId, secondId],
+    [topScorerId, secondId],
   );
 });
 

@@ -43,7 +43,7 @@ async function gradeExpiredAttempt(context, trx, attemptId) {
   }
 }
 
-/** Grades each expired attempt as it stands. `conditions` restricts the attempts, for example to one userId. */
+/** Grades each expired attempt from its saved answers. `conditions` restricts the attempts, for example to one userId. */
 export async function gradeExpiredAttempts(context, conditions = {}) {
   const { db, clock } = context;
   const attemptIds = await fetchColumnValues(

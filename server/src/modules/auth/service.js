@@ -58,7 +58,7 @@ export async function requestSignInCode(
       CODE_DELIVERY_TIMEOUT_MS,
     );
   } catch (error) {
-    // An undelivered code does not count towards the hourly limit, unless it has been guessed at.
+    // An undelivered code does not count towards the hourly limit, unless it has a failed attempt.
     await db('signInCodes').where({ id, failedAttemptCount: 0 }).delete();
     // error.message may quote the recipient, so only the code is reported.
     throw new ServiceUnavailableError(
@@ -71,7 +71,7 @@ export async function requestSignInCode(
 
 async function findOrCreateUser({ clock }, trx, contact) {
   let user = await trx('users').where(contact).first();
-  // The insert writes nothing if the random referral code is taken; the next iteration draws another.
+  // The insert writes nothing if the random referral code already exists; the next iteration generates another.
   while (!user) {
     await trx('users')
       .insert({

@@ -77,7 +77,7 @@ async function rotateRefreshToken(context, trx, tokenHash) {
   });
 }
 
-/** The distinct code tells the app to erase the drafts and queued posts that otherwise outlast a session. */
+/** On ACCOUNT_DELETED the app erases the drafts and queued posts, which otherwise persist across sessions. */
 async function assertNotDeleted(db, userId) {
   const user = await findUser(db, userId);
   if (user?.deletedAt) {

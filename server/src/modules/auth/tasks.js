@@ -15,7 +15,7 @@ export async function deleteExpiredCredentials({ db, clock }) {
     .delete();
 }
 
-/** Erases the contact address of anyone who never completed a profile, including those refused for age. */
+/** Erases the contact address of anyone who never completed a profile, including those rejected for age. */
 export async function deleteAbandonedSignUps({ db, clock }) {
   const recentSessions = db('sessions')
     .where('userId', db.ref('users.id'))

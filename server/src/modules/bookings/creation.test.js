@@ -48,7 +48,7 @@ test('creates no booking when the balance is below the price', async () => {
   assert.deepEqual(getItemIds(await mentor.client.get('/bookings')), []);
 });
 
-test('books and charges one of 50 members who request the same slot at once', async () => {
+test('books and charges one of 50 members who request the same slot concurrently', async () => {
   const mentor = await createTestMentor(app);
   const mentees = await Promise.all(
     Array.from({ length: 50 }, () => createTestMentee(app)),

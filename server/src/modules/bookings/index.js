@@ -16,7 +16,7 @@ export default async function registerBookingsModule(app) {
 
   purchaseTypes.set('booking', {
     lockTarget: lockBooking,
-    confirm: confirmBooking,
+    confirmTarget: confirmBooking,
     isItemHidden: isMentorProfileHidden,
     canDispute: ({ clock }, booking) =>
       clock.getCurrentTime() >= booking.startAt,

@@ -118,7 +118,7 @@ test('refunds the card payment of a cancelled booking', async () => {
   assert.equal(response.json().purchase.status, 'refunded');
 });
 
-test('refunds once when both participants cancel at once', async () => {
+test('refunds once when both participants cancel concurrently', async () => {
   const { booking, mentor, mentee } = await createTestBooking(app);
 
   await Promise.all([

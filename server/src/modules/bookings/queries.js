@@ -28,7 +28,7 @@ export function selectOwnBookings(db, { userId, isActive }) {
     .where({ 'own.userId': userId, 'own.isActive': isActive });
 }
 
-/** Returns the row of `query` with id `bookingId`. Throws NotFoundError unless `userId` takes part in it. */
+/** Returns the row of `query` with id `bookingId`. Throws NotFoundError unless `userId` is a participant. */
 export async function fetchOwnBooking(query, { userId, bookingId }) {
   const booking = await query.where('bookings.id', bookingId).first();
   if (!booking || !isParticipant(booking, userId)) {

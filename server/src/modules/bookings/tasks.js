@@ -17,7 +17,7 @@ import {
 
 const REFUNDED_REASONS = ['mentor_absent', 'connection_failed'];
 
-/** `userIds`, if given, restricts the task to the holds in which those members take part. */
+/** `userIds`, if given, restricts the task to the holds that have one of them as a participant. */
 export async function expireUnpaidBookings(context, { userIds } = {}) {
   const { db, clock } = context;
   const query = db('bookings')
@@ -28,8 +28,8 @@ export async function expireUnpaidBookings(context, { userIds } = {}) {
       getCutoffTime(clock, PAYMENT_HOLD_MINUTES * MINUTE_MS),
     );
   if (userIds) {
-    query.where(own =>
-      own.whereIn('mentorId', userIds).orWhereIn('menteeId', userIds),
+    query.where(condition =>
+      condition.whereIn('mentorId', userIds).orWhereIn('menteeId', userIds),
     );
   }
   const bookingIds = await fetchColumnValues(query, 'id');

@@ -4,7 +4,7 @@ import { fetchOwnBooking, getOtherParticipantId } from '../bookings/queries.js';
 import { sendDeduplicatedNotification } from '../notifications/service.js';
 import { listIceServers } from './iceServers.js';
 
-/** The channel of the one socket through which `userId` takes part in the call. */
+/** The channel of the one socket through which `userId` has joined the call. */
 function getCallChannel(booking, userId) {
   return `call:${booking.roomName}:${userId}`;
 }

@@ -38,7 +38,7 @@ export const enquiryDetailSchema = enquiryBaseSchema.extend({
   contactDetail: z.string().nullable(),
 });
 
-/** A conversation outlasts its business, whose owner is then shown instead. */
+/** Falls back to the owner when the business of the enquiry is no longer visible. */
 function serializeEnquiryBusiness(row, owner) {
   if (!row.isBusinessVisible || owner.isDeleted) {
     return { id: row.businessId, name: owner.name, logoUrl: owner.avatarUrl };

@@ -32,7 +32,7 @@ async function readFormat(filePath) {
   }
 }
 
-/** Judges the file at `filePath` by its tracks. Returns `{ fileExtension, durationSeconds }` or throws. */
+/** Validates the tracks of the file at `filePath`. Returns `{ fileExtension, durationSeconds }` or throws. */
 export async function inspectAudio(filePath) {
   const { container, codec, duration, hasVideo } = await readFormat(filePath);
   if (hasVideo) {

@@ -34,7 +34,7 @@ async function readFilePart(request) {
   };
 }
 
-// Android reads the reply only after it has sent the whole body, so an early refusal must keep reading.
+// Android reads the reply only after it has sent the whole body, so the server keeps reading after an early rejection.
 async function discardRemainingBody(request) {
   request.raw.unpipe();
   request.raw.resume();

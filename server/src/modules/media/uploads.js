@@ -56,10 +56,10 @@ async function assertUploadQuota({ db, clock }, userId) {
 async function detectKind(filePath, expectedKind) {
   const fileType = await fileTypeFromFile(filePath);
   // An MP3 file with padding before its first frame has no signature. inspectAudio validates it later.
-  const mayBeAudio = fileType
+  const isAudioCandidate = fileType
     ? AUDIO_CONTAINER_PATTERN.test(fileType.mime)
     : expectedKind === 'audio';
-  const kind = mayBeAudio ? 'audio' : KINDS_BY_MIME_TYPE[fileType?.mime];
+  const kind = isAudioCandidate ? 'audio' : KINDS_BY_MIME_TYPE[fileType?.mime];
   if (!kind || (expectedKind && kind !== expectedKind)) {
     throw new BusinessRuleError(
       'FILE_TYPE_UNSUPPORTED',
@@ -140,7 +140,7 @@ async function storeFile(directory, { fileName, ...upload }) {
   return { kind, byteCount, ...dimensions };
 }
 
-/** Streams an upload to disk, judges its kind by its bytes, and records it for `userId`. */
+/** Streams an upload to disk, detects its kind from its signature, and records it for `userId`. */
 export async function saveUpload(context, { userId, ...upload }) {
   const { config, db, clock } = context;
   await assertUploadQuota(context, userId);

@@ -49,7 +49,7 @@ async function getUnreadCount(user) {
   return thread.unreadCount;
 }
 
-test('gives a pair one thread when both open it at once', async () => {
+test('gives a pair one thread when both open it concurrently', async () => {
   const { sender } = await createTestDirectThread(app);
   const otherUser = await createTestUser(app);
 
@@ -137,16 +137,19 @@ test('lists the other member, the last message and the unread count', async () =
 });
 
 test('lists the most recently active thread first', async () => {
-  const older = await createTestDirectThread(app);
-  const { recipient } = older;
-  const newer = await createTestDirectThread(app, { recipient });
-  await sendTestMessage(app, newer.sender, newer.threadId);
+  const olderThread = await createTestDirectThread(app);
+  const { recipient } = olderThread;
+  const newerThread = await createTestDirectThread(app, { recipient });
+  await sendTestMessage(app, newerThread.sender, newerThread.threadId);
   app.context.clock.setTime(new Date(Date.now() + 1000));
-  await sendTestMessage(app, older.sender, older.threadId);
+  await sendTestMessage(app, olderThread.sender, olderThread.threadId);
 
   const response = await recipient.client.get('/direct-threads');
 
-  assert.deepEqual(getItemIds(response), [older.threadId, newer.threadId]);
+  assert.deepEqual(getItemIds(response), [
+    olderThread.threadId,
+    newerThread.threadId,
+  ]);
 });
 
 test("does not count a member's own messages as unread", async () => {

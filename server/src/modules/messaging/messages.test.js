@@ -104,7 +104,7 @@ for (const [kind, createThread] of Object.entries(THREAD_FACTORIES)) {
     assert.equal((await sendTestMessage(app, sender, threadId)).sequence, 2);
   });
 
-  test(`${kind}: every route refuses a non-participant`, async () => {
+  test(`${kind}: every route rejects a non-participant`, async () => {
     const { threadId } = await createThread();
     const path = `/threads/${threadId}`;
 
@@ -121,7 +121,7 @@ for (const [kind, createThread] of Object.entries(THREAD_FACTORIES)) {
     );
   });
 
-  test(`${kind}: message:send refuses a non-participant`, async t => {
+  test(`${kind}: message:send rejects a non-participant`, async t => {
     const { threadId } = await createThread();
     const socket = await connectTestSocket(t, app, nonParticipant);
 
@@ -168,7 +168,7 @@ test('acknowledges room:join with the last sequence number', async t => {
   assert.deepEqual(response, { data: { lastSequence: 1 } });
 });
 
-const DELIVERY_STOPS = {
+const UNSUBSCRIBE_ACTIONS = {
   'room:leave': ({ socket, threadId }) =>
     socket.emitWithAck('room:leave', { threadId }),
   'leaving the room': ({ recipient, threadId }) =>
@@ -179,7 +179,7 @@ const DELIVERY_STOPS = {
     sender.client.put(`/me/blocks/${recipient.id}`),
 };
 
-for (const [cause, stopDelivery] of Object.entries(DELIVERY_STOPS)) {
+for (const [cause, stopDelivery] of Object.entries(UNSUBSCRIBE_ACTIONS)) {
   test(`stops live delivery after ${cause}`, async t => {
     const { threadId, sender, recipient } = await createRoomThread();
     const socket = await joinThread(t, recipient, threadId);
@@ -256,7 +256,7 @@ test('hides a message from all but its author after three reports', async () => 
   assert.deepEqual([authorView.body, authorView.isHidden], ['Spam', true]);
 });
 
-test('refuses a report from outside the thread', async () => {
+test('rejects a report from outside the thread', async () => {
   const { threadId, sender } = await createTestDirectThread(app);
   const message = await sendTestMessage(app, sender, threadId);
 

@@ -14,7 +14,7 @@ import {
 } from './serializers.js';
 import { markThreadRead, setThreadMuted } from './threads.js';
 
-// Leaves room for one page below the limit of PostgreSQL's int.
+// Adding a page size to this value must not overflow PostgreSQL's int.
 const MAX_SEQUENCE = 2_000_000_000;
 
 const sequenceSchema = z.coerce.number().int().min(0).max(MAX_SEQUENCE);

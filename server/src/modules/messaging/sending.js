@@ -52,7 +52,7 @@ export async function appendMessage(context, trx, values) {
   return insertPrivateMessage(context, trx, destination, values);
 }
 
-/** Adds a message that stands for the preview `post`. Returns false unless the author has joined the room. */
+/** Adds a message that references the preview `post`. Returns false unless the author has joined the room. */
 export async function appendPostMessage(
   context,
   trx,

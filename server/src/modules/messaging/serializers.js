@@ -48,7 +48,7 @@ export const threadSummaryShape = {
     .nullable(),
 };
 
-/** `post` is the preview of the room post that the message stands for, if any. */
+/** `post` is the preview of the room post that the message references, if any. */
 export function serializeMessage(row, post) {
   const { id, name, avatarUrl, isDeleted } = serializeAuthor(row.author);
   return {

@@ -61,7 +61,7 @@ async function notifyDecision(
       type: 'report_upheld',
     });
   } else if (wasHidden) {
-    // The author of an item that was never hidden does not know of its reports.
+    // The author of an item that was never hidden is not notified of its reports.
     await sendNotification(context, trx, {
       userId: authorId,
       type: 'content_restored',

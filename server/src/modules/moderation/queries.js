@@ -5,7 +5,7 @@ export function selectOpenReports(db, staffId) {
     .whereNot('reports.authorId', staffId);
 }
 
-/** Selects the oldest open report of each target, which stands for the target's case. */
+/** Selects the oldest open report of each target, which represents the target's case. */
 export function selectOpenCases(db, staffId) {
   return selectOpenReports(db, staffId).whereNotExists(
     selectCaseReports(db).whereRaw(

@@ -13,7 +13,7 @@ const EMAIL_DELAY_MS = 10 * MINUTE_MS;
 const MAX_NOTIFICATION_AGE_MS = DAY_MS;
 const MAX_RECIPIENTS_PER_RUN = 500;
 const MAX_NOTIFICATIONS_PER_EMAIL = 10;
-// Nodemailer's codes for an SMTP server that is reachable but refuses one recipient or message.
+// Nodemailer's codes for an SMTP server that is reachable but rejects one recipient or message.
 const REJECTION_CODES = ['EENVELOPE', 'EMESSAGE'];
 
 function selectPendingNotifications({ db, clock }) {

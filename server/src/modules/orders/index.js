@@ -29,7 +29,7 @@ export default async function registerOrdersModule(app) {
   });
   app.context.purchaseTypes.set('order', {
     lockTarget: lockOrder,
-    confirm: confirmOrder,
+    confirmTarget: confirmOrder,
     isItemHidden: hasHiddenListing,
     // Before shipping, the buyer cancels instead.
     canDispute: (context, order) => order.status === 'shipped',

@@ -20,7 +20,7 @@ import {
 import { findOrder, lockOrder, selectOrders } from './queries.js';
 import { serializeOrder } from './serializers.js';
 
-// A seller learns of an order only once it has been paid.
+// An order is visible to its seller only once it has been paid.
 const UNPAID_ORDER_STATUSES = ['pending_payment', 'cancelled'];
 
 /** Returns 'buyer' or 'seller', or throws NotFoundError if `userId` may not see `order`. */

@@ -60,7 +60,7 @@ async function startCrossCurrencyPayment() {
   });
 }
 
-test('50 buyers paying at once for one item give one paid order and 49 refunds, coins included', async () => {
+test('50 buyers paying concurrently for one item give one paid order and 49 refunds, coins included', async () => {
   const { listing } = await createTestListing(app, { stock: 1 });
   const attempts = await Promise.all(
     Array.from({ length: 50 }, () =>

@@ -49,7 +49,7 @@ export const FEATURE_VIOLATION_QUERIES = {
     END`,
 };
 
-const WAITS_FOR_STAFF_SQL = `(
+const IS_PAYOUT_HELD_SQL = `(
   EXISTS (SELECT FROM disputes WHERE disputes.id = purchases.id AND disputes.status = 'open')
   OR EXISTS (SELECT FROM users WHERE users.id = payee_id AND suspended_at IS NOT NULL)
   OR EXISTS (SELECT FROM listings WHERE listings.id = ANY(listing_ids) AND listings.moderation_status = 'hidden')
@@ -68,7 +68,7 @@ export const OVERDUE_VIOLATION_QUERIES = {
     LEFT JOIN pitches ON pitches.id = backings.pitch_id
     WHERE CASE purchases.status
       WHEN 'unpaid' THEN expires_at <= :overdueTime
-      WHEN 'paid' THEN NOT ${WAITS_FOR_STAFF_SQL} AND :overdueTime >= coalesce(
+      WHEN 'paid' THEN NOT ${IS_PAYOUT_HELD_SQL} AND :overdueTime >= coalesce(
         payout_due_at,
         orders.due_at,
         bookings.end_at + interval '${JOIN_GRACE_MINUTES} minutes',

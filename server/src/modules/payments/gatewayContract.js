@@ -103,7 +103,7 @@ export function defineGatewayContractTests({ gateway, payCheckout }) {
   describe('PaymentGateway with a refund', () => {
     before(() => callMethod('createRefund', reference));
 
-    test('getRefund finds it at once', async () => {
+    test('getRefund finds it immediately', async () => {
       const refund = await callMethod('getRefund', reference);
 
       assert.match(String(refund?.status), /^(pending|succeeded)$/);

@@ -47,7 +47,7 @@ async function releasePayoutIfDue(context, trx, purchaseId) {
 }
 
 /**
- * Pays the payee at `dueAt`, by default at once. An open dispute, a hidden item or a suspended payee
+ * Pays the payee at `dueAt`, by default immediately. An open dispute, a hidden item or a suspended payee
  * holds the payout, and `releaseDuePayouts` pays it when the hold ends.
  */
 export async function schedulePayout(

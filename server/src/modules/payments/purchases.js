@@ -45,7 +45,7 @@ export async function cancelPurchase(context, trx, purchaseId) {
   }
 }
 
-/** Marks a locked purchase as paid and calls the feature's `confirm`. A refusal refunds it. */
+/** Marks a locked purchase as paid and calls the feature's `confirmTarget`. A rejection refunds it. */
 export async function fundPurchase(
   context,
   trx,
@@ -56,7 +56,7 @@ export async function fundPurchase(
     paymentId,
     paidAt: context.clock.getCurrentTime(),
   });
-  if (await hooks.confirm(context, trx, target)) {
+  if (await hooks.confirmTarget(context, trx, target)) {
     emitWalletChange(context, trx, purchase.payeeId);
   } else {
     await cancelPurchase(context, trx, purchase.id);
@@ -65,7 +65,7 @@ export async function fundPurchase(
 
 /**
  * Creates the purchase of the feature row `id`, fixes its charge at the current rates and debits `coins`.
- * If nothing remains to pay by card, it is confirmed at once. Returns the purchase.
+ * If nothing remains to pay by card, it is confirmed immediately. Returns the purchase.
  */
 export async function createPurchase(
   context,

@@ -39,7 +39,7 @@ async function recordSuccess(context, trx, payment, { amountMinor, currency }) {
     trx,
     payment.purchaseId,
   );
-  // The row takes the amount that was really charged, which is what a refund returns.
+  // The row takes the amount that the gateway charged, which is what a refund returns.
   const rowCount = await trx('payments')
     .where({ id: payment.id })
     .whereNot({ status: 'succeeded' })

@@ -163,7 +163,7 @@ test('refunds a payment that succeeds after cancellation', async () => {
   assert.deepEqual([status, refunds.length], ['cancelled', 1]);
 });
 
-test('refunds card and coins when the feature refuses confirmation', async () => {
+test('refunds card and coins when the feature rejects confirmation', async () => {
   const { id, buyer, target } = await createStubPurchase(app, { coins: 300 });
   target.isSoldOut = true;
 

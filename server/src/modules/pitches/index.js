@@ -23,7 +23,7 @@ export default async function registerPitchesModule(app) {
   roleInitializers.set('founder', createFounderProfile);
   purchaseTypes.set('backing', {
     lockTarget: lockBacking,
-    confirm: confirmBacking,
+    confirmTarget: confirmBacking,
     isItemHidden: isBackedPitchHidden,
   });
   reportTargets.set('pitch', {

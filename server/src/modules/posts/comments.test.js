@@ -107,12 +107,13 @@ test('an answer notifies the author of the question', async testContext => {
 
   await sendComment(post);
 
-  const [stored] = (await author.client.get('/notifications')).json().items;
+  const [notification] = (await author.client.get('/notifications')).json()
+    .items;
   assert.deepEqual(
-    [stored.type, stored.params],
+    [notification.type, notification.params],
     ['question_answered', { postId: post.id }],
   );
-  assert.deepEqual(await notificationEvent, stored);
+  assert.deepEqual(await notificationEvent, notification);
 });
 
 test("a comment on one's own post sends no notification", async () => {

@@ -26,7 +26,7 @@ async function watchFeed({ db }, socket, { type, fetchedAt }) {
   return { hasNewPosts: Boolean(newPost) };
 }
 
-/** Emits `feed:new` to the watchers of `post` and ends their subscriptions, so each costs a phone one event. */
+/** Emits `feed:new` to the subscribers of `post` and ends their subscriptions, so each costs a phone one event. */
 export async function announcePost({ io }, trx, { authorId, type }) {
   const excludedIds = [
     authorId,
@@ -34,9 +34,9 @@ export async function announcePost({ io }, trx, { authorId, type }) {
   ];
   runAfterCommit(trx, () => {
     const channels = [getFeedChannel(), getFeedChannel(type)];
-    const watchers = io.to(channels).except(excludedIds.map(getUserChannel));
-    watchers.emit('feed:new', { type });
-    watchers.socketsLeave(channels);
+    const subscribers = io.to(channels).except(excludedIds.map(getUserChannel));
+    subscribers.emit('feed:new', { type });
+    subscribers.socketsLeave(channels);
   });
 }
 

@@ -35,7 +35,7 @@ test('takes a declined programme out of the queue', async () => {
   assert.equal(await isQueued(programme), false);
 });
 
-test('tells the provider once why verification was declined', async () => {
+test('notifies the provider once of the reason for a declined verification', async () => {
   const { programme, provider } = await createTestProgramme(app);
 
   await declineVerification(programme);

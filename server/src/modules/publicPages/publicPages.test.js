@@ -207,7 +207,7 @@ test("shows a listing's rating", async () => {
   );
 });
 
-test('says that a closed job no longer takes applications', async () => {
+test('shows that a closed job accepts no applications', async () => {
   const { id, owner, url } = await createLinkedItem(app, 'job');
 
   await owner.client.patch(`/jobs/${id}`, { status: 'closed' });

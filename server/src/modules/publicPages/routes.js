@@ -61,7 +61,7 @@ async function renderLinkPage(request, reply) {
   }
   const locale = getLocale(getRequestLanguage(request));
   const page = await PAGE_GETTERS[type](context, locale, link);
-  // Caches must revalidate, so that hiding an item takes effect at once.
+  // Caches must revalidate, so that hiding an item takes effect immediately.
   reply.header('cache-control', 'no-cache');
   return renderPage(reply, `publicPages/${page.template ?? 'item'}`, {
     page,

@@ -87,7 +87,7 @@ for (const status of [undefined, 'paid', 'shipped']) {
   });
 }
 
-test('rejects a review of a session that has not taken place', async () => {
+test('rejects a review of a session that is not completed', async () => {
   const { booking, mentee } = await createTestBooking(app);
 
   assertApiError(

@@ -74,7 +74,7 @@ test('subtracts a member once despite concurrent leaves', async () => {
   assert.deepEqual([isMember, memberCount], [false, 1]);
 });
 
-test('refuses to join a direct thread as a room', async () => {
+test('rejects joining a direct thread as a room', async () => {
   const { threadId } = await createTestDirectThread(app);
 
   const response = await moderator.client.put(`/rooms/${threadId}/membership`);

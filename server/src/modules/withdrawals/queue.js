@@ -25,7 +25,7 @@ const RECENT_CARD_COINS_SQL = `(
     AND coin_ledger.created_at > ? AND coin_ledger.created_at <= withdrawals.created_at
 ) AS recent_card_coins`;
 
-// An empty account_number has been erased, and links nobody.
+// An empty account_number has been erased, and must not match another row.
 const LINKED_USER_IDS_SQL = `
   ARRAY(
     SELECT DISTINCT other.user_id FROM user_devices AS own JOIN user_devices AS other USING (device_hmac)

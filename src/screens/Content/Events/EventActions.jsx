@@ -56,21 +56,21 @@ function HostActions({ event }) {
 
 function GuestActions({ event }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const requestPermission = usePermissionRequest();
   const setRsvp = useSetRsvp(event.id);
 
   async function handleRsvpAdded() {
-    const willRemind =
+    const hasReminder =
       getEventReminderTime(event) > new Date() &&
       (await requestPermission('notifications'));
     showToast(
-      willRemind ? t('events.rsvp.addedWithReminder') : t('events.rsvp.added'),
+      hasReminder ? t('events.rsvp.addedWithReminder') : t('events.rsvp.added'),
     );
   }
 
   async function handleCancelRsvp() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('events.rsvp.cancelTitle'),
       message: t('events.rsvp.cancelMessage'),
       confirmLabel: t('events.rsvp.cancel'),

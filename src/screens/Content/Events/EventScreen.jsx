@@ -11,7 +11,8 @@ import { EventDetails } from './EventDetails';
 function EventHeaderActions({ event }) {
   const { t } = useTranslation();
   const count = event.attendeeCount;
-  const willNotify = count > 0 && getEventStatus(event, new Date()) !== 'ended';
+  const notifiesAttendees =
+    count > 0 && getEventStatus(event, new Date()) !== 'ended';
   return (
     <ContentHeaderActions
       content={event}
@@ -22,7 +23,7 @@ function EventHeaderActions({ event }) {
       })}
       deleteConfirmation={{
         title: t('events.deleteTitle'),
-        message: willNotify
+        message: notifiesAttendees
           ? t('events.deleteMessage', { count })
           : t('content.deleteMessage'),
       }}

@@ -21,7 +21,7 @@ import {
 } from '../../../utils/playbackTime';
 import { CONTENT_ROUTES } from '../../../utils/routes/content';
 
-/** "24 min · 11 MB". The size tells the member what listening costs in data. */
+/** "24 min · 11 MB". The size is the data that playback downloads. */
 export function describeAudio({ durationSeconds, byteCount }) {
   return joinDetails(
     formatAudioDuration(durationSeconds),

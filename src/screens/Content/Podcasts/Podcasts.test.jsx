@@ -54,7 +54,7 @@ describe('publishing', () => {
     expect(screen.getByDisplayValue('Episode one')).toBeOnTheScreen();
   });
 
-  test('an oversized file is refused before it is sent', async () => {
+  test('an oversized file is rejected before it is sent', async () => {
     await attachFile({ name: 'long.mp3', size: 101 * 1024 * 1024 });
 
     expect(

@@ -124,7 +124,7 @@ function deleteCompanyNotifications({ db }, userId) {
 
 /** Ends everything that a deleted account has open. Every step is idempotent, so a failed run can be repeated. */
 export async function closeAccount(context, { userId, shouldErasePosts }) {
-  // Offers close first, so that nobody starts a purchase while the existing ones are cancelled.
+  // Offers close first, so that no purchase starts while the existing ones are cancelled.
   await closeOffers(context, userId);
   await cancelOrders(context, userId);
   await cancelBookings(context, userId);

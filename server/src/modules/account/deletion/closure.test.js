@@ -59,7 +59,7 @@ function runTasksAfter(durationMs) {
   return runPeriodicTasks(app);
 }
 
-test('removes the member from every directory at once', async () => {
+test('removes the member from every directory immediately', async () => {
   const { user } = await createActiveMember(app);
   const urls = [
     '/jobs',
@@ -144,7 +144,7 @@ test('the same email address then starts a new account', async () => {
   assert.equal(session.isProfileComplete, false);
 });
 
-test('stops serving the avatar at once', async () => {
+test('stops serving the avatar immediately', async () => {
   const user = await createTestUser(app);
   const { url } = await uploadTestImage(app, user);
   await callApi(app, user, 'PATCH', '/me', { avatarUrl: url });

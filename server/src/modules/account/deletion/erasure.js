@@ -15,7 +15,7 @@ import {
   updateReportableRows,
 } from './reportableRows.js';
 
-// Tables whose rows with the member's `userId` matter to nobody else.
+// Tables whose rows with the member's `userId` are deleted, since no other row depends on them.
 const PRIVATE_TABLES = [
   'assessmentAttempts',
   'badges',

@@ -37,7 +37,7 @@ async function payWithdrawal({ id }) {
   });
 }
 
-test('a kept post outlasts the erasure with its image, by "Deleted member"', async () => {
+test('a kept post remains after the erasure with its image, by "Deleted member"', async () => {
   const author = await createTestUser(app);
   const { url } = await uploadTestImage(app, author);
   const { post } = await createTestPost(app, { author, images: [url] });

@@ -89,7 +89,7 @@ test('deletes a suspended account', async () => {
   assert.equal(await isDeleted(user), true);
 });
 
-test('erases posts when the box is ticked', async () => {
+test('erases posts when the checkbox is checked', async () => {
   const { post, author } = await createTestPost(app);
 
   await submitForm('confirm', {
@@ -150,14 +150,14 @@ test('an invalid contact is shown back escaped, with the reason', async () => {
   assert.match(response.body, /Enter an email address, or a phone number/);
 });
 
-test('refuses a token after 30 minutes', async () => {
+test('rejects a token after 30 minutes', async () => {
   const token = await fetchToken((await createTestUser(app)).email);
   clock.advanceTime(30 * MINUTE_MS);
 
   assert.equal((await submitForm('confirm', { token })).statusCode, 401);
 });
 
-test("refuses a token that was changed to another member's id", async () => {
+test("rejects a token that was changed to another member's id", async () => {
   const [user, otherUser] = [
     await createTestUser(app),
     await createTestUser(app),

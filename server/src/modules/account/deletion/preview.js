@@ -28,7 +28,7 @@ function selectLateBookings(context, userId) {
 function countAffectedRows(context, userId) {
   const { db } = context;
   return db.first({
-    // A seller learns of an order only once it is paid.
+    // An order is visible to its seller only once it is paid.
     orders: selectCancellableOrders(context, userId)
       .whereRaw("(status = 'paid' OR buyer_id = ?)", [userId])
       .count(),

@@ -1,4 +1,4 @@
-// Writes that also dismiss the open reports on their rows, which staff could no longer judge.
+// Writes that also dismiss the open reports on their rows, which staff could no longer review.
 import { dismissOpenReports } from '../../visibility/reports.js';
 import { getReportTarget } from '../../visibility/targets.js';
 

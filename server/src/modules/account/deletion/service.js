@@ -28,7 +28,7 @@ async function markAccountDeleted(context, trx, { userId, shouldErasePosts }) {
   return true;
 }
 
-/** Deletes the account `{ userId, shouldErasePosts }`. No business rule refuses it, and a repeat changes nothing. */
+/** Deletes the account `{ userId, shouldErasePosts }`. No business rule rejects it, and a repeat changes nothing. */
 export async function deleteAccount(context, deletion) {
   const { db, log } = context;
   if (await db.transaction(trx => markAccountDeleted(context, trx, deletion))) {

@@ -144,7 +144,7 @@ test('a failed query fails the stream instead of ending an incomplete archive', 
   await assert.rejects(buffer(archive), /invalid input syntax for type uuid/);
 });
 
-test('refuses a sixth export within a minute', async () => {
+test('rejects a sixth export within a minute', async () => {
   const user = await createTestUser(app);
   await Promise.all(Array.from({ length: 5 }, () => downloadEntries(user)));
 
