@@ -64,6 +64,7 @@ export const eventSchema = z
   .object({
     kind: z.literal('event'),
     ...sharedShape,
+    // The pattern limits the year to 2000–2999.
     startsAt: z.iso.datetime({ offset: true }).regex(/^2/),
     durationMin: z.int().min(15).max(MAX_EVENT_DURATION_MIN).default(60),
     location: createLineSchema({ max: 200 }).default(''),

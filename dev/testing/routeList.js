@@ -4,17 +4,18 @@ import { createSharedTestApp } from './serverTest.js';
 const INITIALIZATION_CHANNEL = 'fastify.initialization';
 
 /**
- * Returns `{ app, routes }`: a shared test app, and each `{ method, url, name }` that the shipped server
+ * Returns `{ app, routes }`: a shared test app, and each `{ method, url, schema, name }` that the shipped server
  * registers on it. `name` is "GET /jobs/:id", also for the HEAD route that Fastify derives from a GET route.
  */
 export async function createAppWithRouteList() {
   const routes = [];
 
-  function recordRoute({ method: methods, url }) {
+  function recordRoute({ method: methods, url, schema }) {
     for (const method of [methods].flat()) {
       routes.push({
         method,
         url,
+        schema,
         name: `${method === 'HEAD' ? 'GET' : method} ${url}`,
       });
     }

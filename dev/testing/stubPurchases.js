@@ -39,12 +39,12 @@ export async function createMoneyTestApp() {
 /** Returns `{ id, buyer, payee, target }` for an unpaid purchase, by default of USD 20. `target` controls the hooks. */
 export async function createStubPurchase(
   app,
-  { buyer: givenBuyer, payee: givenPayee, ...options } = {},
+  { buyer, payee, ...options } = {},
 ) {
   const { context } = app;
   const id = randomUUID();
-  const buyer = givenBuyer ?? (await createTestUser(app, { coinBalance: 500 }));
-  const payee = givenPayee ?? (await createTestUser(app));
+  buyer ??= await createTestUser(app, { coinBalance: 500 });
+  payee ??= await createTestUser(app);
   const target = { confirmationCount: 0, isHidden: false, isDisputable: true };
   targets.set(id, target);
   context.purchaseTypes.set('order', STUB_HOOKS);

@@ -17,7 +17,7 @@ import { startWorker } from './worker.js';
 
 const app = await createSharedTestApp();
 
-test('answers the reachability probe with 204', async () => {
+test('returns 204 for the reachability probe', async () => {
   assert.equal(
     (await app.inject({ method: 'HEAD', url: '/ping' })).statusCode,
     204,

@@ -15,7 +15,7 @@ import {
   generateMutations,
 } from '@dandali/dev/testing/fuzzing/inputs.js';
 import {
-  collectRoutes,
+  addDefaultParamsSchema,
   findBaseRequests,
   mutateRequest,
   sendAndRollBack,
@@ -24,10 +24,8 @@ import {
   createScenario,
   SCENARIO_TIME,
 } from '@dandali/dev/testing/fuzzing/scenario.js';
-import {
-  connectTestSocket,
-  createSharedTestApp,
-} from '@dandali/dev/testing/serverTest.js';
+import { createAppWithRouteList } from '@dandali/dev/testing/routeList.js';
+import { connectTestSocket } from '@dandali/dev/testing/serverTest.js';
 
 const MAX_PACKET_BYTES = 120 * 1024;
 
@@ -40,11 +38,10 @@ const SAMPLE_FILES = {
   Ogg: await readAudioSample('opus.ogg'),
 };
 
-const registeredRoutes = collectRoutes();
-const app = await createSharedTestApp();
+const { app, routes: registeredRoutes } = await createAppWithRouteList();
 // Reads come first, because a rollback does not restore the files that a deletion removes.
 const routes = registeredRoutes
-  .filter(({ url }) => !url.startsWith('/dev/'))
+  .map(addDefaultParamsSchema)
   .sort((left, right) => (right.method === 'GET') - (left.method === 'GET'));
 const scenario = await createScenario(app);
 const [owner] = scenario.users;

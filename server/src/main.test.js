@@ -47,7 +47,7 @@ test('names a missing variable', () => {
   );
 });
 
-test('names DATABASE_URL in one line when PostgreSQL does not answer', () => {
+test('names DATABASE_URL in one line when PostgreSQL is unreachable', () => {
   assert.match(
     getStartupError({ DATABASE_URL: 'postgres://127.0.0.1:1/dandali' }),
     /^Cannot connect to PostgreSQL at DATABASE_URL .*\n$/,

@@ -2,12 +2,8 @@
 // its `queryKey` and `path`, the `parentPath` of its jobs or programmes, and `ownParentsKey`, the reviewer's list of them.
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import {
-  updateCachedItem,
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-} from './hooks';
+import { updateCachedItem } from './cachedItems';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 
 function getDetailKey(resource, applicationId) {
   return [...resource.queryKey, 'detail', applicationId];

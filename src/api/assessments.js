@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { PROFILES_KEY } from './account';
-import { updateCachedItem, useApiMutation, useApiQuery } from './hooks';
+import { updateCachedItem } from './cachedItems';
+import { useApiMutation, useApiQuery } from './hooks';
 import { JOB_DETAILS_KEY } from './jobs';
 
 export const ASSESSMENTS_KEY = ['assessments'];

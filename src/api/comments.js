@@ -1,14 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useApi } from './context';
-import { updateCachedItem, useApiMutation, usePagedQuery } from './hooks';
 import {
-  adjustCommentCount,
-  cachePost,
-  COMMENTS_KEY,
   prependCachedItem,
   removeCachedItem,
-} from './postCache';
-import { ignoreNotFound } from './posts';
+  updateCachedItem,
+} from './cachedItems';
+import { useApi } from './context';
+import { ignoreNotFound } from './errors';
+import { useApiMutation, usePagedQuery } from './hooks';
+import { adjustCommentCount, cachePost, COMMENTS_KEY } from './postCache';
 
 /** Lists the comments of a post. The first page also refreshes the result of `useCachedPost`. */
 export function useComments(postId) {

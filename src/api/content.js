@@ -1,10 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import {
-  updateCachedItem,
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-} from './hooks';
+import { updateCachedItem } from './cachedItems';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 import { useCreateRequest } from './idempotency';
 
 export const CONTENTS_KEY = ['contents'];

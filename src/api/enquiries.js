@@ -1,12 +1,8 @@
 import { getStatusAfterMessage } from '@dandali/common/enquiries.js';
 import { useQueryClient } from '@tanstack/react-query';
+import { updateCachedItem } from './cachedItems';
 import { useSocketEvent } from './context';
-import {
-  updateCachedItem,
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-} from './hooks';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 import { useAppendRequest } from './idempotency';
 
 export const ENQUIRIES_KEY = ['enquiries'];

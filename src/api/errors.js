@@ -27,6 +27,13 @@ export function convertAxiosError(error) {
   });
 }
 
+/** A deletion that gets a 404 has already succeeded, on another phone or with a lost reply. */
+export function ignoreNotFound(error) {
+  if (error.code !== 'NOT_FOUND') {
+    throw error;
+  }
+}
+
 export function translateError(error) {
   return i18next.t([`errors.${error.code}`, 'errors.UNKNOWN'], {
     ...error.details,

@@ -92,27 +92,3 @@ export function useApiMutation({
     ...options,
   });
 }
-
-/** Merges `changes` into the item with `itemId` in every cached list and detail under `queryKey`. */
-export function updateCachedItem(queryClient, { queryKey, itemId, changes }) {
-  function updateItem(item) {
-    return item.id === itemId ? { ...item, ...changes } : item;
-  }
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    const { data } = query.state;
-    // setState keeps the fetch time and staleness, which setQueryData would reset.
-    if (data?.pages) {
-      query.setState({
-        data: {
-          ...data,
-          pages: data.pages.map(page => ({
-            ...page,
-            items: page.items.map(updateItem),
-          })),
-        },
-      });
-    } else if (data?.id === itemId) {
-      query.setState({ data: updateItem(data) });
-    }
-  }
-}

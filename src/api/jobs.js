@@ -1,10 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import {
-  updateCachedItem,
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-} from './hooks';
+import { updateCachedItem } from './cachedItems';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 
 export const JOBS_KEY = ['jobs'];
 export const JOB_DETAILS_KEY = [...JOBS_KEY, 'detail'];

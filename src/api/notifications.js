@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useAccountCacheUpdate } from './account';
-import { updateCachedItem, useApiMutation, usePagedQuery } from './hooks';
+import { updateCachedItem } from './cachedItems';
+import { useApiMutation, usePagedQuery } from './hooks';
 
 export const NOTIFICATIONS_KEY = ['notifications'];
 

@@ -1,11 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { findListedItem, updateCachedItem } from './cachedItems';
 import { CART_KEY } from './cart';
-import {
-  updateCachedItem,
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-} from './hooks';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 import { useIdempotencyKey } from './idempotency';
 import { LISTINGS_KEY } from './listings';
 
@@ -23,27 +19,16 @@ export function useOrders({ role, group }) {
   });
 }
 
-function findListedOrder(queryClient, orderId) {
-  for (const { state } of queryClient
-    .getQueryCache()
-    .findAll({ queryKey: ORDER_LIST_KEY })) {
-    const order = state.data?.pages
-      .flatMap(page => page.items)
-      .find(item => item.id === orderId);
-    if (order) {
-      return { order, fetchedAt: state.dataUpdatedAt };
-    }
-  }
-  return null;
-}
-
 /** Starts from the order's row in a cached list, so that it opens offline. That row has no `purchase`. */
 export function useOrder(orderId) {
-  const listedOrder = findListedOrder(useQueryClient(), orderId);
+  const listedOrder = findListedItem(useQueryClient(), {
+    queryKey: ORDER_LIST_KEY,
+    itemId: orderId,
+  });
   return useApiQuery({
     queryKey: [...ORDERS_KEY, 'detail', orderId],
     path: `/orders/${orderId}`,
-    initialData: listedOrder?.order,
+    initialData: listedOrder?.item,
     initialDataUpdatedAt: listedOrder?.fetchedAt,
     staleTime: 0,
   });

@@ -1,15 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { PROFILES_KEY } from './account';
+import { prependCachedItem, removeCachedItem } from './cachedItems';
 import { useApi } from './context';
+import { ignoreNotFound } from './errors';
 import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 import {
   cachePost,
   findListedPost,
   POST_DETAIL_KEY,
   POST_LIST_KEY,
-  prependCachedItem,
-  removeCachedItem,
   setCachedLikeState,
 } from './postCache';
 
@@ -122,13 +122,6 @@ export function useDeletePost() {
       removeCachedItem(queryClient, { queryKey: POST_LIST_KEY, itemId }),
     invalidatedKeys: [PROFILES_KEY],
   });
-}
-
-/** A deletion that gets a 404 has already succeeded, on another phone or with a lost reply. */
-export function ignoreNotFound(error) {
-  if (error.code !== 'NOT_FOUND') {
-    throw error;
-  }
 }
 
 /** The mutation takes the post as it is displayed, and inverts its `isLiked` immediately. */

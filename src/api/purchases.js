@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { nanoid } from 'nanoid/non-secure';
+import { updateCachedItem } from './cachedItems';
 import { useSocketEvent } from './context';
-import { updateCachedItem, useApiMutation, useApiQuery } from './hooks';
+import { useApiMutation, useApiQuery } from './hooks';
 
 export const PURCHASES_KEY = ['purchases'];
 

@@ -1,10 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import {
-  updateCachedItem,
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-} from './hooks';
+import { findListedItem, updateCachedItem } from './cachedItems';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 
 const ROOMS_KEY = ['rooms'];
 export const ROOM_LIST_KEY = [...ROOMS_KEY, 'list'];
@@ -16,15 +12,16 @@ export function useRooms() {
 
 /** Starts from the row in the cached list, so that opening a room requests only its messages. */
 export function useRoom(roomId) {
-  const listState = useQueryClient().getQueryState([...ROOM_LIST_KEY, {}]);
+  const listedRoom = findListedItem(useQueryClient(), {
+    queryKey: ROOM_LIST_KEY,
+    itemId: roomId,
+  });
   return useApiQuery({
     queryKey: [...ROOM_DETAIL_KEY, roomId],
     path: `/rooms/${roomId}`,
     enabled: Boolean(roomId),
-    initialData: listState?.data?.pages[0].items.find(
-      room => room.id === roomId,
-    ),
-    initialDataUpdatedAt: listState?.dataUpdatedAt,
+    initialData: listedRoom?.item,
+    initialDataUpdatedAt: listedRoom?.fetchedAt,
   });
 }
 

@@ -1,4 +1,3 @@
-import { subscribe } from 'node:diagnostics_channel';
 import { z } from 'zod';
 import { forbidQueriesInsideTransactions } from '../poolGuard.js';
 import { serializeJson } from './extremeValues.js';
@@ -9,7 +8,6 @@ const REQUEST_PARTS = ['params', 'querystring', 'body'];
 
 let requestCount = 0;
 
-/** Describes the path parameters of a route that does not validate them. */
 function buildParamsSchema(url) {
   const names = url.match(/(?<=:)\w+|\*/g);
   return (
@@ -17,22 +15,10 @@ function buildParamsSchema(url) {
   );
 }
 
-/** Returns an array that fills with the routes of each app that is built after this call. */
-export function collectRoutes() {
-  const routes = [];
-  subscribe('fastify.initialization', ({ fastify }) =>
-    fastify.addHook('onRoute', ({ method, url, schema }) => {
-      const methods = [method].flat().filter(name => name !== 'HEAD');
-      routes.push(
-        ...methods.map(name => ({
-          method: name,
-          url,
-          schema: { params: buildParamsSchema(url), ...schema },
-        })),
-      );
-    }),
-  );
-  return routes;
+/** Describes the path parameters of a route that does not validate them. */
+export function addDefaultParamsSchema(route) {
+  const schema = { params: buildParamsSchema(route.url), ...route.schema };
+  return { ...route, schema };
 }
 
 function encodeUrlValue(value) {

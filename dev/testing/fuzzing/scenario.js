@@ -29,6 +29,7 @@ import {
   buildProgramme,
 } from '../fixtures/programmes.js';
 import { createTestRoom } from '../fixtures/rooms.js';
+import { createTestModerator } from '../fixtures/safety.js';
 import { callApi } from '../fixtures/server.js';
 import { createTestUser, TEST_PROFILE } from '../fixtures/users.js';
 import { createTestWithdrawal } from '../fixtures/withdrawals.js';
@@ -234,7 +235,7 @@ export async function createScenario(app) {
       roles: ['employer', 'seller', 'mentor', 'founder', 'provider'],
     }),
     customer: await createTestUser(app, { coinBalance: 10000 }),
-    moderator: await createTestUser(app, { roles: ['moderator'] }),
+    moderator: await createTestModerator(app),
   };
   const rowsBySegment = {
     users: [users.owner],

@@ -2,6 +2,7 @@
 import fc from 'fast-check';
 import { buildListing } from '../fixtures/listings.js';
 import { buildMentorProfile } from '../fixtures/mentors.js';
+import { createTestModerator } from '../fixtures/safety.js';
 import { callApi } from '../fixtures/server.js';
 import { createTestUser } from '../fixtures/users.js';
 import { MEMBER_OPERATIONS } from './memberOperations.js';
@@ -95,7 +96,7 @@ export async function createSimulation(
   for (let index = 0; index < memberCount; index++) {
     members.push(await createMember(app, index));
   }
-  const moderator = await createTestUser(app, { roles: ['moderator'] });
+  const moderator = await createTestModerator(app);
   // The clock advances by years, and idle sessions would expire.
   await db('sessions').update({ refreshedAt: '2999-01-01' });
   return {

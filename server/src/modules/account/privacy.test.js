@@ -162,7 +162,7 @@ test('after erasure the media directory is empty', async () => {
   assert.deepEqual(await listStoredMediaIds(config), []);
 });
 
-test('the buyer of an unshipped order has their coins and card payment back', async () => {
+test('the buyer of an unshipped order is refunded in full', async () => {
   const { refunds } = await getPurchase(app, sale.buyer, sale.order.id);
 
   assert.equal(await getWalletBalance(app, sale.buyer), 300);
@@ -172,11 +172,11 @@ test('the buyer of an unshipped order has their coins and card payment back', as
   );
 });
 
-test('the mentee of a future session has their coins back', async () => {
+test('the mentee of a future session is refunded', async () => {
   assert.equal(await getWalletBalance(app, mentee), 500);
 });
 
-test('the backer of an unsettled pitch has their card payment back', async () => {
+test('the backer of an unsettled pitch is refunded', async () => {
   const { backer, backing } = receivedBacking;
 
   const { refunds } = await getPurchase(app, backer, backing.id);

@@ -90,6 +90,39 @@ test('disconnects the socket on sign-out', async testContext => {
   assert.equal(await disconnection, 'io server disconnect');
 });
 
+test('revokes every session of the caller on sign-out-all', async () => {
+  const user = await createTestUser(app);
+  const otherSession = await createTestSession(app, { email: user.email });
+
+  await user.client.post('/auth/sign-out-all');
+
+  assertApiError(await user.client.get('/me'), 401, 'UNAUTHORIZED');
+  assertApiError(await otherSession.client.get('/me'), 401, 'UNAUTHORIZED');
+});
+
+test("keeps another member's session on sign-out-all", async () => {
+  const user = await createTestUser(app);
+  const otherUser = await createTestUser(app);
+
+  await user.client.post('/auth/sign-out-all');
+
+  assert.equal((await otherUser.client.get('/me')).statusCode, 200);
+});
+
+test('disconnects the socket of another device on sign-out-all', async testContext => {
+  const user = await createTestUser(app);
+  const socket = await connectTestSocket(
+    testContext,
+    app,
+    await createTestSession(app, { email: user.email }),
+  );
+  const disconnection = waitForEvent(socket, 'disconnect');
+
+  await user.client.post('/auth/sign-out-all');
+
+  assert.equal(await disconnection, 'io server disconnect');
+});
+
 test('rejects a socket handshake without a valid token', async testContext => {
   await assert.rejects(
     connectTestSocket(testContext, app, { accessToken: 'invalid' }),

@@ -5,6 +5,7 @@ import {
   createTestBooking,
   createTestMentee,
   createTestMentor,
+  postBooking,
 } from '@dandali/dev/testing/fixtures/mentors.js';
 import { addTestCoins } from '@dandali/dev/testing/fixtures/users.js';
 import {
@@ -18,10 +19,6 @@ import { getCoinBalance } from '../wallet/ledger.js';
 const app = await createSharedTestApp();
 const { clock, db } = app.context;
 
-function bookSession(mentee, mentor, overrides) {
-  return mentee.client.post('/bookings', buildBooking(app, mentor, overrides));
-}
-
 test('acceptance 5: a 400-coin booking from a balance of 500 is confirmed and leaves 100', async () => {
   const { booking, mentee } = await createTestBooking(app);
 
@@ -33,13 +30,17 @@ test('confirms a free session for a member with no coins', async () => {
   const mentor = await createTestMentor(app, { priceCoins: 0, priceMinor: 0 });
   const mentee = await createTestMentee(app, { coinBalance: 0 });
 
-  assert.equal((await bookSession(mentee, mentor)).json().status, 'confirmed');
+  assert.equal(
+    (await postBooking(app, mentee, mentor)).json().status,
+    'confirmed',
+  );
 });
 
 test('creates no booking when the balance is below the price', async () => {
   const mentor = await createTestMentor(app);
 
-  const response = await bookSession(
+  const response = await postBooking(
+    app,
     await createTestMentee(app, { coinBalance: 399 }),
     mentor,
   );
@@ -77,8 +78,8 @@ test('books one of two mentors who request each other for the same time', async 
   const second = await createTestMentor(app, freeProfile);
 
   const responses = await Promise.all([
-    bookSession(first, second),
-    bookSession(second, first),
+    postBooking(app, first, second),
+    postBooking(app, second, first),
   ]);
 
   assert.deepEqual(
@@ -108,7 +109,7 @@ test('charges once for concurrent requests with one idempotencyKey', async () =>
 test('rejects a 60-minute slot that overlaps a 30-minute booking', async () => {
   const { mentor } = await createTestBooking(app);
 
-  const response = await bookSession(await createTestMentee(app), mentor, {
+  const response = await postBooking(app, await createTestMentee(app), mentor, {
     durationMin: 60,
   });
 
@@ -118,7 +119,7 @@ test('rejects a 60-minute slot that overlaps a 30-minute booking', async () => {
 test('accepts a slot that starts when another booking ends', async () => {
   const { mentor, booking } = await createTestBooking(app);
 
-  const response = await bookSession(await createTestMentee(app), mentor, {
+  const response = await postBooking(app, await createTestMentee(app), mentor, {
     startAt: booking.endAt,
   });
 
@@ -130,7 +131,11 @@ for (const role of ['mentee', 'mentor']) {
     const member = (await createTestBooking(app))[role];
     await addTestCoins(app, member, 400);
 
-    const response = await bookSession(member, await createTestMentor(app));
+    const response = await postBooking(
+      app,
+      member,
+      await createTestMentor(app),
+    );
 
     assertApiError(response, 409, 'BOOKING_OVERLAP');
   });
@@ -145,7 +150,8 @@ for (const [description, startAt] of [
   test(`rejects a startAt ${description}`, async () => {
     clock.setTime('2027-01-18T08:00Z');
 
-    const response = await bookSession(
+    const response = await postBooking(
+      app,
       await createTestMentee(app),
       await createTestMentor(app),
       { startAt },
@@ -158,13 +164,13 @@ for (const [description, startAt] of [
 test('rejects a mentor who books themselves', async () => {
   const mentor = await createTestMentor(app);
 
-  assertApiError(await bookSession(mentor, mentor), 422, 'SELF_PURCHASE');
+  assertApiError(await postBooking(app, mentor, mentor), 422, 'SELF_PURCHASE');
 });
 
 test('rejects coins for a mentor who has only a card price', async () => {
   const mentor = await createTestMentor(app, { priceCoins: 0 });
 
-  const response = await bookSession(await createTestMentee(app), mentor);
+  const response = await postBooking(app, await createTestMentee(app), mentor);
 
   assertApiError(response, 422, 'PAY_METHOD_NOT_ACCEPTED');
 });
@@ -172,7 +178,7 @@ test('rejects coins for a mentor who has only a card price', async () => {
 test('rejects a coin price that differs from expectedPriceCoins', async () => {
   const mentor = await createTestMentor(app, { priceCoins: 450 });
 
-  const response = await bookSession(await createTestMentee(app), mentor, {
+  const response = await postBooking(app, await createTestMentee(app), mentor, {
     expectedPriceCoins: 400,
   });
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  buildBooking,
   createTestBooking,
   createTestMentee,
+  postBooking,
 } from '@dandali/dev/testing/fixtures/mentors.js';
 import {
   completeCardPayment,
@@ -20,10 +20,6 @@ import { MINUTE_MS } from '../../lib/time.js';
 
 const app = await createSharedTestApp();
 const { clock } = app.context;
-
-function bookSession(mentee, mentor, overrides) {
-  return mentee.client.post('/bookings', buildBooking(app, mentor, overrides));
-}
 
 async function fetchStatuses({ mentee, booking }) {
   const { status, purchase } = (
@@ -42,7 +38,7 @@ test('rejects a fourth unpaid hold', async () => {
   await createHold({ mentor, mentee, startAt: '2027-01-21T09:00:00Z' });
   await createHold({ mentor, mentee, startAt: '2027-01-22T09:00:00Z' });
 
-  const response = await bookSession(mentee, mentor, {
+  const response = await postBooking(app, mentee, mentor, {
     payMethod: 'card',
     startAt: '2027-01-23T09:00:00Z',
   });
@@ -87,7 +83,11 @@ for (const [elapsedMs, expectedStatus, expectedStatusCode] of [
     const { mentor } = await createHold();
     clock.advanceTime(elapsedMs);
 
-    const response = await bookSession(await createTestMentee(app), mentor);
+    const response = await postBooking(
+      app,
+      await createTestMentee(app),
+      mentor,
+    );
 
     assert.equal(response.statusCode, expectedStatusCode);
   });

@@ -5,6 +5,7 @@ import {
   createTestPodcast,
   uploadTestAudio,
 } from '@dandali/dev/testing/fixtures/content.js';
+import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
 import {
   createExpiredAccessToken,
   createTestUser,
@@ -90,7 +91,7 @@ test('stops serving the audio of a podcast after three reports', async () => {
 
 test('serves the audio of a hidden podcast to staff', async () => {
   const { podcast } = await createHiddenPodcast();
-  const moderator = await createTestUser(app, { roles: ['moderator'] });
+  const moderator = await createTestModerator(app);
 
   assert.equal((await moderator.client.get(podcast.mediaUrl)).statusCode, 200);
 });

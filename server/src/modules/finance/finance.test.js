@@ -11,6 +11,7 @@ import {
   openTestDispute,
   updateGatewayPayment,
 } from '@dandali/dev/testing/fixtures/payments.js';
+import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import { assertApiError, getItemIds } from '@dandali/dev/testing/serverTest.js';
 import {
@@ -23,7 +24,7 @@ import { remindStaffOfExpiringRates } from './rates.js';
 
 const app = await createMoneyTestApp();
 const { clock, config, paymentGateway } = app.context;
-const moderator = await createTestUser(app, { roles: ['moderator'] });
+const moderator = await createTestModerator(app);
 
 function runServerCommand(name, ...args) {
   const scriptUrl = new URL(`../../commands/${name}.js`, import.meta.url);
@@ -213,7 +214,7 @@ for (const [currency, rateMicros] of [
 }
 
 test('reminds staff once before a rate expires', async () => {
-  const staffMember = await createTestUser(app, { roles: ['moderator'] });
+  const staffMember = await createTestModerator(app);
   await saveRate('MWK', 1735000000);
   clock.advanceTime(5 * DAY_MS);
 
@@ -236,7 +237,7 @@ test('the moderator command grants the role', async () => {
 });
 
 test('the moderator command revokes the role', async () => {
-  const user = await createTestUser(app, { roles: ['moderator'] });
+  const user = await createTestModerator(app);
 
   await runServerCommand('moderator', 'revoke', user.email);
 

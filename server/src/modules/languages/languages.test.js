@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { callApiInLanguage } from '@dandali/dev/testing/fixtures/languages.js';
 import { createTestPost } from '@dandali/dev/testing/fixtures/posts.js';
+import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
 import {
   createTestUser,
   generateEmail,
@@ -30,7 +31,7 @@ async function findRoom(user, { name, language }) {
 }
 
 async function editRoomInFrench(frenchName, changes) {
-  const moderator = await createTestUser(app, { roles: ['moderator'] });
+  const moderator = await createTestModerator(app);
   const { id, name, topic, icon } = await findRoom(moderator, {
     name: frenchName,
     language: 'fr',

@@ -7,7 +7,7 @@ import {
   sendTestMessage,
 } from '@dandali/dev/testing/fixtures/messaging.js';
 import { createTestRoom } from '@dandali/dev/testing/fixtures/rooms.js';
-import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
+import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
 import {
   assertApiError,
   connectTestSocket,
@@ -16,7 +16,7 @@ import {
 } from '@dandali/dev/testing/serverTest.js';
 
 const app = await createSharedTestApp();
-const nonParticipant = await createTestUser(app, { roles: ['moderator'] });
+const nonParticipant = await createTestModerator(app);
 
 async function createRoomThread(memberCount) {
   const { room, members } = await createTestRoom(app, { memberCount });

@@ -23,8 +23,8 @@ import {
 
 const app = await createSharedTestApp();
 
-async function listSectionIds(sectionName, givenViewer) {
-  const viewer = givenViewer ?? (await createTestUser(app));
+async function listSectionIds(sectionName, viewer) {
+  viewer ??= await createTestUser(app);
   const response = await viewer.client.get('/community');
   return response.json()[sectionName].map(item => item.id);
 }

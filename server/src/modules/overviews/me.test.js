@@ -18,6 +18,7 @@ import {
 } from '@dandali/dev/testing/fixtures/programmes.js';
 import { createTestReview } from '@dandali/dev/testing/fixtures/reviews.js';
 import { createTestRoom } from '@dandali/dev/testing/fixtures/rooms.js';
+import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
 import { callApi } from '@dandali/dev/testing/fixtures/server.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import { createTestWithdrawal } from '@dandali/dev/testing/fixtures/withdrawals.js';
@@ -164,7 +165,7 @@ test('summarizes the provider role', async () => {
 });
 
 test('counts the open withdrawals for a moderator', async () => {
-  const moderator = await createTestUser(app, { roles: ['moderator'] });
+  const moderator = await createTestModerator(app);
 
   await createTestWithdrawal(app);
 

@@ -179,7 +179,7 @@ test('does not let applicants award themselves', async () => {
   );
 });
 
-test('does not take an award back', async () => {
+test('rejects a status change after an award', async () => {
   const { provider, url } = await createApplicationWithDocument();
   await provider.client.patch(url, { status: 'awarded' });
 

@@ -5,6 +5,7 @@ import {
   sendTestMessage,
 } from '@dandali/dev/testing/fixtures/messaging.js';
 import { createTestRoom } from '@dandali/dev/testing/fixtures/rooms.js';
+import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
@@ -15,7 +16,7 @@ import {
 } from '@dandali/dev/testing/serverTest.js';
 
 const app = await createSharedTestApp();
-const moderator = await createTestUser(app, { roles: ['moderator'] });
+const moderator = await createTestModerator(app);
 const ROOM_VALUES = {
   name: 'Beekeeping',
   topic: 'Hives and honey.',

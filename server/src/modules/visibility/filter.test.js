@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestJob } from '@dandali/dev/testing/fixtures/jobs.js';
+import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import { createSharedTestApp } from '@dandali/dev/testing/serverTest.js';
 
@@ -25,7 +26,7 @@ for (const [moderationStatus, viewerType, expectedStatus] of CASES) {
     const viewers = {
       author: employer,
       member: await createTestUser(app),
-      moderator: await createTestUser(app, { roles: ['moderator'] }),
+      moderator: await createTestModerator(app),
     };
     await db('jobs').where({ id: job.id }).update({ moderationStatus });
 

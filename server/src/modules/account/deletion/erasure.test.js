@@ -11,6 +11,7 @@ import {
   openTestDispute,
 } from '@dandali/dev/testing/fixtures/payments.js';
 import { createTestPost } from '@dandali/dev/testing/fixtures/posts.js';
+import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
 import { callApi } from '@dandali/dev/testing/fixtures/server.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import { createTestWithdrawal } from '@dandali/dev/testing/fixtures/withdrawals.js';
@@ -20,7 +21,7 @@ import { eraseDeletedAccounts } from './tasks.js';
 
 const app = await createSharedTestApp();
 const { db, clock } = app.context;
-const moderator = await createTestUser(app, { roles: ['moderator'] });
+const moderator = await createTestModerator(app);
 
 async function eraseUser(user) {
   await callApi(app, user, 'DELETE', '/me');
@@ -37,10 +38,8 @@ async function payWithdrawal({ id }) {
   });
 }
 
-test('a kept post remains after the erasure with its image, by "Deleted member"', async () => {
-  const author = await createTestUser(app);
-  const { url } = await uploadTestImage(app, author);
-  const { post } = await createTestPost(app, { author, images: [url] });
+test('a post remains after the erasure, by "Deleted member"', async () => {
+  const { post, author } = await createTestPost(app);
 
   await eraseUser(author);
 
@@ -48,6 +47,15 @@ test('a kept post remains after the erasure with its image, by "Deleted member"'
     (await callApi(app, moderator, 'GET', `/posts/${post.id}`)).author.name,
     'Deleted member',
   );
+});
+
+test('the image of a post remains after the erasure', async () => {
+  const author = await createTestUser(app);
+  const { url } = await uploadTestImage(app, author);
+  await createTestPost(app, { author, images: [url] });
+
+  await eraseUser(author);
+
   assert.equal((await moderator.client.get(url)).statusCode, 200);
 });
 

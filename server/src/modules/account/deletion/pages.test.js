@@ -143,10 +143,15 @@ test('a wrong code shows the code form again with the reason', async () => {
   assert.match(response.body, /That code is wrong or has expired/);
 });
 
-test('an invalid contact is shown back escaped, with the reason', async () => {
+test('an invalid contact is escaped in its field', async () => {
   const response = await submitForm('code', { contact: '"><b>' });
 
   assert.match(response.body, /value="&quot;&gt;&lt;b&gt;"/);
+});
+
+test('an invalid contact shows a field error', async () => {
+  const response = await submitForm('code', { contact: 'amina' });
+
   assert.match(response.body, /Enter an email address, or a phone number/);
 });
 
