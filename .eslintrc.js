@@ -18,7 +18,6 @@ const CROSS_FEATURE_MODULES = [
   'moderation',
   'overviews',
   'publicPages',
-  'settlement',
   'system',
 ];
 const BASE_MODULES = [

@@ -22,7 +22,7 @@ function useCartMutation(options) {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationKey: CART_KEY,
-    // Requests of one scope are sent in order, so the last tap decides.
+    // Requests of one scope are sent in order, so the last one determines the stored value.
     scope: { id: 'cart' },
     onSuccess(cart) {
       // An earlier reply would undo the optimistic update of a request that is still queued.

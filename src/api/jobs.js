@@ -39,7 +39,7 @@ export function useSetJobSaved() {
       isSaved
         ? client.put(`/me/saved-jobs/${jobId}`, {})
         : client.delete(`/me/saved-jobs/${jobId}`),
-    // Requests of one scope are sent in order, so the last tap decides.
+    // Requests of one scope are sent in order, so the last one determines the stored value.
     scope: { id: 'savedJobs' },
     onMutate: ({ jobId, isSaved }) => setCachedValue(jobId, isSaved),
     onError: (error, { jobId, isSaved }) => setCachedValue(jobId, !isSaved),

@@ -46,7 +46,7 @@ export function useUpdateNotificationChannels(category) {
     sendRequest: (client, channels) =>
       client.patch(`/me/notification-preferences/${category}`, channels),
     onSuccess: useAccountCacheUpdate(),
-    // Mutations of one scope run in order, so the last press of a switch decides.
+    // Mutations of one scope run in order, so the last one determines the stored value.
     scope: { id: 'notificationPreferences' },
   });
 }

@@ -132,7 +132,7 @@ export function useToggleLike() {
       isLiked
         ? client.delete(`/posts/${id}/like`)
         : client.put(`/posts/${id}/like`, {}),
-    // Requests of one scope are sent in order, so the last tap decides.
+    // Requests of one scope are sent in order, so the last one determines the stored value.
     scope: { id: 'likes' },
     onMutate: ({ id, isLiked, likeCount }) =>
       setCachedLikeState(queryClient, id, {

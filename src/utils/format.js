@@ -1,7 +1,14 @@
 import i18next from 'i18next';
 
+const MAX_BADGE_COUNT = 99;
+
 export function formatNumber(value) {
   return i18next.t('format.number', { value });
+}
+
+/** "7" or "99+" */
+export function formatBadgeCount(count) {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
 export function formatFileSize(byteCount) {

@@ -36,7 +36,7 @@ function removeEntry(queryClient, { idempotencyKey }) {
   );
 }
 
-/** Falls back to HTTP when the socket is down or silent. The idempotency key prevents a duplicate. */
+/** Falls back to HTTP when the socket is disconnected or its acknowledgement times out. The idempotency key prevents a duplicate. */
 async function deliverMessage(
   { client, socket },
   { threadId, body, idempotencyKey },

@@ -5,7 +5,7 @@ import { MESSAGE_ROUTES } from '../../utils/routes/messages';
 import { Button } from '../controls/Button';
 import { showErrorToast } from '../overlays/toast';
 
-/** Opens the direct thread that `reason` and `sourceId` justify. Other props go to Button. */
+/** Opens the direct thread for `reason` and `sourceId`. Other props go to Button. */
 export function MessageButton({ reason, sourceId, label, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -5,12 +5,11 @@ import { useUserId } from '../../api/context';
 import { RADIUS } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
 import { formatDay, formatTime, isToday } from '../../utils/dates';
+import { formatBadgeCount } from '../../utils/format';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import { Column, Row } from '../layout/Flex';
-
-const MAX_BADGE_COUNT = 99;
 
 function UnreadBadge({ unreadCount, isMuted }) {
   const { t } = useTranslation();
@@ -32,7 +31,7 @@ function UnreadBadge({ unreadCount, isMuted }) {
         color="onPrimary"
         aria-label={t('chat.unreadCount', { count: unreadCount })}
       >
-        {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
+        {formatBadgeCount(unreadCount)}
       </Text>
     </View>
   );

@@ -7,7 +7,7 @@ import { useThreadSubscription } from '../../api/chat/useThreadSubscription';
 import { useIsOnline } from '../../providers/DeviceProvider';
 import { hasContent } from '../states/QueryFallback';
 
-// Shorter interruptions of the socket pass without a notice.
+// A shorter disconnection shows no notice.
 const RECONNECTION_NOTICE_DELAY_MS = 4000;
 
 function useIsOnScreen() {

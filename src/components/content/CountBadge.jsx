@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
+import { formatBadgeCount } from '../../utils/format';
 import { Text } from './Text';
-
-const MAX_COUNT = 99;
 
 /** The red counter on an icon, positioned by `style`. It renders nothing unless `count` is positive. */
 export function CountBadge({ count, style }) {
@@ -11,7 +10,7 @@ export function CountBadge({ count, style }) {
   return count > 0 ? (
     <View style={[styles.badge, { backgroundColor: colors.badge }, style]}>
       <Text variant="tag" color="onHero" allowFontScaling={false}>
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   ) : null;

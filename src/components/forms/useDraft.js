@@ -3,18 +3,10 @@ import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { getAccountStorageKey } from '../../api/accountStorage';
 import { useUserId } from '../../api/context';
+import { pickChangedValues } from '../../utils/changes';
 
 const SAVE_DELAY_MS = 500;
 const MAX_SAVE_DELAY_MS = 3000;
-
-function pickChangedValues(values, initialValues) {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(initialValues[name]),
-    ),
-  );
-}
 
 /**
  * Keeps the values of `form` (from `useApiForm`) on the phone, per account and `draftName`, until the form is saved.

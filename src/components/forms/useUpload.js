@@ -8,7 +8,7 @@ import { AppError } from '../../api/errors';
 import { uploadMedia } from '../../api/media';
 import { useParentForm } from './Form';
 
-// Rejecting an oversized file here saves the member from paying to upload it.
+// Rejects an oversized file before the upload, so that it uses no mobile data.
 function assertFileSize(file, kind) {
   if (file.size > MAX_UPLOAD_BYTES[kind]) {
     throw new AppError({

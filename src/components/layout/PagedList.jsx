@@ -115,7 +115,7 @@ function ItemList({
 }
 
 /**
- * An endless list for the result of `usePagedQuery`, with all of its states.
+ * An infinite-scroll list for the result of `usePagedQuery`, with all of its states.
  * `renderItem` receives the item and `{ index, isFirst, isLast }`. `header` scrolls with the items.
  * It remounts when the first item appears or the last one leaves, unless `shouldKeepHeaderMounted` is set.
  */

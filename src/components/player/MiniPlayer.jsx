@@ -90,7 +90,7 @@ function PlayerBar({ episode, bottomInset }) {
   );
 }
 
-/** The bar for the current episode. It gives its space back while the keyboard is open. */
+/** The bar for the current episode. It is hidden while the keyboard is open. */
 export function MiniPlayer({ bottomInset = 0 }) {
   const episode = usePlayerState(state => state.episode);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);

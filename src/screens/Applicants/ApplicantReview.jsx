@@ -60,7 +60,7 @@ function ReviewHeader({ workflow, application, applicationIds, index }) {
           onBlocked={() => navigation.goBack()}
         />
       ) : (
-        // Keeps the pager under the reviewer's thumb while the next applicant loads.
+        // Keeps the position of the pager fixed while the next applicant loads.
         <View style={styles.menuPlaceholder} />
       )}
     </>

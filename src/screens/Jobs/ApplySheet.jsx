@@ -33,7 +33,7 @@ export function ApplySheet({ sheet, job }) {
       await sheet.close();
       navigation.navigate(JOB_ROUTES.applications);
       showToast(t('applications.sent'));
-      // The member is now waiting for a reply, so the reason for the system prompt is evident.
+      // Requested after an application, because its status changes arrive as notifications.
       await permissions.requestPermission('notifications');
     },
   });

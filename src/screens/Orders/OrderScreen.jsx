@@ -157,7 +157,7 @@ function OrderDetails({ order }) {
   const purchaseSummary = purchase ? (
     <PurchaseSummary purchase={purchase} />
   ) : null;
-  // After a cancellation or during a dispute, the money is what the member looks for first.
+  // After a cancellation or during a dispute, the purchase summary is rendered first.
   const isPurchaseFirst = order.cancellationReason !== null || order.isDisputed;
   return (
     <>

@@ -24,7 +24,7 @@ export function DeleteAccountScreen({ navigation }) {
   const query = useDeletionPreview();
   const [shouldErasePosts, setShouldErasePosts] = useState(false);
 
-  // The button is not pinned, so that a member passes every consequence on the way to it.
+  // The button is not pinned, so that a member scrolls past every consequence first.
   function renderContent(preview) {
     return (
       <>

@@ -27,7 +27,7 @@ const OUTCOMES_BY_STATUS = {
   removed: { name: 'removed', icon: 'close-circle-outline', tone: 'error' },
 };
 
-/** Shows an author which of their items was reported and what became of it. */
+/** Shows an author which of their items was reported and its moderation status. */
 export function ContentReviewScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useContentReview(route.params);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RoleGate } from '../../components';
 
-/** Offers the seller role in the words of someone who has an item to sell, and perhaps no business. */
+/** Offers the seller role with text for a member who sells an item and may have no business. */
 export function SellingGate(props) {
   const { t } = useTranslation();
   return (

@@ -74,7 +74,7 @@ export async function openDispute(context, { userId, purchaseId, reason }) {
   return getPurchaseSummary(db, { purchaseId, viewerId: userId });
 }
 
-/** Stores the payee's account of an open dispute, for staff and the buyer to read. */
+/** Stores the payee's response to an open dispute, for staff and the buyer to read. */
 export async function respondToDispute(
   context,
   { userId, purchaseId, response },

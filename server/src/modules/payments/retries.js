@@ -41,7 +41,7 @@ export async function processDueRows(
   }
 
   let results;
-  // A batch that fails whole ends the run: waiting out an unresponsive gateway would starve all other tasks.
+  // The run ends if every row of a batch fails, because gateway timeouts would starve all other tasks.
   do {
     const rows = await claimDueRows(context, { table, conditions });
     results = await Promise.all(rows.map(tryProcessRow));

@@ -26,7 +26,7 @@ async function watchFeed({ db }, socket, { type, fetchedAt }) {
   return { hasNewPosts: Boolean(newPost) };
 }
 
-/** Emits `feed:new` to the subscribers of `post` and ends their subscriptions, so each costs a phone one event. */
+/** Emits `feed:new` to the subscribers of `post` and ends their subscriptions, so each subscription receives at most one event. */
 export async function announcePost({ io }, trx, { authorId, type }) {
   const excludedIds = [
     authorId,

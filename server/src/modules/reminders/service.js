@@ -1,7 +1,7 @@
 import { getUserChannel } from '../../lib/channels.js';
 import { runAfterCommit } from '../../lib/database.js';
 
-// Android allows an app 50 pending trigger notifications.
+// Android limits an app to 50 pending trigger notifications.
 const MAX_REMINDER_COUNT = 40;
 
 /** Returns the earliest reminders of `userId` across `context.reminderSources`. */
