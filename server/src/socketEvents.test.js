@@ -27,22 +27,22 @@ async function connectWithHandler(
   return connectTestSocket(testContext, app, await createTestUser(app));
 }
 
-test("acknowledges with the handler's result", async t => {
-  const socket = await connectWithHandler(t);
+test("acknowledges with the handler's result", async testContext => {
+  const socket = await connectWithHandler(testContext);
 
   assert.deepEqual(await socket.emitWithAck('test:run', 7), { data: 7 });
 });
 
-test('rejects a missing payload', async t => {
-  const socket = await connectWithHandler(t);
+test('rejects a missing payload', async testContext => {
+  const socket = await connectWithHandler(testContext);
 
   const { error } = await socket.emitWithAck('test:run');
 
   assert.equal(error.code, 'VALIDATION_FAILED');
 });
 
-test('acknowledges with the code of an API error', async t => {
-  const socket = await connectWithHandler(t, () =>
+test('acknowledges with the code of an API error', async testContext => {
+  const socket = await connectWithHandler(testContext, () =>
     Promise.reject(new NotFoundError('Row not found')),
   );
 
@@ -51,8 +51,8 @@ test('acknowledges with the code of an API error', async t => {
   assert.equal(error.code, 'NOT_FOUND');
 });
 
-test('withholds the message of an unexpected error', async t => {
-  const socket = await connectWithHandler(t, () =>
+test('withholds the message of an unexpected error', async testContext => {
+  const socket = await connectWithHandler(testContext, () =>
     Promise.reject(new Error('Private detail')),
   );
 
@@ -61,20 +61,23 @@ test('withholds the message of an unexpected error', async t => {
   assert.equal(error.message, 'Internal server error');
 });
 
-test('keeps serving after an invalid event without an acknowledgement', async t => {
-  const socket = await connectWithHandler(t);
+test('keeps serving after an invalid event without an acknowledgement', async testContext => {
+  const socket = await connectWithHandler(testContext);
 
   socket.emit('test:run', null);
 
   assert.deepEqual(await socket.emitWithAck('test:run', 7), { data: 7 });
 });
 
-test('finishes the events of one socket in the order that they were sent', async t => {
+test('finishes the events of one socket in the order that they were sent', async testContext => {
   const finishedDelays = [];
-  const socket = await connectWithHandler(t, async (serverSocket, delayMs) => {
-    await setTimeout(delayMs);
-    finishedDelays.push(delayMs);
-  });
+  const socket = await connectWithHandler(
+    testContext,
+    async (serverSocket, delayMs) => {
+      await setTimeout(delayMs);
+      finishedDelays.push(delayMs);
+    },
+  );
 
   await Promise.all(
     [50, 0].map(delayMs => socket.emitWithAck('test:run', delayMs)),
@@ -83,8 +86,8 @@ test('finishes the events of one socket in the order that they were sent', async
   assert.deepEqual(finishedDelays, [50, 0]);
 });
 
-test('rejects events beyond the rate limit', async t => {
-  const socket = await connectWithHandler(t);
+test('rejects events beyond the rate limit', async testContext => {
+  const socket = await connectWithHandler(testContext);
   for (let index = 0; index < EVENTS_PER_MINUTE; index++) {
     socket.emit('test:run', index);
   }

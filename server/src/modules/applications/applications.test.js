@@ -6,6 +6,7 @@ import {
   TEST_COVER_NOTE,
 } from '@dandali/dev/testing/fixtures/jobs.js';
 import { uploadTestDocument } from '@dandali/dev/testing/fixtures/media.js';
+import { listInboxTypes } from '@dandali/dev/testing/fixtures/notifications.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
@@ -228,9 +229,7 @@ test('notifies the applicant once when a decision is repeated', async () => {
     status: 'shortlisted',
   });
 
-  const { items } = (await applicant.client.get('/notifications')).json();
-  assert.deepEqual(
-    items.map(item => item.type),
-    ['application_shortlisted'],
-  );
+  assert.deepEqual(await listInboxTypes(app, applicant), [
+    'application_shortlisted',
+  ]);
 });

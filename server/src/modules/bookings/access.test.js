@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestBooking } from '@dandali/dev/testing/fixtures/mentors.js';
+import { postReport } from '@dandali/dev/testing/fixtures/safety.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
@@ -9,14 +10,6 @@ import {
 } from '@dandali/dev/testing/serverTest.js';
 
 const app = await createSharedTestApp();
-
-function reportNote(user, booking) {
-  return user.client.post('/reports', {
-    targetType: 'booking',
-    targetId: booking.id,
-    reason: 'spam',
-  });
-}
 
 test('hides a booking from a third member', async () => {
   const { booking } = await createTestBooking(app);
@@ -71,14 +64,17 @@ for (const [payMethod, description, expectedNote] of [
 test('lets the mentor report the note', async () => {
   const { booking, mentor } = await createTestBooking(app);
 
-  assert.equal((await reportNote(mentor, booking)).statusCode, 201);
+  assert.equal(
+    (await postReport(mentor, 'booking', booking.id)).statusCode,
+    201,
+  );
 });
 
 test('rejects a report of the note by a third member', async () => {
   const { booking } = await createTestBooking(app);
 
   assertApiError(
-    await reportNote(await createTestUser(app), booking),
+    await postReport(await createTestUser(app), 'booking', booking.id),
     404,
     'NOT_FOUND',
   );

@@ -7,6 +7,7 @@ import {
   createTestMentor,
   postBooking,
 } from '@dandali/dev/testing/fixtures/mentors.js';
+import { listInboxTypes } from '@dandali/dev/testing/fixtures/notifications.js';
 import { addTestCoins } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
@@ -188,12 +189,7 @@ test('rejects a coin price that differs from expectedPriceCoins', async () => {
 test('notifies the mentor of a confirmed booking', async () => {
   const { mentor } = await createTestBooking(app);
 
-  const { items } = (await mentor.client.get('/notifications')).json();
-
-  assert.deepEqual(
-    items.map(item => item.type),
-    ['booking_received'],
-  );
+  assert.deepEqual(await listInboxTypes(app, mentor), ['booking_received']);
 });
 
 test('rejects a repeated idempotencyKey with another pay method', async () => {

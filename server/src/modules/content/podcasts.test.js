@@ -5,7 +5,10 @@ import {
   createTestPodcast,
   uploadTestAudio,
 } from '@dandali/dev/testing/fixtures/content.js';
-import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
+import {
+  createTestModerator,
+  createTestReports,
+} from '@dandali/dev/testing/fixtures/safety.js';
 import {
   createExpiredAccessToken,
   createTestUser,
@@ -20,14 +23,7 @@ const listener = await createTestUser(app);
 
 async function createHiddenPodcast() {
   const { podcast, author } = await createTestPodcast(app);
-  for (let reportCount = 0; reportCount < 3; reportCount += 1) {
-    const reporter = await createTestUser(app);
-    await reporter.client.post('/reports', {
-      targetType: 'content',
-      targetId: podcast.id,
-      reason: 'spam',
-    });
-  }
+  await createTestReports(app, { targetType: 'content', targetId: podcast.id });
   return { podcast, author };
 }
 

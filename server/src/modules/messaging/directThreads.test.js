@@ -179,9 +179,9 @@ test('limits a read position to the last message', async () => {
   assert.equal(await getUnreadCount(recipient), 1);
 });
 
-test('delivers a direct message to a socket that has not joined the thread', async t => {
+test('delivers a direct message to a socket that has not joined the thread', async testContext => {
   const { threadId, sender, recipient } = await createTestDirectThread(app);
-  const socket = await connectTestSocket(t, app, recipient);
+  const socket = await connectTestSocket(testContext, app, recipient);
   const delivery = waitForEvent(socket, 'message:new');
 
   await sendTestMessage(app, sender, threadId, 'Good morning');
@@ -217,9 +217,9 @@ test('notifies again after the thread has been read', async () => {
   );
 });
 
-test('sends no notification to a member who has the thread on screen', async t => {
+test('sends no notification to a member who has the thread on screen', async testContext => {
   const { threadId, sender, recipient } = await createTestDirectThread(app);
-  const socket = await connectTestSocket(t, app, recipient);
+  const socket = await connectTestSocket(testContext, app, recipient);
   await socket.emitWithAck('room:join', { threadId });
 
   await sendTestMessage(app, sender, threadId);
@@ -238,9 +238,9 @@ test('sends no notification for a muted thread', async () => {
   assert.deepEqual(await listItems(recipient, '/notifications'), []);
 });
 
-test('uses no sequence number for a message that onMessage rejects', async t => {
+test('uses no sequence number for a message that onMessage rejects', async testContext => {
   const { threadId, sender } = await createTestDirectThread(app);
-  t.mock.method(
+  testContext.mock.method(
     app.context.threadKinds.get('direct'),
     'onMessage',
     () => Promise.reject(new ConflictError('CLOSED', 'Thread is closed')),

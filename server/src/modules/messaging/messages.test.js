@@ -7,7 +7,10 @@ import {
   sendTestMessage,
 } from '@dandali/dev/testing/fixtures/messaging.js';
 import { createTestRoom } from '@dandali/dev/testing/fixtures/rooms.js';
-import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
+import {
+  createTestModerator,
+  postReport,
+} from '@dandali/dev/testing/fixtures/safety.js';
 import {
   assertApiError,
   connectTestSocket,
@@ -56,24 +59,16 @@ function describeRange(messages) {
   };
 }
 
-function reportMessage(user, message) {
-  return user.client.post('/reports', {
-    targetType: 'message',
-    targetId: message.id,
-    reason: 'spam',
-  });
-}
-
 const THREAD_FACTORIES = {
   room: () => createRoomThread(),
   direct: () => createTestDirectThread(app),
 };
 
 for (const [kind, createThread] of Object.entries(THREAD_FACTORIES)) {
-  test(`${kind}: delivers message:send as one message:new`, async t => {
+  test(`${kind}: delivers message:send as one message:new`, async testContext => {
     const { threadId, sender, recipient } = await createThread();
-    const senderSocket = await connectTestSocket(t, app, sender);
-    const socket = await joinThread(t, recipient, threadId);
+    const senderSocket = await connectTestSocket(testContext, app, sender);
+    const socket = await joinThread(testContext, recipient, threadId);
 
     const bodies = await collectBodies(socket, () =>
       senderSocket.emitWithAck('message:send', {
@@ -121,9 +116,9 @@ for (const [kind, createThread] of Object.entries(THREAD_FACTORIES)) {
     );
   });
 
-  test(`${kind}: message:send rejects a non-participant`, async t => {
+  test(`${kind}: message:send rejects a non-participant`, async testContext => {
     const { threadId } = await createThread();
-    const socket = await connectTestSocket(t, app, nonParticipant);
+    const socket = await connectTestSocket(testContext, app, nonParticipant);
 
     const { error } = await socket.emitWithAck('message:send', {
       threadId,
@@ -134,9 +129,9 @@ for (const [kind, createThread] of Object.entries(THREAD_FACTORIES)) {
     assert.deepEqual(await listMessageBodies(app, threadId), []);
   });
 
-  test(`${kind}: a non-participant receives nothing after room:join`, async t => {
+  test(`${kind}: a non-participant receives nothing after room:join`, async testContext => {
     const { threadId, sender } = await createThread();
-    const socket = await joinThread(t, nonParticipant, threadId);
+    const socket = await joinThread(testContext, nonParticipant, threadId);
 
     const bodies = await collectBodies(socket, () =>
       sendTestMessage(app, sender, threadId),
@@ -146,22 +141,22 @@ for (const [kind, createThread] of Object.entries(THREAD_FACTORIES)) {
   });
 }
 
-test('sends a room message with one SQL statement', async t => {
+test('sends a room message with one SQL statement', async testContext => {
   const { threadId, sender } = await createRoomThread();
-  const socket = await joinThread(t, sender, threadId);
-  const handleQuery = t.mock.fn();
+  const socket = await joinThread(testContext, sender, threadId);
+  const handleQuery = testContext.mock.fn();
   app.context.db.on('query', handleQuery);
-  t.after(() => app.context.db.off('query', handleQuery));
+  testContext.after(() => app.context.db.off('query', handleQuery));
 
   await socket.emitWithAck('message:send', { threadId, body: 'Hello' });
 
   assert.equal(handleQuery.mock.callCount(), 1);
 });
 
-test('acknowledges room:join with the last sequence number', async t => {
+test('acknowledges room:join with the last sequence number', async testContext => {
   const { threadId, sender } = await createRoomThread();
   await sendTestMessage(app, sender, threadId);
-  const socket = await connectTestSocket(t, app, sender);
+  const socket = await connectTestSocket(testContext, app, sender);
 
   const response = await socket.emitWithAck('room:join', { threadId });
 
@@ -180,9 +175,9 @@ const UNSUBSCRIBE_ACTIONS = {
 };
 
 for (const [cause, stopDelivery] of Object.entries(UNSUBSCRIBE_ACTIONS)) {
-  test(`stops live delivery after ${cause}`, async t => {
+  test(`stops live delivery after ${cause}`, async testContext => {
     const { threadId, sender, recipient } = await createRoomThread();
-    const socket = await joinThread(t, recipient, threadId);
+    const socket = await joinThread(testContext, recipient, threadId);
     await stopDelivery({ socket, threadId, sender, recipient });
 
     const bodies = await collectBodies(socket, () =>
@@ -193,7 +188,7 @@ for (const [cause, stopDelivery] of Object.entries(UNSUBSCRIBE_ACTIONS)) {
   });
 }
 
-test('pages through 130 concurrently sent messages without a gap', async t => {
+test('pages through 130 concurrently sent messages without a gap', async testContext => {
   const { threadId, sender, recipients } = await createRoomThread(4);
   await sendNumberedMessages(app, {
     threadId,
@@ -209,7 +204,7 @@ test('pages through 130 concurrently sent messages without a gap', async t => {
   };
 
   for (const [queryString, expectedRange] of Object.entries(expectedRanges)) {
-    await t.test(queryString || 'latest page', async () => {
+    await testContext.test(queryString || 'latest page', async () => {
       const messages = await listMessages(sender, threadId, queryString);
       assert.deepEqual(describeRange(messages), expectedRange);
     });
@@ -248,7 +243,9 @@ test('hides a message from all but its author after three reports', async () => 
   const { threadId, sender, recipient, recipients } = await createRoomThread(4);
   const message = await sendTestMessage(app, sender, threadId, 'Spam');
 
-  await Promise.all(recipients.map(user => reportMessage(user, message)));
+  await Promise.all(
+    recipients.map(user => postReport(user, 'message', message.id)),
+  );
 
   const [recipientView] = await listMessages(recipient, threadId);
   const [authorView] = await listMessages(sender, threadId);
@@ -261,7 +258,7 @@ test('rejects a report from outside the thread', async () => {
   const message = await sendTestMessage(app, sender, threadId);
 
   assertApiError(
-    await reportMessage(nonParticipant, message),
+    await postReport(nonParticipant, 'message', message.id),
     404,
     'NOT_FOUND',
   );

@@ -90,14 +90,22 @@ test('does not reveal a suspension without a valid code', async () => {
   assertApiError(response, 401, 'CODE_INVALID');
 });
 
-test('hides the content of a member for the duration of the suspension', async () => {
+test('hides the content of a suspended member', async () => {
   const { post, author } = await createTestPost(app);
   const viewer = await createTestUser(app);
 
   await sendDecision(author, 'suspend');
+
   assert.equal((await viewer.client.get(`/posts/${post.id}`)).statusCode, 404);
+});
+
+test('restores the content of a reinstated member', async () => {
+  const { post, author } = await createTestPost(app);
+  const viewer = await createTestUser(app);
+  await suspendTestMember(app, author, { moderator });
 
   await sendDecision(author, 'reinstate');
+
   assert.equal((await viewer.client.get(`/posts/${post.id}`)).statusCode, 200);
 });
 

@@ -10,10 +10,10 @@ import {
   resolveTestDispute,
 } from '@dandali/dev/testing/fixtures/payments.js';
 import {
-  callApi,
-  runPeriodicTasks,
-} from '@dandali/dev/testing/fixtures/server.js';
-import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
+  createTestReports,
+  setTestModerationStatus,
+} from '@dandali/dev/testing/fixtures/safety.js';
+import { runPeriodicTasks } from '@dandali/dev/testing/fixtures/server.js';
 import {
   assertApiError,
   createSharedTestApp,
@@ -43,26 +43,15 @@ function runTasksAfter({ order }, durationMs) {
   return runPeriodicTasks(app);
 }
 
-async function hideByReports(listing) {
-  for (let index = 0; index < 3; index += 1) {
-    await callApi(app, await createTestUser(app), 'POST', '/reports', {
-      targetType: 'listing',
-      targetId: listing.id,
-      reason: 'spam',
-    });
-  }
+function hideListing({ id: targetId }) {
+  return createTestReports(app, { targetType: 'listing', targetId });
 }
 
-function removeAsStaff(listing) {
-  const { context } = app;
-  return context.db.transaction(async trx => {
-    const [row] = await trx('listings')
-      .where({ id: listing.id })
-      .update({ moderationStatus: 'removed' })
-      .returning('*');
-    await context.reportTargets
-      .get('listing')
-      .onStatusChange(context, trx, row);
+function removeListing({ id: targetId }) {
+  return setTestModerationStatus(app, {
+    targetType: 'listing',
+    targetId,
+    moderationStatus: 'removed',
   });
 }
 
@@ -165,7 +154,7 @@ for (const [outcome, expectedState] of [
 
 test('holds the payout for a listing that reports have hidden', async () => {
   const sale = await createSale('shipped');
-  await hideByReports(sale.listing);
+  await hideListing(sale.listing);
 
   await runTasksAfter(sale, 14 * DAY_MS);
 
@@ -178,10 +167,10 @@ test('holds the payout for a listing that reports have hidden', async () => {
 
 test('refunds a held payout when staff remove the listing', async () => {
   const sale = await createSale('shipped');
-  await hideByReports(sale.listing);
+  await hideListing(sale.listing);
   await runTasksAfter(sale, 14 * DAY_MS);
 
-  await removeAsStaff(sale.listing);
+  await removeListing(sale.listing);
 
   assert.deepEqual(await getSaleState(sale), {
     status: 'refunded',
@@ -199,7 +188,7 @@ for (const [status, expectedState] of [
   test(`leaves an order that was ${status ?? 'unpaid'} ${expectedState.status} when staff remove its listing`, async () => {
     const sale = await createSale(status);
 
-    await removeAsStaff(sale.listing);
+    await removeListing(sale.listing);
 
     assert.deepEqual(await getSaleState(sale), expectedState);
   });

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
 import { createTestListing } from '@dandali/dev/testing/fixtures/listings.js';
 import {
   buildOrder,
@@ -16,10 +15,9 @@ import {
 } from '@dandali/dev/testing/fixtures/safety.js';
 import { callApi } from '@dandali/dev/testing/fixtures/server.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
+import { waitUntilBlocked } from '@dandali/dev/testing/locks.js';
 import { createSharedTestApp } from '@dandali/dev/testing/serverTest.js';
 import { lockListings } from '../listings/stock.js';
-
-const POLL_INTERVAL_MS = 10;
 
 const app = await createSharedTestApp();
 const { db } = app.context;
@@ -45,15 +43,6 @@ async function createOrderWithReportedListing() {
   return { order, buyer, listingIds, removeListing };
 }
 
-async function waitUntilQueryIsBlocked() {
-  const blockedQuery = db('pgStatActivity')
-    .whereRaw("datname = current_database() AND wait_event_type = 'Lock'")
-    .first('pid');
-  while (!(await blockedQuery.clone())) {
-    await setTimeout(POLL_INTERVAL_MS);
-  }
-}
-
 test('a removal that waits for the first listing of an order holds no lock on the second', async () => {
   const { order, buyer, listingIds, removeListing } =
     await createOrderWithReportedListing();
@@ -63,7 +52,7 @@ test('a removal that waits for the first listing of an order holds no lock on th
   await db.transaction(async trx => {
     await lockListings(trx, [listingIds[0]]);
     removal = removeListing();
-    await waitUntilQueryIsBlocked();
+    await waitUntilBlocked(db);
     await lockListings(trx, [listingIds[1]]).noWait();
   });
   await removal;

@@ -52,14 +52,16 @@ test('counts only pitches that reached their goal', async () => {
   assert.equal((await getProfile(founder)).trackRecord.fundedPitchCount, 1);
 });
 
-test('keeps hires and badges private by default', async () => {
-  const applicant = await createAssessedUser(app, { scores: { design: 80 } });
-  await createTestApplication(app, { applicant, status: 'hired' });
+test('keeps badges private by default', async () => {
+  const member = await createAssessedUser(app, { scores: { design: 80 } });
 
-  const { badges, trackRecord } = await getProfile(applicant);
+  assert.deepEqual((await getProfile(member)).badges, []);
+});
 
-  assert.deepEqual(badges, []);
-  assert.deepEqual(trackRecord, {
+test('keeps hires private by default', async () => {
+  const { applicant } = await createTestApplication(app, { status: 'hired' });
+
+  assert.deepEqual((await getProfile(applicant)).trackRecord, {
     rating: null,
     orderCount: 0,
     sessionCount: 0,

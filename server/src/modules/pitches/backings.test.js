@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getClosingTime } from '@dandali/common/deadlines.js';
+import { listInboxTypes } from '@dandali/dev/testing/fixtures/notifications.js';
 import {
   completeCardPayment,
   payByCard,
@@ -80,7 +81,7 @@ test('does not count a failed payment', async () => {
   assert.equal((await getFunding(pitch)).raisedMinor, 0);
 });
 
-test('charges exactly GBP 25 and adds its value, rounded down, to a pitch in XOF', async () => {
+test('charges exactly GBP 25 for a backing of a pitch in XOF', async () => {
   const { pitch } = await createTestPitch(app, { currency: 'XOF' });
   const backer = await createTestUser(app, { country: 'GB' });
 
@@ -91,6 +92,18 @@ test('charges exactly GBP 25 and adds its value, rounded down, to a pitch in XOF
   });
 
   assert.deepEqual([payment.amountMinor, payment.currency], [2500, 'GBP']);
+});
+
+test('adds the value of GBP 25, rounded down, to a pitch in XOF', async () => {
+  const { pitch } = await createTestPitch(app, { currency: 'XOF' });
+  const backer = await createTestUser(app, { country: 'GB' });
+
+  await createTestBacking(app, pitch, {
+    backer,
+    amountMinor: 2500,
+    currency: 'GBP',
+  });
+
   assert.equal((await getFunding(pitch)).raisedMinor, 19145);
 });
 
@@ -231,9 +244,9 @@ test('notifies the founder of each backing, and once of the goal', async () => {
     await createTestBacking(app, pitch, { amountMinor });
   }
 
-  const { items } = (await founder.client.get('/notifications')).json();
-  assert.deepEqual(
-    items.map(item => item.type),
-    ['backing_received', 'pitch_goal_reached', 'backing_received'],
-  );
+  assert.deepEqual(await listInboxTypes(app, founder), [
+    'backing_received',
+    'pitch_goal_reached',
+    'backing_received',
+  ]);
 });

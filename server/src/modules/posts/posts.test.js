@@ -246,14 +246,21 @@ describe('feed:watch', () => {
     assert.equal(hasNewPosts, false);
   });
 
-  test('the first new post is announced and ends the subscription', async testContext => {
+  test('emits feed:new for the first new post', async testContext => {
     const { socket } = await watchFeed(testContext, clock.getCurrentTime());
     const announcement = waitForEvent(socket, 'feed:new');
-    const unsubscription = waitForEvent(io.of('/').adapter, 'leave-room');
 
     await createTestPost(app, { type: 'work' });
 
     assert.deepEqual(await announcement, { type: 'work' });
+  });
+
+  test('ends the subscription after the first new post', async testContext => {
+    await watchFeed(testContext, clock.getCurrentTime());
+    const unsubscription = waitForEvent(io.of('/').adapter, 'leave-room');
+
+    await createTestPost(app, { type: 'work' });
+
     assert.equal(await unsubscription, 'feed:all');
   });
 });

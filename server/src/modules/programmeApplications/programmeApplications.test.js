@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { uploadTestDocument } from '@dandali/dev/testing/fixtures/media.js';
+import { listInboxTypes } from '@dandali/dev/testing/fixtures/notifications.js';
 import {
   applyToTestProgramme,
   createTestProgramme,
@@ -199,11 +200,9 @@ test('notifies the applicant of a bulk decision', async () => {
     status: 'shortlisted',
   });
 
-  const { items } = (await applicant.client.get('/notifications')).json();
-  assert.deepEqual(
-    items.map(item => item.type),
-    ['programme_application_shortlisted'],
-  );
+  assert.deepEqual(await listInboxTypes(app, applicant), [
+    'programme_application_shortlisted',
+  ]);
 });
 
 test('counts an awarded application as closed in the tracker', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listInboxTypes } from '@dandali/dev/testing/fixtures/notifications.js';
 import {
   buildProgramme,
   createTestProgramme,
@@ -211,11 +212,7 @@ test('notifies the provider once when a verification is repeated', async () => {
 
   await verifyProgramme(moderator, programme);
 
-  const { items } = (await provider.client.get('/notifications')).json();
-  assert.deepEqual(
-    items.map(item => item.type),
-    ['programme_verified'],
-  );
+  assert.deepEqual(await listInboxTypes(app, provider), ['programme_verified']);
 });
 
 for (const [changes, expectedVerified] of [

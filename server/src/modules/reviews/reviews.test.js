@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestBooking } from '@dandali/dev/testing/fixtures/mentors.js';
+import { listNotificationsOfType } from '@dandali/dev/testing/fixtures/notifications.js';
 import {
   createTestOrder,
   getTestOrder,
@@ -40,8 +41,8 @@ function putReply(user, review, body = 'Thank you!') {
 }
 
 async function listNotificationParams(user, type) {
-  const { items } = (await user.client.get('/notifications')).json();
-  return items.filter(item => item.type === type).map(item => item.params);
+  const notifications = await listNotificationsOfType(app, user, type);
+  return notifications.map(({ params }) => params);
 }
 
 test('offers a review only to the buyer of a delivered order', async () => {

@@ -6,7 +6,10 @@ import {
   createTestComment,
   createTestPost,
 } from '@dandali/dev/testing/fixtures/posts.js';
-import { createTestReports } from '@dandali/dev/testing/fixtures/safety.js';
+import {
+  createTestReports,
+  postReport,
+} from '@dandali/dev/testing/fixtures/safety.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
@@ -17,14 +20,6 @@ import {
 const app = await createSharedTestApp();
 const { db } = app.context;
 const viewer = await createTestUser(app);
-
-function sendReport(reporter, targetId, targetType = 'post') {
-  return reporter.client.post('/reports', {
-    targetType,
-    targetId,
-    reason: 'scam',
-  });
-}
 
 async function getStatusCode(user, url) {
   return (await user.client.get(url)).statusCode;
@@ -76,7 +71,7 @@ describe('reports', () => {
     const { post } = await createTestPost(app);
 
     const responses = await Promise.all(
-      [1, 2, 3].map(() => sendReport(viewer, post.id)),
+      [1, 2, 3].map(() => postReport(viewer, 'post', post.id)),
     );
 
     assert.deepEqual(
@@ -136,7 +131,7 @@ describe('reports', () => {
     });
     await author.client.patch(url, { body: 'Send the fee first' });
 
-    await sendReport(viewer, post.id);
+    await postReport(viewer, 'post', post.id);
 
     assert.equal(await getStatusCode(viewer, url), 404);
   });
@@ -156,7 +151,7 @@ describe('reports', () => {
     );
 
     const responses = await Promise.all(
-      results.map(({ post }) => sendReport(reporter, post.id)),
+      results.map(({ post }) => postReport(reporter, 'post', post.id)),
     );
 
     const rejections = responses.filter(
@@ -168,7 +163,7 @@ describe('reports', () => {
 
   test("rejects a report of one's own content", async () => {
     assertApiError(
-      await sendReport(viewer, viewer.id, 'profile'),
+      await postReport(viewer, 'profile', viewer.id),
       422,
       'SELF_REPORT',
     );
@@ -176,7 +171,7 @@ describe('reports', () => {
 
   test('rejects an unknown targetType', async () => {
     assertApiError(
-      await sendReport(viewer, viewer.id, 'sessions'),
+      await postReport(viewer, 'sessions', viewer.id),
       400,
       'VALIDATION_FAILED',
     );
@@ -185,7 +180,7 @@ describe('reports', () => {
   test('returns 404 for an unknown targetId of every registered type', async () => {
     for (const targetType of app.context.reportTargets.keys()) {
       assertApiError(
-        await sendReport(viewer, randomUUID(), targetType),
+        await postReport(viewer, targetType, randomUUID()),
         404,
         'NOT_FOUND',
       );
