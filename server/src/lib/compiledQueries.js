@@ -1,13 +1,14 @@
 // PostgreSQL text cannot hold NUL, so no constant binding starts with it.
 const PLACEHOLDER_PREFIX = '\0';
+const STATIC_VALUES = [undefined, null, true, false];
 
-function compileStatement(db, buildQuery, paramNames) {
-  const placeholders = Object.fromEntries(
-    paramNames.map(name => [name, PLACEHOLDER_PREFIX + name]),
-  );
-  const { sql, bindings } = buildQuery(db, placeholders).toSQL();
+/** `template` holds the values of the static parameters, and a placeholder for each of the others. */
+function compileStatement(db, buildQuery, template) {
+  const { sql, bindings } = buildQuery(db, template).toSQL();
   const bindingGetters = bindings.map(binding => {
-    const paramName = paramNames.find(name => placeholders[name] === binding);
+    const paramName = Object.keys(template).find(
+      name => binding === PLACEHOLDER_PREFIX + name,
+    );
     return paramName ? params => params[paramName] : () => binding;
   });
   return { sql, bindingGetters };
@@ -33,19 +34,30 @@ function convertRows(db, { fields, rows }) {
 
 /**
  * Returns `fetchRows(db, params)`, which runs the query of `buildQuery(db, params)` without rebuilding its SQL.
- * `buildQuery` runs once for each set of defined `params` and receives placeholders, so it may test whether a
- * parameter is undefined and bind it, but not read its value. The query's column names must be distinct.
+ * The query's column names must be distinct.
+ *
+ * A parameter is static if it is undefined, null or boolean, or is listed in `staticParamNames`. `buildQuery` runs
+ * once for each combination of static values, so list only parameters that have few values. For any other parameter
+ * it receives a placeholder, which it may bind but not read.
  */
-export function compileQuery(buildQuery) {
+export function compileQuery(buildQuery, { staticParamNames = [] } = {}) {
   const statements = new Map();
 
+  function buildTemplate(params) {
+    const template = {};
+    for (const [name, value] of Object.entries(params)) {
+      const isStatic =
+        STATIC_VALUES.includes(value) || staticParamNames.includes(name);
+      template[name] = isStatic ? value : PLACEHOLDER_PREFIX + name;
+    }
+    return template;
+  }
+
   return async function fetchRows(db, params) {
-    const names = Object.keys(params).filter(
-      name => params[name] !== undefined,
-    );
-    const key = names.join();
+    const template = buildTemplate(params);
+    const key = JSON.stringify(template);
     if (!statements.has(key)) {
-      statements.set(key, compileStatement(db, buildQuery, names));
+      statements.set(key, compileStatement(db, buildQuery, template));
     }
     const { sql, bindingGetters } = statements.get(key);
     const bindings = bindingGetters.map(getBinding => getBinding(params));

@@ -15,6 +15,12 @@ const CURSOR_SCHEMAS = {
 };
 const SQL_TYPES = { timestamp: 'timestamptz', date: 'date', integer: 'bigint' };
 
+/** An argument for knex's `orderBy`. */
+export const LATEST_FIRST = [
+  { column: 'createdAt', order: 'desc' },
+  { column: 'id', order: 'desc' },
+];
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(200).optional(),
 });
@@ -87,14 +93,19 @@ export async function fetchPage(query, options) {
   return buildPage(await selectPageRows(query, position, options), options);
 }
 
-/** Combines `fetchPage` and `compileQuery`. The returned function takes `db` and `{ cursor, serializeRow, ...params }`. */
-export function compilePageQuery(buildQuery, options) {
-  const fetchRows = compileQuery((db, params) =>
-    selectPageRows(buildQuery(db, params), params, options),
+/**
+ * Combines `compileQuery` and `fetchPage`. The returned function takes `db`, the `params` of `buildQuery` and the
+ * `options` of `fetchPage`.
+ */
+export function compilePageQuery(buildQuery, { staticParamNames = [] } = {}) {
+  const fetchRows = compileQuery(
+    (db, { cursorValue, cursorId, order, ...params }) =>
+      selectPageRows(buildQuery(db, params), { cursorValue, cursorId }, order),
+    { staticParamNames: ['order', ...staticParamNames] },
   );
-  return async (db, { cursor, serializeRow, ...params }) => {
-    const position = decodeCursor(cursor, options.sortType);
-    const rows = await fetchRows(db, { ...params, ...position });
-    return buildPage(rows, { serializeRow, pageSize: options.pageSize });
+  return async (db, params, { cursor, serializeRow, ...order }) => {
+    const position = decodeCursor(cursor, order.sortType);
+    const rows = await fetchRows(db, { order, ...position, ...params });
+    return buildPage(rows, { serializeRow, pageSize: order.pageSize });
   };
 }

@@ -18,13 +18,15 @@ export function buildSearchVector(texts) {
     .join(' ');
 }
 
-/** Keeps the rows whose `column` has a prefix match for every token of `searchText`. */
-export function applySearchFilter(query, column, searchText = '') {
-  const tokens = extractSearchTokens(searchText);
-  if (tokens.length > 0) {
-    query.whereRaw('?? @@ ?::tsquery', [
-      column,
-      tokens.map(token => `'${token}':*`).join(' & '),
-    ]);
+/** Returns the tsquery that needs a prefix match for every token of `searchText`, or undefined if it has no token. */
+export function buildSearchQuery(searchText = '') {
+  const terms = extractSearchTokens(searchText).map(token => `'${token}':*`);
+  return terms.length > 0 ? terms.join(' & ') : undefined;
+}
+
+/** Keeps the rows whose `column` matches `searchQuery`, a result of `buildSearchQuery`. */
+export function applySearchFilter(query, column, searchQuery) {
+  if (searchQuery) {
+    query.whereRaw('?? @@ ?::tsquery', [column, searchQuery]);
   }
 }

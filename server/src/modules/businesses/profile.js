@@ -1,11 +1,16 @@
 import { BUSINESS_LISTING_KINDS } from '@dandali/common/businesses.js';
 import { z } from 'zod';
-import { listingSummarySchema } from '../listings/serializers.js';
-import { listListings } from '../listings/service.js';
+import { compileQuery } from '../../lib/compiledQueries.js';
+import { LATEST_FIRST } from '../../lib/pagination.js';
+import { selectListingSummaries } from '../listings/queries.js';
+import {
+  listingSummarySchema,
+  serializeListing,
+} from '../listings/serializers.js';
 import { listLatestReviews } from '../reviews/queries.js';
 import { reviewResponseSchema } from '../reviews/serializers.js';
-import { authorSchema, joinAuthor, serializeAuthor } from '../users/authors.js';
-import { fetchBusiness, selectVisibleBusinesses } from './queries.js';
+import { authorSchema, serializeAuthor } from '../users/authors.js';
+import { fetchVisibleBusiness } from './queries.js';
 import { businessDetailSchema, serializeBusiness } from './serializers.js';
 
 const SECTION_LISTING_COUNT = 4;
@@ -22,29 +27,38 @@ export const businessProfileSchema = businessDetailSchema.extend({
   ),
 });
 
-/** Returns the newest listings of each kind that the business offers. */
-async function listSections(context, { viewerId, businessId }) {
-  const sections = await Promise.all(
-    BUSINESS_LISTING_KINDS.map(async kind => {
-      const { items, nextCursor } = await listListings(context, {
-        viewerId,
-        businessId,
-        kind,
-        pageSize: SECTION_LISTING_COUNT,
-      });
-      return { kind, listings: items, hasMore: nextCursor !== null };
-    }),
+// One more row than a section shows tells whether it has more.
+const fetchSectionListings = compileQuery((db, { viewerId, businessId }) => {
+  const sectionQueries = BUSINESS_LISTING_KINDS.map(kind =>
+    selectListingSummaries(db, viewerId, kind)
+      .where('listings.businessId', businessId)
+      .orderBy(LATEST_FIRST)
+      .limit(SECTION_LISTING_COUNT + 1, { skipBinding: true }),
   );
+  return db.unionAll(sectionQueries, true).orderBy(LATEST_FIRST);
+});
+
+/** Returns the newest listings of each kind that the business offers. */
+async function listSections({ db }, { viewerId, businessId }) {
+  const rows = await fetchSectionListings(db, { viewerId, businessId });
+  const sections = BUSINESS_LISTING_KINDS.map(kind => {
+    const sectionRows = rows.filter(row => row.kind === kind);
+    return {
+      kind,
+      listings: sectionRows
+        .slice(0, SECTION_LISTING_COUNT)
+        .map(serializeListing),
+      hasMore: sectionRows.length > SECTION_LISTING_COUNT,
+    };
+  });
   return sections.filter(section => section.listings.length > 0);
 }
 
 export async function getBusinessProfile(context, { viewerId, businessId }) {
-  const query = selectVisibleBusinesses(context.db, viewerId).modify(
-    joinAuthor,
-    'businesses.ownerId',
-    'owner',
-  );
-  const business = await fetchBusiness(query, businessId);
+  const business = await fetchVisibleBusiness(context.db, {
+    viewerId,
+    businessId,
+  });
   const [sections, latestReviews] = await Promise.all([
     listSections(context, { viewerId, businessId }),
     listLatestReviews(context.db, {

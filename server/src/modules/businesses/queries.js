@@ -1,5 +1,7 @@
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { selectRating } from '../reviews/ratings.js';
+import { joinAuthor } from '../users/authors.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 
 /** Selects the published businesses that `viewerId` may see, and the viewer's own draft. */
@@ -32,9 +34,24 @@ export function selectVisibleBusinesses(db, viewerId) {
     });
 }
 
-/** Returns the row of `query` with id `businessId`, or throws NotFoundError. */
-export async function fetchBusiness(query, businessId) {
-  const business = await query.where('businesses.id', businessId).first();
+const fetchBusinessesWithOwner = compileQuery((db, { viewerId, businessId }) =>
+  selectVisibleBusinesses(db, viewerId)
+    .modify(joinAuthor, 'businesses.ownerId', 'owner')
+    .where('businesses.id', businessId),
+);
+
+/** Returns the business and its `owner`, or undefined unless `viewerId` may see it. */
+export async function findVisibleBusiness(db, { viewerId, businessId }) {
+  const [business] = await fetchBusinessesWithOwner(db, {
+    viewerId,
+    businessId,
+  });
+  return business;
+}
+
+/** Returns the result of `findVisibleBusiness`, or throws NotFoundError. */
+export async function fetchVisibleBusiness(db, { viewerId, businessId }) {
+  const business = await findVisibleBusiness(db, { viewerId, businessId });
   if (!business) {
     throw new NotFoundError(`Business ${businessId} not found`);
   }

@@ -1,5 +1,9 @@
-import { fetchPage } from '../../lib/pagination.js';
-import { applySearchFilter, buildSearchVector } from '../../lib/search.js';
+import { compilePageQuery } from '../../lib/pagination.js';
+import {
+  applySearchFilter,
+  buildSearchQuery,
+  buildSearchVector,
+} from '../../lib/search.js';
 import { resolveOwnImageId } from '../media/service.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import { selectVisibleBusinesses } from './queries.js';
@@ -16,24 +20,35 @@ export async function createDraftBusiness({ clock }, trx, user) {
     .ignore();
 }
 
+function selectListedBusinesses(db, { viewerId, searchQuery, ...filters }) {
+  const query = selectVisibleBusinesses(db, viewerId)
+    .whereRaw('businesses.published')
+    .modify(applySearchFilter, 'businesses.searchVector', searchQuery);
+  for (const [column, value] of Object.entries(filters)) {
+    query.where(`businesses.${column}`, value);
+  }
+  return query;
+}
+
+const fetchBusinessPage = compilePageQuery(selectListedBusinesses);
+
 /** `filters` holds equality conditions on columns of the businesses table. */
 export function listBusinesses(
   { db },
   { viewerId, cursor, pageSize, q: searchText, ...filters },
 ) {
-  const query = selectVisibleBusinesses(db, viewerId)
-    .whereRaw('businesses.published')
-    .modify(applySearchFilter, 'businesses.searchVector', searchText);
-  for (const [column, value] of Object.entries(filters)) {
-    query.where(`businesses.${column}`, value);
-  }
-  return fetchPage(query, {
-    cursor,
-    pageSize,
-    sortColumn: 'businesses.createdAt',
-    idColumn: 'businesses.id',
-    serializeRow: serializeBusiness,
-  });
+  const searchQuery = buildSearchQuery(searchText);
+  return fetchBusinessPage(
+    db,
+    { viewerId, searchQuery, ...filters },
+    {
+      cursor,
+      pageSize,
+      sortColumn: 'businesses.createdAt',
+      idColumn: 'businesses.id',
+      serializeRow: serializeBusiness,
+    },
+  );
 }
 
 export async function updateOwnBusiness(

@@ -1,6 +1,6 @@
 import { MAX_EVENT_DURATION_MIN } from '@dandali/common/content.js';
-import { fetchPage } from '../../lib/pagination.js';
-import { applySearchFilter } from '../../lib/search.js';
+import { compilePageQuery } from '../../lib/pagination.js';
+import { applySearchFilter, buildSearchQuery } from '../../lib/search.js';
 import { getCutoffTime, MINUTE_MS } from '../../lib/time.js';
 import {
   fetchContent,
@@ -10,8 +10,7 @@ import {
 import { serializeContent } from './serializers.js';
 
 // The conditions on startsAt follow from those on endsAt, and bound the index scan.
-function applyPeriodFilter(query, { clock, period }) {
-  const currentTime = clock.getCurrentTime();
+function applyPeriodFilter(query, { period, currentTime, minStartTime }) {
   if (period === 'past') {
     query
       .where('endsAt', '<=', currentTime)
@@ -20,13 +19,28 @@ function applyPeriodFilter(query, { clock, period }) {
   if (period === 'upcoming') {
     query
       .where('endsAt', '>', currentTime)
-      .where(
-        'startsAt',
-        '>',
-        getCutoffTime(clock, MAX_EVENT_DURATION_MIN * MINUTE_MS),
-      );
+      .where('startsAt', '>', minStartTime);
   }
 }
+
+function selectListedContents(db, params) {
+  const { viewerId, kind, searchQuery, isOwnOnly, isGoingOnly } = params;
+  const query = selectContentSummaries(db, viewerId)
+    .where('contents.kind', kind)
+    .modify(applySearchFilter, 'contents.searchVector', searchQuery)
+    .modify(applyPeriodFilter, params);
+  if (isOwnOnly) {
+    query.where('contents.authorId', viewerId);
+  }
+  if (isGoingOnly) {
+    query.whereIn('contents.id', selectRsvpContentIds(db, viewerId));
+  }
+  return query;
+}
+
+const fetchContentPage = compilePageQuery(selectListedContents, {
+  staticParamNames: ['period'],
+});
 
 /** Upcoming events are ordered soonest first, and everything else latest first. */
 export function listContents(
@@ -42,17 +56,17 @@ export function listContents(
     going: isGoingOnly,
   },
 ) {
-  const query = selectContentSummaries(db, viewerId)
-    .where('contents.kind', kind)
-    .modify(applySearchFilter, 'contents.searchVector', searchText)
-    .modify(applyPeriodFilter, { clock, period });
-  if (isOwnOnly) {
-    query.where('contents.authorId', viewerId);
-  }
-  if (isGoingOnly) {
-    query.whereIn('contents.id', selectRsvpContentIds(db, viewerId));
-  }
-  return fetchPage(query, {
+  const params = {
+    viewerId,
+    kind,
+    period,
+    isOwnOnly,
+    isGoingOnly,
+    searchQuery: buildSearchQuery(searchText),
+    currentTime: clock.getCurrentTime(),
+    minStartTime: getCutoffTime(clock, MAX_EVENT_DURATION_MIN * MINUTE_MS),
+  };
+  return fetchContentPage(db, params, {
     cursor,
     pageSize,
     sortColumn: kind === 'event' ? 'contents.startsAt' : 'contents.createdAt',

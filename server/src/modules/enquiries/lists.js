@@ -33,7 +33,8 @@ export function listSentEnquiries({ db }, { viewerId, cursor }) {
   return fetchEnquiryPage(query, { viewerId, cursor });
 }
 
-function applyInboxFilter(query, db, ownerId) {
+/** Keeps the enquiries to the business of `ownerId`, except those of blocked members. */
+export function applyInboxFilter(query, db, ownerId) {
   query
     .where(
       'enquiries.businessId',

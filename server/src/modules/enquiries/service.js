@@ -3,10 +3,7 @@ import { normalizePhoneNumber } from '@dandali/common/phone.js';
 import { countRows } from '../../lib/database.js';
 import { BusinessRuleError, RateLimitError } from '../../lib/errors.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
-import {
-  fetchBusiness,
-  selectVisibleBusinesses,
-} from '../businesses/queries.js';
+import { fetchVisibleBusiness } from '../businesses/queries.js';
 import { fetchListing, selectPublicListings } from '../listings/queries.js';
 import { notifyRecipient } from '../messaging/notifications.js';
 import { appendMessage } from '../messaging/sending.js';
@@ -37,10 +34,10 @@ async function assertEnquiryQuota({ clock }, trx, userId) {
 
 /** Returns the owner of the business, or throws unless `userId` may enquire about it and `listingId`. */
 async function fetchRecipientId(trx, { userId, businessId, listingId }) {
-  const { ownerId } = await fetchBusiness(
-    selectVisibleBusinesses(trx, userId),
+  const { ownerId } = await fetchVisibleBusiness(trx, {
+    viewerId: userId,
     businessId,
-  );
+  });
   if (ownerId === userId) {
     throw new BusinessRuleError(
       'OWN_BUSINESS',

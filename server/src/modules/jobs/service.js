@@ -1,8 +1,8 @@
-import { fetchPage } from '../../lib/pagination.js';
-import { applySearchFilter } from '../../lib/search.js';
+import { compileQuery } from '../../lib/compiledQueries.js';
+import { compilePageQuery } from '../../lib/pagination.js';
+import { applySearchFilter, buildSearchQuery } from '../../lib/search.js';
 import { suggestTrack } from '../assessments/suggestion.js';
 import { getMediaUrl } from '../media/urls.js';
-import { findUser } from '../users/queries.js';
 import {
   fetchJob,
   JOB_ORDER,
@@ -12,20 +12,23 @@ import {
 } from './queries.js';
 import { getSkillKey, serializeJob } from './serializers.js';
 
+const fetchSkills = compileQuery((db, { userId }) =>
+  db('users').select('skills').where({ id: userId }),
+);
+
 async function getSkillKeys(db, userId) {
-  const { skills } = await findUser(db, userId).select('skills');
+  const [{ skills }] = await fetchSkills(db, { userId });
   return new Set(skills.map(getSkillKey));
 }
 
-/** `filters` holds equality conditions on columns of the jobs table. The saved list includes closed jobs. */
-export async function listJobs(
-  { db },
-  { viewerId, cursor, q: searchText, saved: isSavedOnly, ...filters },
+function selectListedJobs(
+  db,
+  { viewerId, searchQuery, saved: isSavedOnly, ...filters },
 ) {
   const query = selectJobsWithViewerState(db, viewerId).modify(
     applySearchFilter,
     'jobs.searchVector',
-    searchText,
+    searchQuery,
   );
   if (isSavedOnly) {
     query.whereIn(
@@ -38,12 +41,27 @@ export async function listJobs(
   for (const [column, value] of Object.entries(filters)) {
     query.where(`jobs.${column}`, value);
   }
+  return query;
+}
+
+const fetchJobPage = compilePageQuery(selectListedJobs);
+
+/** `filters` holds `saved`, whose list includes closed jobs, and equality conditions on columns of the jobs table. */
+export async function listJobs(
+  { db },
+  { viewerId, cursor, q: searchText, ...filters },
+) {
+  const searchQuery = buildSearchQuery(searchText);
   const skillKeys = await getSkillKeys(db, viewerId);
-  return fetchPage(query, {
-    ...JOB_ORDER,
-    cursor,
-    serializeRow: row => serializeJob(row, skillKeys),
-  });
+  return fetchJobPage(
+    db,
+    { viewerId, searchQuery, ...filters },
+    {
+      ...JOB_ORDER,
+      cursor,
+      serializeRow: row => serializeJob(row, skillKeys),
+    },
+  );
 }
 
 /** Returns the CV of the latest application of `userId` that has one, or null. */

@@ -1,6 +1,7 @@
 import { isShopKind, SHOP_KINDS } from '@dandali/common/listings.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { selectVisibleBusinesses } from '../businesses/queries.js';
+import { selectRating } from '../reviews/ratings.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 
 /** The input of `serializeListing`. */
@@ -71,6 +72,13 @@ export function selectPublicListings(db, viewerId, kind) {
   return selectVisibleListings(db, viewerId, kind).whereRaw(
     "listings.status = 'active'",
   );
+}
+
+/** Selects the public listings, of `kind` if given, with the columns of `listingSummarySchema`. */
+export function selectListingSummaries(db, viewerId, kind) {
+  return selectPublicListings(db, viewerId, kind)
+    .select(LISTING_COLUMNS)
+    .modify(selectRating, 'listing', 'listings.id');
 }
 
 /** Returns the row of `query` with id `listingId`, or throws NotFoundError. */

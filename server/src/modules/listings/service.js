@@ -1,16 +1,17 @@
 import { isShopKind } from '@dandali/common/listings.js';
-import { fetchPage } from '../../lib/pagination.js';
-import { applySearchFilter } from '../../lib/search.js';
-import { selectVisibleBusinesses } from '../businesses/queries.js';
+import { compileQuery } from '../../lib/compiledQueries.js';
+import { NotFoundError } from '../../lib/errors.js';
+import { compilePageQuery } from '../../lib/pagination.js';
+import { applySearchFilter, buildSearchQuery } from '../../lib/search.js';
+import { findVisibleBusiness } from '../businesses/queries.js';
 import { serializeBusiness } from '../businesses/serializers.js';
 import { listBusinesses } from '../businesses/service.js';
 import { listLatestReviews } from '../reviews/queries.js';
 import { selectRating } from '../reviews/ratings.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import {
-  fetchListing,
   LISTING_COLUMNS,
-  selectPublicListings,
+  selectListingSummaries,
   selectVisibleListings,
 } from './queries.js';
 import { serializeListing } from './serializers.js';
@@ -25,35 +26,39 @@ const SORT_ORDERS = {
   price_desc: { ...PRICE_ORDER, direction: 'desc' },
 };
 
-/** `filters` holds equality conditions on columns of the listings table; undefined values are ignored. */
+function selectListedListings(db, { viewerId, searchQuery, kind, ...filters }) {
+  const query = selectListingSummaries(db, viewerId, kind).modify(
+    applySearchFilter,
+    'listings.searchVector',
+    searchQuery,
+  );
+  for (const [column, value] of Object.entries(filters)) {
+    query.where(`listings.${column}`, value);
+  }
+  return query;
+}
+
+const fetchListingPage = compilePageQuery(selectListedListings, {
+  staticParamNames: ['kind'],
+});
+
+/** `filters` holds equality conditions on columns of the listings table. */
 export function listListings(
   { db },
-  {
-    viewerId,
-    cursor,
-    pageSize,
-    q: searchText,
-    sort = 'newest',
-    kind,
-    ...filters
-  },
+  { viewerId, cursor, pageSize, q: searchText, sort = 'newest', ...filters },
 ) {
-  const query = selectPublicListings(db, viewerId, kind)
-    .select(LISTING_COLUMNS)
-    .modify(selectRating, 'listing', 'listings.id')
-    .modify(applySearchFilter, 'listings.searchVector', searchText);
-  for (const [column, value] of Object.entries(filters)) {
-    if (value !== undefined) {
-      query.where(`listings.${column}`, value);
-    }
-  }
-  return fetchPage(query, {
-    ...SORT_ORDERS[sort],
-    idColumn: 'listings.id',
-    cursor,
-    pageSize,
-    serializeRow: serializeListing,
-  });
+  const searchQuery = buildSearchQuery(searchText);
+  return fetchListingPage(
+    db,
+    { viewerId, searchQuery, ...filters },
+    {
+      ...SORT_ORDERS[sort],
+      idColumn: 'listings.id',
+      cursor,
+      pageSize,
+      serializeRow: serializeListing,
+    },
+  );
 }
 
 async function listMatchingBusinesses(context, { viewerId, q, cursor }) {
@@ -78,10 +83,8 @@ export async function searchShop(context, params) {
 }
 
 async function findPublishedBusiness(db, { viewerId, businessId }) {
-  const business = await selectVisibleBusinesses(db, viewerId)
-    .where({ 'businesses.id': businessId, 'businesses.published': true })
-    .first();
-  return business ? serializeBusiness(business) : null;
+  const business = await findVisibleBusiness(db, { viewerId, businessId });
+  return business?.published ? serializeBusiness(business) : null;
 }
 
 async function listRelatedListings(context, { viewerId, listing }) {
@@ -94,15 +97,20 @@ async function listRelatedListings(context, { viewerId, listing }) {
   return items.filter(item => item.id !== id).slice(0, RELATED_LISTING_COUNT);
 }
 
+const fetchListingDetails = compileQuery((db, { viewerId, listingId }) =>
+  selectVisibleListings(db, viewerId)
+    .select(...LISTING_COLUMNS, 'listings.description')
+    .modify(selectRating, 'listing', 'listings.id')
+    .modify(joinAuthor, 'listings.sellerId', 'seller')
+    .where('listings.id', listingId),
+);
+
 export async function getListing(context, { viewerId, listingId }) {
   const { db } = context;
-  const listing = await fetchListing(
-    selectVisibleListings(db, viewerId)
-      .select('listings.description')
-      .modify(selectRating, 'listing', 'listings.id')
-      .modify(joinAuthor, 'listings.sellerId', 'seller'),
-    listingId,
-  );
+  const [listing] = await fetchListingDetails(db, { viewerId, listingId });
+  if (!listing) {
+    throw new NotFoundError(`Listing ${listingId} not found`);
+  }
   const [business, relatedListings, latestReviews] = await Promise.all([
     findPublishedBusiness(db, { viewerId, businessId: listing.businessId }),
     listRelatedListings(context, { viewerId, listing }),

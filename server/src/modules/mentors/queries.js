@@ -6,14 +6,36 @@ import { selectRating } from '../reviews/ratings.js';
 import { joinAuthor } from '../users/authors.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 
+const SUMMARY_COLUMNS = [
+  'id',
+  'topics',
+  'priceCoins',
+  'priceMinor',
+  'currency',
+  'beginnerFriendly',
+  'sessionCount',
+].map(column => `mentorProfiles.${column}`);
+
+const BUSY_PERIODS_SQL = `(
+  SELECT coalesce(json_agg(ARRAY[date_part('epoch', start_at) * 1000, date_part('epoch', end_at) * 1000]::bigint[]), '[]')
+  FROM booking_participants
+  WHERE user_id = ANY(ARRAY[mentor_profiles.id, :viewerId]) AND is_active
+    AND booking_id NOT IN (SELECT id FROM bookings WHERE status = 'pending_payment' AND created_at <= :holdCutoffTime)
+) AS busy_periods`;
+
 /** Gives "UX design" and "ux-design" the same key. */
 export function getTopicKey(topic) {
   return extractSearchTokens(topic).join('') || topic;
 }
 
-export function selectVisibleMentors(db, viewerId) {
+/** Selects `columns`, `rating` and `member`. */
+export function selectVisibleMentors(
+  db,
+  viewerId,
+  columns = 'mentorProfiles.*',
+) {
   return db('mentorProfiles')
-    .select('mentorProfiles.*')
+    .select(columns)
     .modify(selectRating, 'mentor', 'mentorProfiles.id')
     .modify(joinAuthor, 'mentorProfiles.id', 'member')
     .modify(applyVisibilityFilter, {
@@ -24,8 +46,11 @@ export function selectVisibleMentors(db, viewerId) {
     .whereNull('member.deletedAt');
 }
 
-export function selectBookableMentors(db, viewerId) {
-  return selectVisibleMentors(db, viewerId).whereRaw('is_bookable');
+/** Selects the bookable mentors, with the columns that a list shows. */
+export function selectMentorSummaries(db, viewerId) {
+  return selectVisibleMentors(db, viewerId, SUMMARY_COLUMNS).whereRaw(
+    'is_bookable',
+  );
 }
 
 /** Returns the row of `query` with id `mentorId`, or throws NotFoundError. */
@@ -37,20 +62,17 @@ export async function fetchMentor(query, mentorId) {
   return mentor;
 }
 
-/** Returns `{ userId, startAt, endAt }` for each confirmed booking and unexpired hold of `userIds`, in either role. */
-export function listBusyPeriods({ db, clock }, userIds) {
-  return db('bookingParticipants')
-    .join('bookings', 'bookings.id', 'bookingId')
-    .select('userId', 'bookings.startAt', 'bookings.endAt')
-    .whereRaw('user_id = ANY(?)', [userIds])
-    .where({ isActive: true })
-    .where(query =>
-      query
-        .where({ status: 'confirmed' })
-        .orWhere(
-          'createdAt',
-          '>',
-          getCutoffTime(clock, PAYMENT_HOLD_MINUTES * MINUTE_MS),
-        ),
-    );
+/** An unpaid booking that was created at or before this time no longer holds its slot. */
+export function getHoldCutoffTime(clock) {
+  return getCutoffTime(clock, PAYMENT_HOLD_MINUTES * MINUTE_MS);
+}
+
+/**
+ * Selects `row.busyPeriods`: `[startMs, endMs]` for each confirmed booking and unexpired hold of the mentor or of
+ * `viewerId`, in either role.
+ */
+export function selectBusyPeriods(query, { viewerId, holdCutoffTime }) {
+  query.select(
+    query.client.raw(BUSY_PERIODS_SQL, { viewerId, holdCutoffTime }),
+  );
 }

@@ -1,55 +1,64 @@
 import { SESSION_DURATIONS_MIN } from '@dandali/common/mentors.js';
-import { fetchPage } from '../../lib/pagination.js';
-import { applySearchFilter, extractSearchTokens } from '../../lib/search.js';
+import { compileQuery } from '../../lib/compiledQueries.js';
+import { compilePageQuery } from '../../lib/pagination.js';
+import {
+  applySearchFilter,
+  buildSearchQuery,
+  extractSearchTokens,
+} from '../../lib/search.js';
 import { listLatestReviews } from '../reviews/queries.js';
 import { serializeAuthor } from '../users/authors.js';
 import {
   fetchMentor,
+  getHoldCutoffTime,
   getTopicKey,
-  listBusyPeriods,
-  selectBookableMentors,
+  selectBusyPeriods,
+  selectMentorSummaries,
   selectVisibleMentors,
 } from './queries.js';
 import { generateSlots } from './slots.js';
 
 const TOPIC_SAMPLE_SIZE = 100;
 const MAX_LISTED_TOPIC_COUNT = 40;
-// Each indexed token adds a join, and planning time grows steeply with the number of joins.
-const MAX_INDEXED_TOKEN_COUNT = 3;
 const COMBINED_SEARCH_VECTOR_SQL =
   '(mentor_profiles.search_vector || (SELECT search_vector FROM users WHERE users.id = mentor_profiles.id))';
 
-function selectMatchingIds(db, table, token) {
+function findLongestToken(searchText) {
+  return extractSearchTokens(searchText).sort(
+    (first, second) => second.length - first.length,
+  )[0];
+}
+
+function selectMatchingIds(db, table, searchQuery) {
   return db(table)
     .select('id')
-    .modify(applySearchFilter, 'searchVector', token);
+    .modify(applySearchFilter, 'searchVector', searchQuery);
 }
 
 function applyMentorFilters(
   query,
   db,
-  { q: searchText = '', topic, beginnerFriendly, maxPriceCoins },
+  { searchQuery, candidateQuery, topicKey, beginnerFriendly, maxPriceCoins },
 ) {
-  // Each token may match either the mentor profile or the member's name, headline and skills.
-  query.modify(
-    applySearchFilter,
-    db.raw(COMBINED_SEARCH_VECTOR_SQL),
-    searchText,
-  );
-  // No index covers the combined vector, so the first tokens also select candidates from the two indexes.
-  for (const token of extractSearchTokens(searchText).slice(
-    0,
-    MAX_INDEXED_TOKEN_COUNT,
-  )) {
+  if (searchQuery) {
+    // Each token may match either the mentor profile or the member's name, headline and skills.
+    query.modify(
+      applySearchFilter,
+      db.raw(COMBINED_SEARCH_VECTOR_SQL),
+      searchQuery,
+    );
+    // No index covers the combined vector, so one token also selects candidates from the two indexes.
     query.whereIn(
       'mentorProfiles.id',
-      selectMatchingIds(db, 'mentorProfiles', token).union(
-        selectMatchingIds(db, 'users', token).whereRaw("'mentor' = ANY(roles)"),
+      selectMatchingIds(db, 'mentorProfiles', candidateQuery).union(
+        selectMatchingIds(db, 'users', candidateQuery).whereRaw(
+          "'mentor' = ANY(roles)",
+        ),
       ),
     );
   }
-  if (topic) {
-    query.where('topicKeys', '@>', [getTopicKey(topic)]);
+  if (topicKey) {
+    query.whereRaw('topic_keys @> ARRAY[?]', [topicKey]);
   }
   if (beginnerFriendly) {
     query.where({ beginnerFriendly });
@@ -62,14 +71,20 @@ function applyMentorFilters(
   }
 }
 
-/** Returns the most common topics of the mentors with the most sessions. */
-async function listCommonTopics(db, viewerId) {
-  const sample = selectBookableMentors(db, viewerId)
+const fetchMentorPage = compilePageQuery((db, params) =>
+  selectMentorSummaries(db, params.viewerId)
+    .select('isBookable', 'slots', 'datesOff', 'mentorProfiles.timeZone')
+    .modify(selectBusyPeriods, params)
+    .modify(applyMentorFilters, db, params),
+);
+
+const fetchCommonTopics = compileQuery((db, { viewerId }) => {
+  const sample = selectMentorSummaries(db, viewerId)
     .clearSelect()
     .select('topics', 'topicKeys')
     .orderBy('sessionCount', 'desc')
-    .limit(TOPIC_SAMPLE_SIZE);
-  const rows = await db
+    .limit(TOPIC_SAMPLE_SIZE, { skipBinding: true });
+  return db
     .from(sample.as('sample'))
     .joinRaw(
       'CROSS JOIN unnest(topics, topic_keys) AS entry (topic, topic_key)',
@@ -77,17 +92,20 @@ async function listCommonTopics(db, viewerId) {
     .min({ topic: 'topic' })
     .groupBy('topicKey')
     .orderByRaw('count(*) DESC, topic_key')
-    .limit(MAX_LISTED_TOPIC_COUNT);
+    .limit(MAX_LISTED_TOPIC_COUNT, { skipBinding: true });
+});
+
+/** Returns the most common topics of the mentors with the most sessions. */
+async function listCommonTopics(db, viewerId) {
+  const rows = await fetchCommonTopics(db, { viewerId });
   return rows.map(row => row.topic);
 }
 
 /** A slot is free if neither the mentor nor the viewer has a session during it. */
-function generateFreeSlots({ clock }, mentor, { viewerId, busyPeriods }) {
-  return generateSlots(mentor, {
+function generateFreeSlots(row, clock) {
+  return generateSlots(row, {
     currentTime: clock.getCurrentTime(),
-    busyPeriods: busyPeriods.filter(
-      ({ userId }) => userId === mentor.id || userId === viewerId,
-    ),
+    busyPeriods: row.busyPeriods,
   });
 }
 
@@ -100,47 +118,45 @@ function serializeMentor(row, [nextSlot]) {
 }
 
 /** The first page also has `topics`, the options of the topic filter. */
-export async function listMentors(context, { viewerId, cursor, ...filters }) {
-  const { db } = context;
-  const page = await fetchPage(
-    selectBookableMentors(db, viewerId).modify(applyMentorFilters, db, filters),
-    {
+export async function listMentors(
+  { db, clock },
+  { viewerId, cursor, q: searchText = '', topic, ...filters },
+) {
+  const params = {
+    viewerId,
+    holdCutoffTime: getHoldCutoffTime(clock),
+    searchQuery: buildSearchQuery(searchText),
+    candidateQuery: buildSearchQuery(findLongestToken(searchText)),
+    topicKey: topic ? getTopicKey(topic) : undefined,
+    ...filters,
+  };
+  const [page, topics] = await Promise.all([
+    fetchMentorPage(db, params, {
       cursor,
       sortColumn: 'mentorProfiles.sessionCount',
       idColumn: 'mentorProfiles.id',
       sortType: 'integer',
-      serializeRow: row => row,
-    },
-  );
-  const busyPeriods = await listBusyPeriods(context, [
-    viewerId,
-    ...page.items.map(row => row.id),
+      serializeRow: row => serializeMentor(row, generateFreeSlots(row, clock)),
+    }),
+    cursor ? undefined : listCommonTopics(db, viewerId),
   ]);
-  return {
-    ...page,
-    items: page.items.map(row =>
-      serializeMentor(
-        row,
-        generateFreeSlots(context, row, { viewerId, busyPeriods }),
-      ),
-    ),
-    topics: cursor ? undefined : await listCommonTopics(db, viewerId),
-  };
+  return { ...page, topics };
 }
 
-export async function getMentor(context, { viewerId, mentorId }) {
-  const [row, busyPeriods, latestReviews] = await Promise.all([
-    fetchMentor(selectVisibleMentors(context.db, viewerId), mentorId),
-    listBusyPeriods(context, [viewerId, mentorId]),
-    listLatestReviews(context.db, {
+export async function getMentor({ db, clock }, { viewerId, mentorId }) {
+  const query = selectVisibleMentors(db, viewerId).modify(selectBusyPeriods, {
+    viewerId,
+    holdCutoffTime: getHoldCutoffTime(clock),
+  });
+  const [row, latestReviews] = await Promise.all([
+    fetchMentor(query, mentorId),
+    listLatestReviews(db, {
       viewerId,
       subjectType: 'mentor',
       subjectId: mentorId,
     }),
   ]);
-  const freeSlots = [
-    ...generateFreeSlots(context, row, { viewerId, busyPeriods }),
-  ];
+  const freeSlots = [...generateFreeSlots(row, clock)];
   return {
     ...serializeMentor(row, freeSlots),
     userId: row.id,

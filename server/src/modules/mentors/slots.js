@@ -4,46 +4,61 @@ import {
   getWindowMinutes,
 } from '@dandali/common/mentors.js';
 import moment from 'moment-timezone';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../lib/time.js';
+import { DAY_MS, MINUTE_MS } from '../../lib/time.js';
 
-/** `date` is midnight UTC of a calendar date. Zone offsets are in minutes west of UTC. */
-function expandWindow(weeklyWindow, date, zone) {
-  const { durationMin } = weeklyWindow;
-  const { startMinute, endMinute } = getWindowMinutes(weeklyWindow);
-  const slots = [];
-  for (
-    let minute = startMinute;
-    minute + durationMin <= endMinute;
-    minute += durationMin
-  ) {
-    const wallClockTime = addMilliseconds(date, minute * MINUTE_MS);
-    const offsetMin = zone.parse(wallClockTime.getTime());
-    const startAt = addMilliseconds(wallClockTime, offsetMin * MINUTE_MS);
-    // The offsets differ for a time that a daylight-saving transition skips, which would duplicate a later slot.
-    if (zone.utcOffset(startAt.getTime()) === offsetMin) {
-      const endAt = addMilliseconds(startAt, durationMin * MINUTE_MS);
-      const mentorTime = wallClockTime.toISOString().slice(11, 16);
-      slots.push({ startAt, endAt, durationMin, mentorTime });
+/** Returns `{ minute, durationMin }` for each session that the windows of `isoWeekday` offer, in start order. */
+function listSessionTimes(weeklyWindows, isoWeekday) {
+  const sessionTimes = [];
+  for (const weeklyWindow of weeklyWindows.filter(
+    ({ weekday }) => weekday === isoWeekday,
+  )) {
+    const { durationMin } = weeklyWindow;
+    const { startMinute, endMinute } = getWindowMinutes(weeklyWindow);
+    for (
+      let minute = startMinute;
+      minute + durationMin <= endMinute;
+      minute += durationMin
+    ) {
+      sessionTimes.push({ minute, durationMin });
     }
   }
-  return slots;
+  return sessionTimes.sort((first, second) => first.minute - second.minute);
 }
 
-function expandDate({ slots: weeklyWindows, datesOff, timeZone }, date) {
-  if (datesOff.includes(getUtcDate(date))) {
-    return [];
-  }
+/**
+ * Yields `{ startMs, endMs, wallClockMs, durationMin }` for each session on the dates of the booking horizon.
+ * `wallClockMs` is the mentor's local time read as UTC. Zone offsets are in minutes west of UTC.
+ */
+function* generateSessions(
+  { slots: weeklyWindows, datesOff, timeZone },
+  currentMs,
+) {
   const zone = moment.tz.zone(timeZone);
-  const isoWeekday = date.getUTCDay() || 7;
-  return weeklyWindows
-    .filter(({ weekday }) => weekday === isoWeekday)
-    .flatMap(weeklyWindow => expandWindow(weeklyWindow, date, zone))
-    .sort((first, second) => first.startAt - second.startAt);
+  const todayMs = new Date(
+    currentMs - zone.utcOffset(currentMs) * MINUTE_MS,
+  ).setUTCHours(0, 0, 0, 0);
+  for (let dayIndex = 0; dayIndex < BOOKING_HORIZON_DAYS; dayIndex += 1) {
+    const date = new Date(todayMs + dayIndex * DAY_MS);
+    if (datesOff.includes(getUtcDate(date))) {
+      continue;
+    }
+    const sessionTimes = listSessionTimes(weeklyWindows, date.getUTCDay() || 7);
+    for (const { minute, durationMin } of sessionTimes) {
+      const wallClockMs = date.getTime() + minute * MINUTE_MS;
+      const offsetMin = zone.parse(wallClockMs);
+      const startMs = wallClockMs + offsetMin * MINUTE_MS;
+      // The offsets differ for a time that a daylight-saving transition skips, which would duplicate a later slot.
+      if (zone.utcOffset(startMs) === offsetMin) {
+        const endMs = startMs + durationMin * MINUTE_MS;
+        yield { startMs, endMs, wallClockMs, durationMin };
+      }
+    }
+  }
 }
 
-function hasOverlap(slot, periods) {
+function hasOverlap(session, periods) {
   return periods.some(
-    ({ startAt, endAt }) => startAt < slot.endAt && slot.startAt < endAt,
+    ([startMs, endMs]) => startMs < session.endMs && session.startMs < endMs,
   );
 }
 
@@ -52,11 +67,15 @@ export function* generateSlots(mentor, { currentTime, busyPeriods = [] }) {
   if (!mentor.isBookable) {
     return;
   }
-  const today = moment.tz(currentTime, mentor.timeZone).format('YYYY-MM-DD');
-  for (let dayIndex = 0; dayIndex < BOOKING_HORIZON_DAYS; dayIndex += 1) {
-    const date = addMilliseconds(new Date(today), dayIndex * DAY_MS);
-    yield* expandDate(mentor, date).filter(
-      slot => slot.startAt > currentTime && !hasOverlap(slot, busyPeriods),
-    );
+  const currentMs = currentTime.getTime();
+  for (const session of generateSessions(mentor, currentMs)) {
+    if (session.startMs > currentMs && !hasOverlap(session, busyPeriods)) {
+      yield {
+        startAt: new Date(session.startMs),
+        endAt: new Date(session.endMs),
+        durationMin: session.durationMin,
+        mentorTime: new Date(session.wallClockMs).toISOString().slice(11, 16),
+      };
+    }
   }
 }

@@ -14,10 +14,18 @@ export function assertKnownTimeZone(timeZone) {
   }
 }
 
+/** Formats an offset in minutes west of UTC: -330 gives "+05:30". */
+function formatUtcOffset(offsetMin) {
+  const hours = String(Math.floor(Math.abs(offsetMin) / 60)).padStart(2, '0');
+  const minutes = String(Math.abs(offsetMin) % 60).padStart(2, '0');
+  return `${offsetMin > 0 ? '-' : '+'}${hours}:${minutes}`;
+}
+
 export function listTimeZones({ clock }) {
+  const currentMs = clock.getCurrentTime().getTime();
   const items = COUNTRY_ZONE_NAMES.map(name => ({
     name,
-    utcOffset: moment.tz(clock.getCurrentTime(), name).format('Z'),
+    utcOffset: formatUtcOffset(moment.tz.zone(name).utcOffset(currentMs)),
   }));
   return { items };
 }

@@ -112,7 +112,7 @@ export function joinThreadSummary(query, { threadColumn, viewerId }) {
     .whereRaw('messages.thread_id = thread_members.thread_id')
     .modify(applyMessageVisibility, viewerId)
     .orderBy('messages.sequence', 'desc')
-    .limit(1);
+    .limit(1, { skipBinding: true });
   query
     .join('threads', 'threads.id', threadColumn)
     .leftJoin('threadMembers', join =>

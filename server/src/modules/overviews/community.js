@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { getRequestLanguage } from '../../lib/translation.js';
 import { businessSummarySchema } from '../businesses/serializers.js';
 import { listBusinesses } from '../businesses/service.js';
 import { listContents } from '../content/browsing.js';
 import { contentSummarySchema } from '../content/serializers.js';
-import { selectBookableMentors } from '../mentors/queries.js';
+import { selectMentorSummaries } from '../mentors/queries.js';
 import { mentorSummarySchema } from '../mentors/serializers.js';
 import { pitchSummarySchema } from '../pitches/serializers.js';
 import { listPitches } from '../pitches/service.js';
@@ -36,13 +37,17 @@ const communitySchema = z.object({
   businesses: z.array(businessSummarySchema.omit({ excerpt: true })),
 });
 
-async function listBeginnerMentors({ db }, { viewerId }) {
-  const rows = await selectBookableMentors(db, viewerId)
-    .where({ beginnerFriendly: true })
+const fetchBeginnerMentors = compileQuery((db, { viewerId }) =>
+  selectMentorSummaries(db, viewerId)
+    .whereRaw('beginner_friendly')
     .whereNot('mentorProfiles.id', viewerId)
     .orderBy('mentorProfiles.sessionCount', 'desc')
     .orderBy('mentorProfiles.id', 'desc')
-    .limit(MENTOR_COUNT);
+    .limit(MENTOR_COUNT, { skipBinding: true }),
+);
+
+async function listBeginnerMentors({ db }, { viewerId }) {
+  const rows = await fetchBeginnerMentors(db, { viewerId });
   return rows.map(row => ({ ...row, member: serializeAuthor(row.member) }));
 }
 

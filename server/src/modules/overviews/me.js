@@ -67,11 +67,15 @@ const fetchAttentionCounts = compileQuery((db, { userId }) =>
   }),
 );
 
-async function findNextBooking({ db }, userId) {
-  const booking = await selectOwnBookings(db, { userId, isActive: true })
+const fetchNextBookings = compileQuery((db, { userId }) =>
+  selectOwnBookings(db, { userId, isActive: true })
     .where('bookings.status', 'confirmed')
     .orderBy('own.startAt')
-    .first();
+    .limit(1, { skipBinding: true }),
+);
+
+async function findNextBooking({ db }, userId) {
+  const [booking] = await fetchNextBookings(db, { userId });
   return booking ? serializeBooking(booking, userId) : null;
 }
 

@@ -8,7 +8,7 @@ import { listJobs } from '../jobs/service.js';
 import { getProfilePosts, profilePostsShape } from '../posts/profilePosts.js';
 import { listLatestReviews } from '../reviews/queries.js';
 import { reviewResponseSchema } from '../reviews/serializers.js';
-import { canContactTalent } from '../talent/service.js';
+import { selectContactableTalent } from '../talent/service.js';
 import { authorSchema, joinAuthor, serializeAuthor } from '../users/authors.js';
 import {
   applyVisibilityFilter,
@@ -36,6 +36,11 @@ const fetchVisibleUsers = compileQuery((db, { viewerId, userId }) =>
   db('users')
     .select('users.bio', 'users.skills', 'users.createdAt')
     .select('users.talentVisible', 'users.moderationStatus')
+    .select('users.roles', {
+      canMessage: db.raw('EXISTS ?', [
+        selectContactableTalent(db, { viewerId, userId }),
+      ]),
+    })
     .modify(selectBadges, 'users.id')
     .modify(joinAuthor, 'users.id')
     .modify(applyVisibilityFilter, {
@@ -54,10 +59,11 @@ async function getPublicProfile(context, { viewerId, userId }) {
       `User ${userId} not found for viewerId ${viewerId}`,
     );
   }
-  const [jobPage, posts, canMessage, trackRecord] = await Promise.all([
-    listJobs(context, { viewerId, employerId: userId }),
+  const [jobPage, posts, trackRecord] = await Promise.all([
+    user.roles.includes('employer')
+      ? listJobs(context, { viewerId, employerId: userId })
+      : { items: [] },
     getProfilePosts(context, { viewerId, userId }),
-    canContactTalent(context.db, { viewerId, userId }),
     getPublicTrackRecord(context, { userId }),
   ]);
   const latestReviews = trackRecord.rating
@@ -74,7 +80,6 @@ async function getPublicProfile(context, { viewerId, userId }) {
     badges: user.talentVisible || userId === viewerId ? user.badges : [],
     trackRecord,
     latestReviews,
-    canMessage,
     openJobs: jobPage.items,
   };
 }

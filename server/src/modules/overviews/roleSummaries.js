@@ -1,7 +1,8 @@
 import { getUtcDate } from '@dandali/common/deadlines.js';
 import { z } from 'zod';
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { selectVisibleApplications } from '../applicants/queries.js';
-import { countReceivedEnquiries } from '../enquiries/lists.js';
+import { applyInboxFilter } from '../enquiries/lists.js';
 import { getFinanceSummary } from '../finance/summary.js';
 import { getModerationSummary } from '../moderation/summary.js';
 import { moderationStatusSchema } from '../visibility/filter.js';
@@ -36,27 +37,27 @@ export const roleSummariesSchema = z
   })
   .partial();
 
-async function getSellerSummary({ db }, userId) {
-  const [business, enquiryCounts] = await Promise.all([
-    db('businesses')
-      .where({ ownerId: userId })
-      .first('moderationStatus', {
-        businessName: 'name',
-        isPublished: 'published',
-        activeListingCount: db('listings')
-          .where({ sellerId: userId, status: 'active' })
-          .whereNot({ moderationStatus: 'removed' })
-          .count(),
-        latestEnquiryAt: db('enquiries')
-          .where('businessId', db.ref('businesses.id'))
-          .max('lastMessageAt'),
-        unshippedOrderCount: db('orders')
-          .where({ sellerId: userId, status: 'paid' })
-          .count(),
-      }),
-    countReceivedEnquiries(db, userId),
-  ]);
-  return { ...business, openEnquiryCount: enquiryCounts.open };
+function selectSellerSummary(db, { userId }) {
+  return db('businesses')
+    .where({ ownerId: userId })
+    .first('moderationStatus', {
+      businessName: 'name',
+      isPublished: 'published',
+      activeListingCount: db('listings')
+        .where({ sellerId: userId, status: 'active' })
+        .whereNot({ moderationStatus: 'removed' })
+        .count(),
+      openEnquiryCount: db('enquiries')
+        .modify(applyInboxFilter, db, userId)
+        .where({ status: 'open' })
+        .count(),
+      latestEnquiryAt: db('enquiries')
+        .where('businessId', db.ref('businesses.id'))
+        .max('lastMessageAt'),
+      unshippedOrderCount: db('orders')
+        .where({ sellerId: userId, status: 'paid' })
+        .count(),
+    });
 }
 
 function selectNewApplications(db, { table, viewerId }) {
@@ -65,7 +66,7 @@ function selectNewApplications(db, { table, viewerId }) {
   });
 }
 
-function getEmployerSummary({ db }, userId) {
+function selectEmployerSummary(db, { userId }) {
   const ownJobs = db('jobs')
     .where({ employerId: userId })
     .whereNot({ moderationStatus: 'removed' });
@@ -80,7 +81,7 @@ function getEmployerSummary({ db }, userId) {
   });
 }
 
-function getMentorSummary({ db }, userId) {
+function selectMentorSummary(db, { userId }) {
   return db('mentorProfiles')
     .where({ id: userId })
     .first('isBookable', 'moderationStatus', {
@@ -90,7 +91,7 @@ function getMentorSummary({ db }, userId) {
     });
 }
 
-function getFounderSummary({ db, clock }, userId) {
+function selectFounderSummary(db, { userId, currentDate }) {
   const ownPitches = db('pitches')
     .where({ founderId: userId })
     .whereNot({ moderationStatus: 'removed' });
@@ -98,20 +99,20 @@ function getFounderSummary({ db, clock }, userId) {
     openPitchCount: ownPitches
       .clone()
       .whereIn('status', ['live', 'funded'])
-      .where('deadline', '>=', getUtcDate(clock.getCurrentTime()))
+      .where('deadline', '>=', currentDate)
       .count(),
     draftCount: ownPitches.clone().where({ status: 'draft' }).count(),
   });
 }
 
-function getProviderSummary({ db, clock }, userId) {
+function selectProviderSummary(db, { userId, currentDate }) {
   const ownProgrammes = db('programmes')
     .where({ providerId: userId })
     .whereNot({ moderationStatus: 'removed' });
   return db.first({
     openProgrammeCount: ownProgrammes
       .clone()
-      .where('deadline', '>=', getUtcDate(clock.getCurrentTime()))
+      .where('deadline', '>=', currentDate)
       .count(),
     newApplicantCount: selectNewApplications(db, {
       table: 'programmeApplications',
@@ -137,12 +138,22 @@ async function getModeratorSummary(context, staffId) {
   };
 }
 
+/** Returns `getSummary(context, userId)`, which fetches the row of `selectSummary`. */
+function compileSummaryQuery(selectSummary) {
+  const fetchSummaries = compileQuery(selectSummary);
+  return async ({ db, clock }, userId) => {
+    const currentDate = getUtcDate(clock.getCurrentTime());
+    const [summary] = await fetchSummaries(db, { userId, currentDate });
+    return summary;
+  };
+}
+
 const SUMMARY_GETTERS = {
-  seller: getSellerSummary,
-  employer: getEmployerSummary,
-  mentor: getMentorSummary,
-  founder: getFounderSummary,
-  provider: getProviderSummary,
+  seller: compileSummaryQuery(selectSellerSummary),
+  employer: compileSummaryQuery(selectEmployerSummary),
+  mentor: compileSummaryQuery(selectMentorSummary),
+  founder: compileSummaryQuery(selectFounderSummary),
+  provider: compileSummaryQuery(selectProviderSummary),
   moderator: getModeratorSummary,
 };
 

@@ -1,6 +1,6 @@
 import { getUtcDate } from '@dandali/common/deadlines.js';
-import { fetchPage } from '../../lib/pagination.js';
-import { applySearchFilter } from '../../lib/search.js';
+import { compilePageQuery, fetchPage } from '../../lib/pagination.js';
+import { applySearchFilter, buildSearchQuery } from '../../lib/search.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import {
   fetchPitch,
@@ -25,7 +25,7 @@ const ORDERS_BY_VIEW = {
 };
 
 /** Only the 'funded' view includes pitches whose deadline has passed. */
-function applyViewFilter(query, view, currentTime) {
+function applyViewFilter(query, view, currentDate) {
   if (view === 'funded') {
     query.whereRaw("pitches.status = 'funded'");
     return;
@@ -37,17 +37,28 @@ function applyViewFilter(query, view, currentTime) {
         : "pitches.status IN ('live', 'funded')",
     )
     .whereNull('pitches.settledAt')
-    .where('pitches.deadline', '>=', getUtcDate(currentTime));
+    .where('pitches.deadline', '>=', currentDate);
 }
+
+const fetchPitchPage = compilePageQuery(
+  (db, { viewerId, view, currentDate, searchQuery }) =>
+    selectVisiblePitches(db, viewerId)
+      .modify(applyViewFilter, view, currentDate)
+      .modify(applySearchFilter, 'pitches.searchVector', searchQuery),
+  { staticParamNames: ['view'] },
+);
 
 export function listPitches(
   { db, clock },
   { viewerId, view = 'newest', q: searchText, cursor, pageSize },
 ) {
-  const query = selectVisiblePitches(db, viewerId)
-    .modify(applyViewFilter, view, clock.getCurrentTime())
-    .modify(applySearchFilter, 'pitches.searchVector', searchText);
-  return fetchPage(query, {
+  const params = {
+    viewerId,
+    view,
+    currentDate: getUtcDate(clock.getCurrentTime()),
+    searchQuery: buildSearchQuery(searchText),
+  };
+  return fetchPitchPage(db, params, {
     ...ORDERS_BY_VIEW[view],
     idColumn: 'pitches.id',
     cursor,

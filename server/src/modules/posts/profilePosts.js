@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { compileQuery } from '../../lib/compiledQueries.js';
-import { selectVisiblePosts } from './queries.js';
-import { postResponseSchema, serializePost } from './serializers.js';
+import { LATEST_FIRST } from '../../lib/pagination.js';
+import { getImageUrl } from '../media/urls.js';
+import { queryVisiblePosts } from './queries.js';
+import { postResponseSchema } from './serializers.js';
 
 const RECENT_POST_COUNT = 3;
 const WORK_POST_COUNT = 6;
@@ -23,36 +25,39 @@ export const profilePostsShape = {
   workPosts: z.array(postPreviewSchema),
 };
 
-function compileLatestPostsQuery(types, count) {
-  return compileQuery((db, { viewerId, userId }) =>
-    selectVisiblePosts(db, viewerId)
-      .where({ 'posts.authorId': userId, 'posts.roomId': null })
-      .whereIn('posts.type', types)
-      .orderBy('posts.createdAt', 'desc')
-      .orderBy('posts.id', 'desc')
-      .limit(count),
-  );
+function selectLatestPosts(db, { viewerId, userId }, count) {
+  return queryVisiblePosts(db, viewerId)
+    .select('id', 'type', 'body', 'imageIds')
+    .select('likeCount', 'commentCount', 'createdAt')
+    .where({ authorId: userId, roomId: null })
+    .orderBy(LATEST_FIRST)
+    .limit(count, { skipBinding: true });
 }
 
-const fetchRecentPosts = compileLatestPostsQuery(
-  ['post', 'question'],
-  RECENT_POST_COUNT,
-);
-const fetchWorkPosts = compileLatestPostsQuery(['work'], WORK_POST_COUNT);
+const fetchLatestPosts = compileQuery((db, params) => {
+  const recentPosts = selectLatestPosts(db, params, RECENT_POST_COUNT).whereNot(
+    { type: 'work' },
+  );
+  const workPosts = selectLatestPosts(db, params, WORK_POST_COUNT).where({
+    type: 'work',
+  });
+  return db.unionAll([recentPosts, workPosts], true).orderBy(LATEST_FIRST);
+});
+
+function serializePreview({ body, imageIds, ...row }) {
+  return {
+    body: Array.from(body).slice(0, EXCERPT_CHARACTER_COUNT).join(''),
+    images: imageIds.map(getImageUrl),
+    ...row,
+  };
+}
 
 /** Returns previews of the latest posts of `userId`: their portfolio as `workPosts`, and the others as `recentPosts`. */
 export async function getProfilePosts({ db }, { viewerId, userId }) {
-  async function listPreviews(fetchPosts) {
-    const rows = await fetchPosts(db, { viewerId, userId });
-    return rows.map(row => ({
-      ...serializePost(row, viewerId),
-      body: Array.from(row.body).slice(0, EXCERPT_CHARACTER_COUNT).join(''),
-    }));
-  }
-
-  const [recentPosts, workPosts] = await Promise.all([
-    listPreviews(fetchRecentPosts),
-    listPreviews(fetchWorkPosts),
-  ]);
-  return { recentPosts, workPosts };
+  const rows = await fetchLatestPosts(db, { viewerId, userId });
+  const previews = rows.map(serializePreview);
+  return {
+    recentPosts: previews.filter(post => post.type !== 'work'),
+    workPosts: previews.filter(post => post.type === 'work'),
+  };
 }

@@ -22,10 +22,7 @@ function selectFeed(db, { viewerId, type, authorId }) {
   return query;
 }
 
-const fetchFeedPage = compilePageQuery(selectFeed, {
-  sortColumn: 'posts.createdAt',
-  idColumn: 'posts.id',
-});
+const fetchFeedPage = compilePageQuery(selectFeed);
 
 /** Lists the Square, newest first, in one SQL statement. `fetchedAt` is the argument of `feed:watch`. */
 export async function listPosts(
@@ -33,14 +30,17 @@ export async function listPosts(
   { viewerId, cursor, type, authorId },
 ) {
   const fetchedAt = clock.getCurrentTime();
-  const page = await fetchFeedPage(db, {
-    viewerId,
-    type,
-    authorId,
-    cursor,
-    serializeRow: row => serializePost(row, viewerId),
-  });
-  return { ...page, fetchedAt };
+  const page = await fetchFeedPage(
+    db,
+    { viewerId, type, authorId },
+    {
+      cursor,
+      sortColumn: 'posts.createdAt',
+      idColumn: 'posts.id',
+      serializeRow: row => serializePost(row, viewerId),
+    },
+  );
+  return { fetchedAt, ...page };
 }
 
 export async function getPost({ db }, { viewerId, postId }) {

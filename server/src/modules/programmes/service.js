@@ -1,6 +1,6 @@
 import { getUtcDate } from '@dandali/common/deadlines.js';
-import { fetchPage } from '../../lib/pagination.js';
-import { applySearchFilter } from '../../lib/search.js';
+import { compilePageQuery } from '../../lib/pagination.js';
+import { applySearchFilter, buildSearchQuery } from '../../lib/search.js';
 import { addMilliseconds, DAY_MS } from '../../lib/time.js';
 import {
   DEADLINE_ORDER,
@@ -10,21 +10,35 @@ import {
 } from './queries.js';
 import { serializeProgramme } from './serializers.js';
 
+function selectListedProgrammes(
+  db,
+  { viewerId, searchQuery, minDeadline, maxDeadline, ...filters },
+) {
+  const query = selectProgrammesWithViewerState(db, viewerId)
+    .modify(applySearchFilter, 'programmes.searchVector', searchQuery)
+    .where(filters)
+    .where('deadline', '>=', minDeadline);
+  return maxDeadline ? query.where('deadline', '<=', maxDeadline) : query;
+}
+
+const fetchProgrammePage = compilePageQuery(selectListedProgrammes);
+
 /** Lists open programmes, nearest deadline first. `filters` holds equality conditions on `kind` and `verified`. */
 export function listProgrammes(
   { db, clock },
   { viewerId, cursor, pageSize, q: searchText, closingWithinDays, ...filters },
 ) {
   const currentTime = clock.getCurrentTime();
-  const query = selectProgrammesWithViewerState(db, viewerId)
-    .modify(applySearchFilter, 'programmes.searchVector', searchText)
-    .where(filters)
-    .where('deadline', '>=', getUtcDate(currentTime));
-  if (closingWithinDays) {
-    const latestTime = addMilliseconds(currentTime, closingWithinDays * DAY_MS);
-    query.where('deadline', '<=', getUtcDate(latestTime));
-  }
-  return fetchPage(query, {
+  const params = {
+    viewerId,
+    searchQuery: buildSearchQuery(searchText),
+    minDeadline: getUtcDate(currentTime),
+    maxDeadline: closingWithinDays
+      ? getUtcDate(addMilliseconds(currentTime, closingWithinDays * DAY_MS))
+      : undefined,
+    ...filters,
+  };
+  return fetchProgrammePage(db, params, {
     ...DEADLINE_ORDER,
     cursor,
     pageSize,

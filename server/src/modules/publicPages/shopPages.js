@@ -7,14 +7,11 @@ import {
   mdiStorefrontOutline,
   mdiTruckOutline,
 } from '@mdi/js';
-import {
-  fetchBusiness,
-  selectVisibleBusinesses,
-} from '../businesses/queries.js';
+import { fetchVisibleBusiness } from '../businesses/queries.js';
 import { serializeBusiness } from '../businesses/serializers.js';
 import { buildExcerpt } from '../content/articles.js';
 import { getListing, listListings } from '../listings/service.js';
-import { joinAuthor, serializeAuthor } from '../users/authors.js';
+import { serializeAuthor } from '../users/authors.js';
 import {
   assertActiveAuthor,
   buildRatingFact,
@@ -111,12 +108,9 @@ export async function getListingPage(context, locale, { id }) {
 
 export async function getBusinessPage(context, locale, { id }) {
   const { t } = locale;
-  const query = selectVisibleBusinesses(context.db, null).modify(
-    joinAuthor,
-    'businesses.ownerId',
-    'owner',
+  const business = serializeBusiness(
+    await fetchVisibleBusiness(context.db, { viewerId: null, businessId: id }),
   );
-  const business = serializeBusiness(await fetchBusiness(query, id));
   const owner = serializeAuthor(business.owner);
   assertActiveAuthor(owner);
   const { items: listings } = await listListings(context, {

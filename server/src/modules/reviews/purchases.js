@@ -1,3 +1,4 @@
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import { selectReviewDetails } from './queries.js';
@@ -44,13 +45,22 @@ export async function getPurchaseReviewState(db, { viewerId, purchaseId }) {
   };
 }
 
+const fetchLatestReviewablePurchases = compileQuery(
+  (db, { buyerId, cutoffTime }) =>
+    selectReviewablePurchases(db, buyerId)
+      .select('purchases.id', 'purchases.type')
+      .modify(joinAuthor, 'purchases.payeeId', 'payee')
+      .where('purchases.createdAt', '>', cutoffTime)
+      .orderBy('purchases.createdAt', 'desc')
+      .limit(1, { skipBinding: true }),
+);
+
 /** Returns `{ id, type, payee }` of the latest recent purchase that `buyerId` can review, or null. */
 export async function findUnreviewedPurchase({ db, clock }, buyerId) {
-  const purchase = await selectReviewablePurchases(db, buyerId)
-    .modify(joinAuthor, 'purchases.payeeId', 'payee')
-    .where('purchases.createdAt', '>', getCutoffTime(clock, MAX_PROMPT_AGE_MS))
-    .orderBy('purchases.createdAt', 'desc')
-    .first('purchases.id', 'purchases.type');
+  const [purchase] = await fetchLatestReviewablePurchases(db, {
+    buyerId,
+    cutoffTime: getCutoffTime(clock, MAX_PROMPT_AGE_MS),
+  });
   return purchase
     ? { ...purchase, payee: serializeAuthor(purchase.payee) }
     : null;

@@ -1,5 +1,5 @@
 import { NotFoundError } from '../../lib/errors.js';
-import { fetchPage } from '../../lib/pagination.js';
+import { compilePageQuery } from '../../lib/pagination.js';
 import { joinAuthor } from '../users/authors.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 import { serializeReview } from './serializers.js';
@@ -72,22 +72,31 @@ export async function fetchReview(query, reviewId) {
   return review;
 }
 
+const fetchSubjectReviewPage = compilePageQuery(
+  (db, { viewerId, subjectType, subjectId }) =>
+    selectReviewDetails(db, viewerId).whereRaw(
+      SUBJECT_CONDITIONS[subjectType],
+      [subjectId],
+    ),
+  { staticParamNames: ['subjectType'] },
+);
+
 /** The caller checks that `viewerId` may see the subject. */
 export function fetchReviewPage(
   db,
   { viewerId, subjectType, subjectId, cursor, pageSize },
 ) {
-  const query = selectReviewDetails(db, viewerId).whereRaw(
-    SUBJECT_CONDITIONS[subjectType],
-    [subjectId],
+  return fetchSubjectReviewPage(
+    db,
+    { viewerId, subjectType, subjectId },
+    {
+      cursor,
+      pageSize,
+      sortColumn: 'reviews.createdAt',
+      idColumn: 'reviews.id',
+      serializeRow: serializeReview,
+    },
   );
-  return fetchPage(query, {
-    cursor,
-    pageSize,
-    sortColumn: 'reviews.createdAt',
-    idColumn: 'reviews.id',
-    serializeRow: serializeReview,
-  });
 }
 
 /** Returns the reviews that the subject's own screen shows. */

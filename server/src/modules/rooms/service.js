@@ -1,3 +1,4 @@
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { NotFoundError, ValidationError } from '../../lib/errors.js';
 import { joinThreadSummary } from '../messaging/queries.js';
 import { serializeThreadSummary } from '../messaging/serializers.js';
@@ -39,14 +40,18 @@ function logRoomChange(context, trx, { action, staffId, roomId, values }) {
   });
 }
 
-/** Lists joined rooms by activity, then the others by size. Only staff add rooms, so one page holds them all. */
-export async function listRooms({ db }, { viewerId, language }) {
-  const rows = await selectRooms(db, viewerId)
+const fetchOrderedRooms = compileQuery((db, { viewerId }) =>
+  selectRooms(db, viewerId)
     .orderByRaw(
       'CASE WHEN thread_members.user_id IS NOT NULL THEN threads.last_activity_at END DESC NULLS LAST',
     )
     .orderBy('rooms.memberCount', 'desc')
-    .orderBy('rooms.id');
+    .orderBy('rooms.id'),
+);
+
+/** Lists joined rooms by activity, then the others by size. Only staff add rooms, so one page holds them all. */
+export async function listRooms({ db }, { viewerId, language }) {
+  const rows = await fetchOrderedRooms(db, { viewerId });
   return {
     items: rows.map(row => serializeRoom(row, language)),
     nextCursor: null,

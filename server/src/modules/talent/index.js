@@ -1,9 +1,9 @@
 import { NotFoundError } from '../../lib/errors.js';
 import { registerTalentRoutes } from './routes.js';
-import { canContactTalent } from './service.js';
+import { selectContactableTalent } from './service.js';
 
 async function getTalentId({ db }, { userId: viewerId, sourceId: userId }) {
-  if (!(await canContactTalent(db, { viewerId, userId }))) {
+  if (!(await selectContactableTalent(db, { viewerId, userId }).first())) {
     throw new NotFoundError(
       `User ${userId} is not in the talent pool of viewerId ${viewerId}`,
     );

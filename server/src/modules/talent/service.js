@@ -1,5 +1,5 @@
 import { fetchPage } from '../../lib/pagination.js';
-import { applySearchFilter } from '../../lib/search.js';
+import { applySearchFilter, buildSearchQuery } from '../../lib/search.js';
 import {
   applyBadgeFilter,
   getScoreColumn,
@@ -20,13 +20,12 @@ function selectTalentPool(db, viewerId) {
     });
 }
 
-/** Returns true if `viewerId` is an employer and `userId` is in the talent pool that they can search. */
-export async function canContactTalent(db, { viewerId, userId }) {
-  const member = await selectTalentPool(db, viewerId)
+/** Selects `userId` if `viewerId` is an employer and `userId` is in the talent pool that they can search. */
+export function selectContactableTalent(db, { viewerId, userId }) {
+  return selectTalentPool(db, viewerId)
+    .select('users.id')
     .where('users.id', userId)
-    .whereExists(db('employerProfiles').where({ userId: viewerId }))
-    .first('users.id');
-  return Boolean(member);
+    .whereExists(db('employerProfiles').where({ userId: viewerId }));
 }
 
 /** Lists the members who opted in, best score first. */
@@ -41,7 +40,11 @@ export function searchTalent(
     .modify(joinAuthor, 'users.id')
     .modify(selectBadges, 'users.id')
     .modify(applyBadgeFilter, badgeFilter)
-    .modify(applySearchFilter, 'users.searchVector', searchText)
+    .modify(
+      applySearchFilter,
+      'users.searchVector',
+      buildSearchQuery(searchText),
+    )
     .where(scoreColumn, '>=', minScore);
   if (country) {
     query.where('users.country', country);
