@@ -58,6 +58,7 @@ export { Header } from './layout/Header';
 export { PagedList } from './layout/PagedList';
 export { RoleGate } from './layout/RoleGate';
 export { Screen, ScrollContent } from './layout/Screen';
+export { SectionedList } from './layout/SectionedList';
 export { TabHeader } from './layout/TabHeader';
 export { ActionSheet } from './overlays/ActionSheet';
 export { useConfirm } from './overlays/OverlayHost';

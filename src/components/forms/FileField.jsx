@@ -63,7 +63,10 @@ export function FileField({
       {attachment || isUploading ? null : (
         <Card
           padding={0}
-          style={[styles.placeholder, { borderColor: colors.primary }]}
+          style={[
+            styles.placeholder,
+            { borderColor: frameProps.error ? colors.error : colors.primary },
+          ]}
         >
           <ListRow
             icon="paperclip"

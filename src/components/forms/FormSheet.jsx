@@ -4,13 +4,19 @@ import { Form, FormError, SubmitButton } from './Form';
 import { useDiscardGuard } from './useDiscardGuard';
 
 /** A sheet of fields. Closing it keeps the values, and leaving the screen asks before discarding them. */
-export function FormSheet({ form, submitLabel, children, ...sheetProps }) {
+export function FormSheet({
+  form,
+  submitLabel,
+  submitVariant,
+  children,
+  ...sheetProps
+}) {
   useDiscardGuard(form);
   const footer = (
     <>
       <OfflineBanner isInline />
       <FormError message={form.errorMessage} />
-      <SubmitButton label={submitLabel} />
+      <SubmitButton label={submitLabel} variant={submitVariant} />
     </>
   );
   return (

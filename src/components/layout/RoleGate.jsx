@@ -1,9 +1,10 @@
 import { useAccount, useEnableRole } from '../../api/account';
 import { Button } from '../controls/Button';
 import { showErrorToast } from '../overlays/toast';
-import { EmptyState } from '../states/EmptyState';
+import { ActionBar } from './ActionBar';
 import { DetailScreen } from './DetailScreen';
 import { Header } from './Header';
+import { RoleIntroduction } from './RoleIntroduction';
 
 /** Renders `children` for a member who has `roleName`, and otherwise a screen that offers to enable it. */
 export function RoleGate({
@@ -32,13 +33,14 @@ export function RoleGate({
       query={accountQuery}
       header={<Header />}
       renderContent={() => (
-        <EmptyState
+        <RoleIntroduction
+          roleName={roleName}
           icon={icon}
           title={title}
           message={message}
-          action={action}
         />
       )}
+      renderFooter={() => <ActionBar>{action}</ActionBar>}
     />
   );
 }

@@ -8,47 +8,71 @@ import {
   IconButton,
   Row,
   Tag,
+  TagList,
   Text,
   useSheet,
 } from '../../components';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
+import { useTheme } from '../../providers/ThemeProvider';
 
-/** The card of `posting`, a reviewer's own job or programme, with its applicant counts and a menu of `actions`. */
+function ApplicantCounts({ posting: { applicantCount, newApplicantCount } }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const hasNewApplicants = newApplicantCount > 0;
+  return (
+    <Row
+      style={[
+        styles.counts,
+        { borderColor: colors.border },
+        hasNewApplicants && { backgroundColor: colors.primaryContainer },
+      ]}
+    >
+      <Icon name="account-multiple-outline" size={20} color="primary" />
+      <Row flex={1} justify="space-between" canWrap>
+        <Text variant="bodyStrong" color="primary">
+          {t('jobs.applicantCount', { count: applicantCount })}
+        </Text>
+        {hasNewApplicants ? (
+          <Tag
+            tone="warning"
+            label={t('applicants.newCount', { count: newApplicantCount })}
+          />
+        ) : null}
+      </Row>
+      <Icon name="chevron-right" color="primary" />
+    </Row>
+  );
+}
+
+/** The card of `posting`, a reviewer's own job or programme, with its applicant counts and a menu of `actions`. `children` are its tags. */
 export function PostingCard({
   posting,
+  leading,
   subtitle,
-  statusTag,
   actions,
   onPress,
+  children,
 }) {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const { title, applicantCount, newApplicantCount } = posting;
+  const { title } = posting;
   return (
     <View>
-      <Card onPress={onPress}>
-        <Column style={styles.heading}>
-          <Text variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="secondary">{subtitle}</Text>
-        </Column>
-        <ModerationNotice moderationStatus={posting.moderationStatus} />
-        <Row>
-          <Row flex={1} canWrap>
-            <Icon name="account-multiple-outline" size={20} color="primary" />
-            <Text variant="bodyStrong" color="primary">
-              {t('jobs.applicantCount', { count: applicantCount })}
-            </Text>
-            {newApplicantCount > 0 ? (
-              <Tag
-                tone="warning"
-                label={t('applicants.newCount', { count: newApplicantCount })}
-              />
-            ) : null}
+      <Card gap={0} padding={0} onPress={onPress}>
+        <Column gap={10} style={styles.details}>
+          <Row gap={12} style={styles.heading}>
+            {leading}
+            <Column flex={1}>
+              <Text variant="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              <Text variant="secondary">{subtitle}</Text>
+            </Column>
           </Row>
-          {statusTag}
-        </Row>
+          <TagList>{children}</TagList>
+          <ModerationNotice moderationStatus={posting.moderationStatus} />
+        </Column>
+        <ApplicantCounts posting={posting} />
       </Card>
       <IconButton
         icon="dots-vertical"
@@ -63,6 +87,8 @@ export function PostingCard({
 }
 
 const styles = StyleSheet.create({
+  details: { padding: 14 },
+  counts: { padding: 12, paddingLeft: 14, borderTopWidth: 1 },
   heading: { paddingRight: 32 },
   menuButton: { position: 'absolute', top: 6, right: 2 },
 });

@@ -9,12 +9,12 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useRequestCode, useVerifyCode } from '../../api/auth';
 import { translateError } from '../../api/errors';
+import { PAGE_MARGIN } from '../../assets/theme';
 import {
   Button,
   Column,
   FormError,
   Header,
-  IconCircle,
   Screen,
   showErrorToast,
   showToast,
@@ -23,6 +23,7 @@ import {
 import { useSecondsUntil } from '../../utils/useSecondsUntil';
 import { SuspendedAccount } from '../Safety/SuspendedAccount';
 import { CodeInput } from './CodeInput';
+import { StepHeading } from './StepHeading';
 
 const RESEND_DELAY_MS = 30 * 1000;
 // Keeps the submit button, which is below the input, above the keyboard.
@@ -94,21 +95,17 @@ export function CodeEntryScreen({ route }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <IconCircle
-          name={destination.email ? 'email-outline' : 'message-text-outline'}
-          size={56}
-        />
-        <Column gap={4}>
-          <Text variant="title" role="heading">
-            {t('auth.code.title')}
-          </Text>
-          <Text color="textSecondary">
+        <StepHeading
+          icon={destination.email ? 'email-outline' : 'message-text-outline'}
+          title={t('auth.code.title')}
+        >
+          <Text color="onHero">
             {t('auth.code.instructions', { minutes: SIGN_IN_CODE_TTL_MINUTES })}
           </Text>
-          <Text variant="heading">
+          <Text variant="heading" color="onHero">
             {destination.email ?? formatPhoneNumber(destination.phone)}
           </Text>
-        </Column>
+        </StepHeading>
         <CodeInput
           ref={inputRef}
           hasError={isCodeRejected}
@@ -141,6 +138,11 @@ export function CodeEntryScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 20, paddingTop: 8, paddingBottom: 48, paddingHorizontal: 24 },
+  content: {
+    gap: 20,
+    paddingTop: 4,
+    paddingBottom: 48,
+    paddingHorizontal: PAGE_MARGIN,
+  },
   countdown: { paddingVertical: 13 },
 });

@@ -36,8 +36,9 @@ export function CodeInput({ ref, hasError, onChange, onFilled }) {
         pinCodeContainerStyle: {
           ...styles.box,
           backgroundColor: colors.surface,
-          borderColor: hasError ? colors.error : colors.border,
+          borderColor: hasError ? colors.error : colors.outline,
         },
+        focusedPinCodeContainerStyle: styles.focusedBox,
         pinCodeTextStyle: { ...TYPOGRAPHY.title, color: colors.text },
       }}
     />
@@ -46,5 +47,6 @@ export function CodeInput({ ref, hasError, onChange, onFilled }) {
 
 const styles = StyleSheet.create({
   container: { gap: 8 },
-  box: { flex: 1, height: 58, borderWidth: 1.5, borderRadius: RADIUS.card },
+  box: { flex: 1, height: 58, borderWidth: 1, borderRadius: RADIUS.card },
+  focusedBox: { borderWidth: 2 },
 });

@@ -7,18 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { useCompleteProfile } from '../../api/account';
 import { useSignOut } from '../../api/auth';
 import {
-  Column,
+  Card,
   CountryField,
   DateField,
   FormScreen,
   Header,
-  IconCircle,
   Text,
   TextField,
   useApiForm,
   useConfirm,
 } from '../../components';
 import { formatIsoDate } from '../../utils/dates';
+import { StepHeading } from './StepHeading';
 import { useDeviceCountry } from './useDeviceCountry';
 
 const INITIAL_BIRTH_DATE = '2000-01-01';
@@ -52,30 +52,28 @@ export function ProfileSetupScreen() {
       header={<Header onBack={handleBack} />}
       submitLabel={t('auth.setup.submit')}
     >
-      <IconCircle name="account-outline" size={56} />
-      <Column gap={4}>
-        <Text variant="title" role="heading">
-          {t('auth.setup.title')}
-        </Text>
-        <Text color="textSecondary">{t('auth.setup.subtitle')}</Text>
-      </Column>
-      <TextField
-        name="name"
-        label={t('profile.name')}
-        hint={t('auth.setup.nameHint')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <CountryField />
-      <DateField
-        name="dob"
-        label={t('auth.setup.birthDate')}
-        hint={t('auth.setup.birthDateHint', { minimumAge: MINIMUM_AGE })}
-        initialDate={INITIAL_BIRTH_DATE}
-        minimumDate={EARLIEST_BIRTH_DATE}
-        maximumDate={formatIsoDate()}
-        startsOnYear
-      />
+      <StepHeading icon="hand-wave-outline" title={t('auth.setup.title')}>
+        <Text color="onHero">{t('auth.setup.subtitle')}</Text>
+      </StepHeading>
+      <Card gap={16}>
+        <TextField
+          name="name"
+          label={t('profile.name')}
+          hint={t('auth.setup.nameHint')}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <CountryField />
+        <DateField
+          name="dob"
+          label={t('auth.setup.birthDate')}
+          hint={t('auth.setup.birthDateHint', { minimumAge: MINIMUM_AGE })}
+          initialDate={INITIAL_BIRTH_DATE}
+          minimumDate={EARLIEST_BIRTH_DATE}
+          maximumDate={formatIsoDate()}
+          startsOnYear
+        />
+      </Card>
     </FormScreen>
   );
 }

@@ -1,20 +1,17 @@
-import { JOB_DESCRIPTION_LENGTH, jobSchema } from '@dandali/common/jobs.js';
+import { jobSchema } from '@dandali/common/jobs.js';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../api/account';
-import { useCreateJob, useUpdateJob } from '../../api/hiring';
+import { useCompany, useCreateJob, useUpdateJob } from '../../api/hiring';
 import { useJob } from '../../api/jobs';
 import {
-  ChoiceField,
-  CountryField,
   EditorLoader,
   FormScreen,
-  SwitchField,
-  TagsField,
-  TextField,
   useApiForm,
   useCloseWithToast,
 } from '../../components';
-import { listJobTypeOptions } from '../Jobs/jobTypes';
+import { JobFields } from './JobFields';
+import { JobPreview } from './JobPreview';
 
 const NEW_JOB_VALUES = {
   title: '',
@@ -25,14 +22,19 @@ const NEW_JOB_VALUES = {
   skills: [],
 };
 
+function DraftPreview({ company }) {
+  const values = useWatch();
+  return <JobPreview job={{ ...values, company }} />;
+}
+
 function JobForm({
+  company,
   defaultValues,
   mutation,
   title,
   submitLabel,
   successMessage,
 }) {
-  const { t } = useTranslation();
   const form = useApiForm({
     schema: jobSchema,
     defaultValues,
@@ -41,46 +43,8 @@ function JobForm({
   });
   return (
     <FormScreen form={form} title={title} submitLabel={submitLabel}>
-      <TextField
-        name="title"
-        label={t('hiring.editor.title')}
-        placeholder={t('hiring.editor.titlePlaceholder')}
-        autoCapitalize="words"
-        nextField="description"
-      />
-      <TextField
-        name="description"
-        label={t('jobs.about')}
-        placeholder={t('hiring.editor.descriptionPlaceholder')}
-        length={JOB_DESCRIPTION_LENGTH}
-        multiline
-      />
-      <ChoiceField
-        name="type"
-        label={t('jobs.jobType')}
-        options={listJobTypeOptions(t)}
-      />
-      <CountryField />
-      <SwitchField
-        name="remote"
-        label={t('jobs.remote')}
-        hint={t('hiring.editor.remoteHint')}
-      />
-      <TextField
-        name="salaryText"
-        label={t('jobs.pay')}
-        placeholder={t('hiring.editor.payPlaceholder')}
-        hint={t('hiring.editor.payHint')}
-        isOptional
-        nextField="skills"
-      />
-      <TagsField
-        name="skills"
-        label={t('profile.skills')}
-        placeholder={t('profile.skillsPlaceholder')}
-        hint={t('hiring.editor.skillsHint')}
-        isOptional
-      />
+      <JobFields />
+      {company ? <DraftPreview company={company} /> : null}
     </FormScreen>
   );
 }
@@ -88,9 +52,11 @@ function JobForm({
 function NewJobEditor() {
   const { t } = useTranslation();
   const country = useAccount().data?.country;
+  const company = useCompany().data;
   const createJob = useCreateJob();
   return (
     <JobForm
+      company={company}
       defaultValues={{ ...NEW_JOB_VALUES, country }}
       mutation={createJob}
       title={t('hiring.postRole')}
@@ -111,6 +77,7 @@ function ExistingJobEditor({ jobId }) {
       title={title}
       renderEditor={job => (
         <JobForm
+          company={job.company}
           defaultValues={job}
           mutation={updateJob}
           title={title}

@@ -4,16 +4,13 @@ import { useOwnJobs } from '../../api/hiring';
 import {
   ActionBar,
   Button,
-  CompanyLogo,
   EmptyState,
   Header,
-  IconCircle,
-  ListGroup,
-  ListRow,
   PagedList,
   Screen,
 } from '../../components';
 import { HIRING_ROUTES } from '../../utils/routes/jobs';
+import { CompanyHero } from './CompanyHero';
 import { EmployerGate } from './EmployerGate';
 import { OwnJobCard } from './OwnJobCard';
 
@@ -22,22 +19,6 @@ function OwnJobList() {
   const navigation = useNavigation();
   const query = useOwnJobs();
   const company = query.firstPage?.company;
-  const links = company && (
-    <ListGroup>
-      <ListRow
-        leading={<CompanyLogo name={company.name} url={company.logoUrl} />}
-        title={company.name}
-        subtitle={t('hiring.company.edit')}
-        onPress={() => navigation.navigate(HIRING_ROUTES.companyEditor)}
-      />
-      <ListRow
-        leading={<IconCircle name="account-search-outline" size={46} />}
-        title={t('talent.open')}
-        subtitle={t('talent.openHint')}
-        onPress={() => navigation.navigate(HIRING_ROUTES.talentSearch)}
-      />
-    </ListGroup>
-  );
   const footer = (
     <ActionBar>
       <Button
@@ -56,7 +37,7 @@ function OwnJobList() {
     >
       <PagedList
         query={query}
-        header={links}
+        header={company && <CompanyHero company={company} />}
         renderItem={job => <OwnJobCard job={job} />}
         emptyState={
           <EmptyState

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUpdateJob } from '../../api/hiring';
-import { showErrorToast, Tag, useConfirm } from '../../components';
+import { IconCircle, showErrorToast, Tag, useConfirm } from '../../components';
 import { getCountryName } from '../../utils/countries';
 import { formatElapsedTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
@@ -65,25 +65,25 @@ export function OwnJobCard({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useOwnJobActions(job);
-  const location = job.remote ? t('jobs.remote') : getCountryName(job.country);
   return (
     <PostingCard
       posting={job}
+      leading={<IconCircle name="briefcase-outline" size={46} />}
       subtitle={joinDetails(
-        t(`jobs.types.${job.type}`),
-        location,
+        getCountryName(job.country),
         formatElapsedTime(job.createdAt),
       )}
-      statusTag={
-        <Tag
-          tone={job.status === 'open' ? 'success' : 'neutral'}
-          label={t(`jobs.statuses.${job.status}`)}
-        />
-      }
       actions={actions}
       onPress={() =>
         navigation.navigate(HIRING_ROUTES.applicants, { jobId: job.id })
       }
-    />
+    >
+      <Tag
+        tone={job.status === 'open' ? 'success' : 'neutral'}
+        label={t(`jobs.statuses.${job.status}`)}
+      />
+      <Tag label={job.remote ? t('jobs.remote') : t('jobs.onSite')} />
+      <Tag label={t(`jobs.types.${job.type}`)} />
+    </PostingCard>
   );
 }

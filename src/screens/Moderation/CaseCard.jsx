@@ -1,19 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Card,
-  Column,
-  RemoteImage,
-  Row,
-  Tag,
-  TagList,
-  Text,
-} from '../../components';
+import { Card, Column, RemoteImage, Row, Text } from '../../components';
 import { formatElapsedTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { MODERATION_ROUTES } from '../../utils/routes/moderation';
 import { KindHeading } from './KindHeading';
+import { ReportSummary } from './ReportSummary';
 
 function Preview({ preview: { title, excerpt, imageUrl } }) {
   return (
@@ -47,7 +40,6 @@ export function CaseCard({ reportCase }) {
   } = reportCase;
   return (
     <Card
-      gap={10}
       onPress={() =>
         navigation.navigate(MODERATION_ROUTES.reportCase, {
           targetType,
@@ -55,6 +47,11 @@ export function CaseCard({ reportCase }) {
         })
       }
     >
+      <ReportSummary
+        reportCount={reportCount}
+        reasons={reasons}
+        moderationStatus={preview?.moderationStatus}
+      />
       <KindHeading
         kind={preview?.kind ?? targetType}
         moderationStatus={preview?.moderationStatus}
@@ -65,16 +62,6 @@ export function CaseCard({ reportCase }) {
       ) : (
         <Text color="textSecondary">{t('moderation.case.deleted')}</Text>
       )}
-      <TagList>
-        <Tag
-          tone="error"
-          icon="flag-outline"
-          label={t('moderation.reportCount', { count: reportCount })}
-        />
-        {reasons.map(reason => (
-          <Tag key={reason} label={t(`safety.reasons.${reason}.title`)} />
-        ))}
-      </TagList>
     </Card>
   );
 }

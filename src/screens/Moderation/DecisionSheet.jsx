@@ -17,7 +17,7 @@ import {
 export function DecisionSheet({
   sheet,
   decision,
-  tone,
+  isDestructive,
   subtitle,
   consequence,
   onSubmit,
@@ -49,11 +49,16 @@ export function DecisionSheet({
       title={texts.title}
       subtitle={subtitle}
       submitLabel={texts.submit}
+      submitVariant={isDestructive ? 'danger' : 'primary'}
     >
-      <Notice tone={tone} message={consequence ?? texts.consequence} />
+      <Notice
+        tone={isDestructive ? 'warning' : 'primary'}
+        message={consequence ?? texts.consequence}
+      />
       <TextField
         name="note"
         label={t('moderation.reason')}
+        placeholder={t('moderation.reasonPlaceholder')}
         length={STAFF_NOTE_LENGTH}
         multiline
         style={styles.note}

@@ -2,38 +2,32 @@ import { useTranslation } from 'react-i18next';
 import { useDecideSuspension, useMemberRecord } from '../../api/moderation';
 import {
   ActionBar,
-  Avatar,
   Button,
-  Card,
-  Column,
-  describeMember,
   EmptyState,
   Header,
   Notice,
-  Row,
   Screen,
-  Text,
+  Tag,
+  TagList,
   useSheet,
 } from '../../components';
 import { formatLongDate } from '../../utils/dates';
+import { ProfileIdentity } from '../Profile/ProfileIdentity';
 import { DecisionSheet } from './DecisionSheet';
-import { describeMemberHistory } from './moderationLabels';
+import { describeRemovalCount } from './moderationLabels';
 import { StaffActionList } from './StaffActionList';
 
 function MemberCard({ member }) {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Row gap={12}>
-        <Avatar name={member.name} url={member.avatarUrl} size={56} />
-        <Column flex={1}>
-          <Text variant="header" role="heading">
-            {member.name}
-          </Text>
-          <Text variant="secondary">{describeMember(member)}</Text>
-          <Text variant="secondary">{describeMemberHistory(t, member)}</Text>
-        </Column>
-      </Row>
+    <ProfileIdentity profile={member}>
+      <TagList>
+        <Tag
+          tone={member.removalCount > 0 ? 'warning' : 'success'}
+          icon="shield-outline"
+          label={describeRemovalCount(t, member.removalCount)}
+        />
+      </TagList>
       {member.suspendedAt ? (
         <Notice
           tone="error"
@@ -43,7 +37,7 @@ function MemberCard({ member }) {
           })}
         />
       ) : null}
-    </Card>
+    </ProfileIdentity>
   );
 }
 
@@ -104,7 +98,7 @@ function SuspensionBar({ member }) {
         sheet={suspensionSheet}
         member={member}
         decision="suspend"
-        tone="warning"
+        isDestructive
       />
       <SuspensionSheet
         sheet={reinstatementSheet}

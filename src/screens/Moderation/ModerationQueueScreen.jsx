@@ -7,23 +7,22 @@ import {
   useVerificationQueue,
 } from '../../api/moderation';
 import {
-  ChipTabs,
-  CompanyLogo,
+  Card,
   EmptyState,
   GroupedItem,
   Header,
   IconButton,
-  ListRow,
   MemberRow,
   PagedList,
   RowListSkeleton,
   Screen,
 } from '../../components';
 import { formatLongDate } from '../../utils/dates';
-import { joinDetails } from '../../utils/format';
 import { MODERATION_ROUTES } from '../../utils/routes/moderation';
-import { describeDeadline } from '../Programmes/deadlineLabels';
+import { ProgrammeSummary } from '../Programmes/ProgrammeSummary';
+import { VerificationTag } from '../Programmes/VerificationTag';
 import { CaseCard } from './CaseCard';
+import { QueueTabs } from './QueueTabs';
 
 function EmptyQueue({ tab, icon }) {
   const { t } = useTranslation();
@@ -52,29 +51,18 @@ function ProgrammeList() {
   return (
     <PagedList
       query={useVerificationQueue()}
-      gap={0}
-      skeleton={<RowListSkeleton />}
-      renderItem={({ id, title, organisation, ...programme }, position) => (
-        <GroupedItem {...position}>
-          <ListRow
-            leading={
-              <CompanyLogo
-                name={organisation.name}
-                url={organisation.logoUrl}
-              />
-            }
-            title={title}
-            subtitle={joinDetails(
-              organisation.name,
-              describeDeadline(programme),
-            )}
-            onPress={() =>
-              navigation.navigate(MODERATION_ROUTES.programmeVerification, {
-                programmeId: id,
-              })
-            }
-          />
-        </GroupedItem>
+      renderItem={programme => (
+        <Card
+          onPress={() =>
+            navigation.navigate(MODERATION_ROUTES.programmeVerification, {
+              programmeId: programme.id,
+            })
+          }
+        >
+          <ProgrammeSummary programme={programme}>
+            <VerificationTag programme={programme} />
+          </ProgrammeSummary>
+        </Card>
       )}
       emptyState={<EmptyQueue tab="programmes" icon="check-decagram-outline" />}
     />
@@ -117,15 +105,21 @@ export function ModerationQueueScreen({ navigation }) {
   const options = [
     {
       value: 'reports',
+      icon: 'flag-outline',
       label: t('moderation.tabs.reports'),
       count: counts?.reportCount,
     },
     {
       value: 'programmes',
+      icon: 'school-outline',
       label: t('moderation.tabs.programmes'),
       count: counts?.programmeCount,
     },
-    { value: 'suspended', label: t('moderation.tabs.suspended') },
+    {
+      value: 'suspended',
+      icon: 'account-lock-outline',
+      label: t('moderation.tabs.suspended'),
+    },
   ];
   const logButton = (
     <IconButton
@@ -139,7 +133,7 @@ export function ModerationQueueScreen({ navigation }) {
       header={<Header title={t('moderation.title')} actions={logButton} />}
       query={caseQuery}
     >
-      <ChipTabs options={options} value={tab} onChange={setTab} />
+      <QueueTabs options={options} value={tab} onChange={setTab} />
       {tab === 'reports' ? <CaseList query={caseQuery} /> : null}
       {tab === 'programmes' ? <ProgrammeList /> : null}
       {tab === 'suspended' ? <SuspendedMemberList /> : null}

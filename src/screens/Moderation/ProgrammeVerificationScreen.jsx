@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { ProgrammeDetails } from '../Programmes/ProgrammeDetails';
 import { DecisionSheet } from './DecisionSheet';
+import { VerificationChecklist } from './VerificationChecklist';
 
 function VerificationBar({
   programme: { id, title, revision, providerId, verified },
@@ -56,7 +57,7 @@ function VerificationBar({
         {...sheetProps}
         sheet={declineSheet}
         decision="decline"
-        tone="warning"
+        isDestructive
         onSubmit={reason =>
           decideVerification({ verified: false, revision, reason })
         }
@@ -79,7 +80,12 @@ export function ProgrammeVerificationScreen({ route }) {
     <DetailScreen
       query={useProgrammeReview(route.params.programmeId)}
       header={<Header title={t('moderation.verificationTitle')} />}
-      renderContent={programme => <ProgrammeDetails programme={programme} />}
+      renderContent={programme => (
+        <ProgrammeDetails
+          programme={programme}
+          guidance={<VerificationChecklist />}
+        />
+      )}
       renderFooter={programme => (
         <VerificationBar key={programme.id} programme={programme} />
       )}

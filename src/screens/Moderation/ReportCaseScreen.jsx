@@ -6,6 +6,7 @@ import {
   Avatar,
   Button,
   Card,
+  CardListSkeleton,
   Column,
   DetailScreen,
   Header,
@@ -143,7 +144,7 @@ function CaseDecisionBar({ reportCase }) {
         {...sheetProps}
         sheet={removalSheet}
         decision="remove"
-        tone="warning"
+        isDestructive
         consequence={t('moderation.decisions.remove.consequence', {
           context: content?.kind,
         })}
@@ -159,6 +160,7 @@ export function ReportCaseScreen({ route }) {
     <DetailScreen
       query={useReportCase(route.params)}
       header={<Header title={t('moderation.case.title')} />}
+      skeleton={<CardListSkeleton />}
       renderContent={reportCase => <CaseDetails reportCase={reportCase} />}
       renderFooter={reportCase => (
         <CaseDecisionBar key={reportCase.targetId} reportCase={reportCase} />

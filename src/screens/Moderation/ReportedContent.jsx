@@ -8,6 +8,7 @@ import { PlaybackControls } from '../Content/Podcasts/PlaybackControls';
 import { describeAudio } from '../Content/Podcasts/PodcastCard';
 import { SeekBar } from '../Content/Podcasts/SeekBar';
 import { KindHeading } from './KindHeading';
+import { ReportSummary } from './ReportSummary';
 
 function ReportedAudio({ episode }) {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ function ReportedAudio({ episode }) {
 
 /** The whole of a reported item. Addresses in plain text are not links, because they may be malicious. */
 export function ReportedContent({
-  reportCase: { targetId, author, content, audio },
+  reportCase: { targetId, author, content, audio, reports, reportCount },
 }) {
   const { t } = useTranslation();
   if (!content) {
@@ -38,6 +39,13 @@ export function ReportedContent({
   return (
     <>
       <Card>
+        {reportCount > 0 ? (
+          <ReportSummary
+            reportCount={reportCount}
+            reasons={[...new Set(reports.map(report => report.reason))]}
+            moderationStatus={moderationStatus}
+          />
+        ) : null}
         <KindHeading
           kind={kind}
           moderationStatus={moderationStatus}

@@ -1,14 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Column,
-  GroupedItem,
-  IconCircle,
-  PagedList,
-  Row,
-  RowListSkeleton,
-  Text,
-} from '../../components';
+import { Column, IconCircle, Row, SectionedList, Text } from '../../components';
+import { useTheme } from '../../providers/ThemeProvider';
 import { formatDay, formatTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { describeKind } from './moderationLabels';
@@ -37,6 +30,7 @@ function StaffActionRow({
   entry: { action, targetType, reason, actor, member, createdAt },
 }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const knownAction = action in ACTION_ICONS ? action : 'other';
   const subject = joinDetails(
     targetType && describeKind(t, targetType).label,
@@ -45,18 +39,27 @@ function StaffActionRow({
   return (
     <Row gap={12} align="flex-start" style={styles.row}>
       <IconCircle {...ACTION_ICONS[knownAction]} />
-      <Column flex={1} gap={4}>
+      <Column flex={1} gap={6}>
         <Column>
           <Text variant="bodyStrong">
             {t(`moderation.actions.${knownAction}`)}
           </Text>
-          {subject ? <Text variant="secondary">{subject}</Text> : null}
+          {subject ? <Text>{subject}</Text> : null}
         </Column>
-        {reason ? <Text selectable>{reason}</Text> : null}
+        {reason ? (
+          <Text
+            selectable
+            variant="secondary"
+            color="text"
+            style={[styles.reason, { backgroundColor: colors.surfaceVariant }]}
+          >
+            {reason}
+          </Text>
+        ) : null}
         <Text variant="secondary">
           {joinDetails(
             t('moderation.log.actor', { name: actor.name }),
-            `${formatDay(createdAt)}, ${formatTime(createdAt)}`,
+            formatTime(createdAt),
           )}
         </Text>
       </Column>
@@ -64,17 +67,12 @@ function StaffActionRow({
   );
 }
 
-/** A PagedList of staff actions. */
+/** A SectionedList of staff actions, by day. */
 export function StaffActionList(props) {
   return (
-    <PagedList
-      gap={0}
-      skeleton={<RowListSkeleton />}
-      renderItem={(entry, position) => (
-        <GroupedItem {...position}>
-          <StaffActionRow entry={entry} />
-        </GroupedItem>
-      )}
+    <SectionedList
+      getSectionTitle={entry => formatDay(entry.createdAt)}
+      renderRow={entry => <StaffActionRow entry={entry} />}
       {...props}
     />
   );
@@ -82,4 +80,10 @@ export function StaffActionList(props) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: 12 },
+  reason: {
+    paddingVertical: 8,
+    paddingHorizontal: 10,
+    borderRadius: 8,
+    overflow: 'hidden',
+  },
 });

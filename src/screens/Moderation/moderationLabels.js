@@ -33,12 +33,16 @@ export function describeKind(t, kind) {
   };
 }
 
+export function describeRemovalCount(t, removalCount) {
+  return removalCount > 0
+    ? t('moderation.member.removalCount', { count: removalCount })
+    : t('moderation.member.noRemovals');
+}
+
 /** "Joined March 2026 · 2 items removed" */
 export function describeMemberHistory(t, { createdAt, removalCount }) {
   return joinDetails(
     t('moderation.member.joined', { month: formatMonth(createdAt) }),
-    removalCount > 0
-      ? t('moderation.member.removalCount', { count: removalCount })
-      : t('moderation.member.noRemovals'),
+    describeRemovalCount(t, removalCount),
   );
 }

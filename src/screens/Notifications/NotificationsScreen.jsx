@@ -1,60 +1,36 @@
+import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../api/account';
 import {
   useMarkAllNotificationsRead,
   useNotifications,
 } from '../../api/notifications';
-import { PAGE_MARGIN, RADIUS } from '../../assets/theme';
+import { PAGE_MARGIN } from '../../assets/theme';
 import {
   Button,
-  Card,
-  Column,
   EmptyState,
   Header,
   IconButton,
-  IconCircle,
-  PagedList,
-  Row,
-  RowListSkeleton,
   Screen,
+  SectionedList,
   showErrorToast,
-  Text,
 } from '../../components';
-import { useTheme } from '../../providers/ThemeProvider';
-import { formatElapsedTime } from '../../utils/dates';
+import { isToday } from '../../utils/dates';
 import { openTab } from '../../utils/navigation';
 import { SETTINGS_ROUTES } from '../../utils/routes/settings';
 import { TAB_ROUTES } from '../../utils/routes/tabs';
-import { describeNotification } from './describeNotification';
+import { NotificationRow } from './NotificationRow';
 import { PermissionNotice } from './PermissionNotice';
 import { useOpenNotification } from './useOpenNotification';
 
-function NotificationCard({ notification, onPress }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { icon, tone, title, body } = describeNotification(notification);
-  const { isRead } = notification;
-  return (
-    <Card onPress={onPress}>
-      <Row gap={12} align="flex-start">
-        <IconCircle name={icon} tone={tone} />
-        <Column flex={1} gap={2}>
-          <Text variant={isRead ? 'label' : 'bodyStrong'}>{title}</Text>
-          <Text color={isRead ? 'textSecondary' : 'text'}>{body}</Text>
-          <Text variant="secondary">
-            {formatElapsedTime(notification.createdAt)}
-          </Text>
-        </Column>
-        {isRead ? null : (
-          <View
-            aria-label={t('notifications.unread')}
-            style={[styles.unreadDot, { backgroundColor: colors.primary }]}
-          />
-        )}
-      </Row>
-    </Card>
-  );
+const RECENT_DAY_COUNT = 7;
+
+function getPeriod({ createdAt }) {
+  if (isToday(createdAt)) {
+    return 'today';
+  }
+  return dayjs().diff(createdAt, 'day') < RECENT_DAY_COUNT ? 'week' : 'earlier';
 }
 
 export function NotificationsScreen({ navigation }) {
@@ -93,16 +69,17 @@ export function NotificationsScreen({ navigation }) {
       query={query}
     >
       <PermissionNotice style={styles.permissionNotice} />
-      <PagedList
+      <SectionedList
         query={query}
-        gap={8}
-        renderItem={notification => (
-          <NotificationCard
+        getSectionTitle={notification =>
+          t(`notifications.periods.${getPeriod(notification)}`)
+        }
+        renderRow={notification => (
+          <NotificationRow
             notification={notification}
             onPress={() => openNotification(notification)}
           />
         )}
-        skeleton={<RowListSkeleton />}
         emptyState={
           <EmptyState
             icon="bell-outline"
@@ -123,5 +100,4 @@ export function NotificationsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   permissionNotice: { paddingBottom: 8, paddingHorizontal: PAGE_MARGIN },
-  unreadDot: { width: 10, height: 10, marginTop: 6, borderRadius: RADIUS.pill },
 });

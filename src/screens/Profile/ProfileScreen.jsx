@@ -10,7 +10,6 @@ import {
   CompanyLogo,
   DetailScreen,
   Header,
-  Hero,
   ListGroup,
   ListRow,
   Section,
@@ -22,15 +21,34 @@ import { MessageButton } from '../../components/chat/MessageButton';
 import { ShareButton } from '../../components/controls/ShareButton';
 import { ContentMenu } from '../../components/safety/ContentMenu';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
-import { formatMonth } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { ACCOUNT_ROUTES } from '../../utils/routes/account';
 import { JOB_ROUTES } from '../../utils/routes/jobs';
 import { LatestReviews } from '../Reviews/LatestReviews';
 import { ProfilePosts } from '../Square/ProfilePosts';
-import { HeroIdentity } from './HeroIdentity';
 import { ProfileBadges } from './ProfileBadges';
+import { ProfileIdentity } from './ProfileIdentity';
+import { ProfileSkeleton } from './ProfileSkeleton';
+import { ProfileStrength } from './ProfileStrength';
 import { ProfileTrackRecord } from './ProfileTrackRecord';
+
+function OwnProfileActions({ profile }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <ProfileStrength profile={profile} />
+      <Button
+        variant="tonal"
+        icon="pencil-outline"
+        label={t('profile.edit')}
+        isCompact
+        requiresNetwork
+        onPress={() => navigation.navigate(ACCOUNT_ROUTES.profileEditor)}
+      />
+    </>
+  );
+}
 
 function AboutCard({ profile, isOwnProfile }) {
   const { t } = useTranslation();
@@ -112,24 +130,9 @@ export function ProfileScreen({ navigation, route }) {
     return (
       <>
         <ModerationNotice moderationStatus={profile.moderationStatus} />
-        <Hero>
-          <HeroIdentity
-            member={profile}
-            avatarSize={72}
-            caption={t('profile.memberSince', {
-              month: formatMonth(profile.createdAt),
-            })}
-          />
-        </Hero>
-        {isOwnProfile ? (
-          <Button
-            variant="tonal"
-            icon="pencil-outline"
-            label={t('profile.edit')}
-            requiresNetwork
-            onPress={() => navigation.navigate(ACCOUNT_ROUTES.profileEditor)}
-          />
-        ) : null}
+        <ProfileIdentity profile={profile}>
+          {isOwnProfile ? <OwnProfileActions profile={profile} /> : null}
+        </ProfileIdentity>
         <AboutCard profile={profile} isOwnProfile={isOwnProfile} />
         <ProfileTrackRecord
           trackRecord={profile.trackRecord}
@@ -168,6 +171,7 @@ export function ProfileScreen({ navigation, route }) {
     <DetailScreen
       query={query}
       header={<Header title={t('profile.title')} actions={actions} />}
+      skeleton={<ProfileSkeleton />}
       renderContent={renderContent}
       renderFooter={renderFooter}
     />

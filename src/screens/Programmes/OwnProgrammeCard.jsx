@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../utils/format';
+import { CompanyLogo, Tag } from '../../components';
 import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
 import { PostingCard } from '../Applicants/PostingCard';
 import { describeDeadline } from './deadlineLabels';
@@ -26,13 +26,18 @@ export function OwnProgrammeCard({ programme }) {
   return (
     <PostingCard
       posting={programme}
-      subtitle={joinDetails(
-        t(`programmes.kinds.${programme.kind}`),
-        describeDeadline(programme),
-      )}
-      statusTag={<VerificationTag programme={programme} />}
+      leading={
+        <CompanyLogo
+          name={programme.organisation.name}
+          url={programme.organisation.logoUrl}
+        />
+      }
+      subtitle={describeDeadline(programme)}
       actions={actions}
       onPress={() => navigation.navigate(PROGRAMME_ROUTES.applicants, params)}
-    />
+    >
+      <VerificationTag programme={programme} />
+      <Tag label={t(`programmes.kinds.${programme.kind}`)} />
+    </PostingCard>
   );
 }

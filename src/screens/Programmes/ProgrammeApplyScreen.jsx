@@ -16,6 +16,7 @@ import {
   DocumentField,
   EditorLoader,
   FormScreen,
+  FormSection,
   ListGroup,
   ListRow,
   showToast,
@@ -105,28 +106,41 @@ function ApplicationForm({ programme }) {
         />
       </ListGroup>
       <UnverifiedWarning programme={programme} />
-      <TextField
-        name="statement"
-        label={t('programmes.statement')}
-        placeholder={t('programmes.apply.statementPlaceholder')}
-        hint={t('programmes.apply.statementHint', STATEMENT_LENGTH)}
-        length={STATEMENT_LENGTH}
-        multiline
-      />
-      {requiredDocuments.map((label, index) => (
-        <UploadField
-          key={label}
-          name={`requiredUploads.${index}`}
-          label={label}
+      <FormSection
+        icon="account-edit-outline"
+        title={t('programmes.apply.statementSection')}
+      >
+        <TextField
+          name="statement"
+          label={t('programmes.statement')}
+          placeholder={t('programmes.apply.statementPlaceholder')}
+          hint={t('programmes.apply.statementHint', STATEMENT_LENGTH)}
+          length={STATEMENT_LENGTH}
+          multiline
         />
-      ))}
-      {requiredDocuments.length === 0 ? (
-        <UploadField
-          name="optionalUpload"
-          label={t('programmes.supportingDocument')}
-          isOptional
-        />
-      ) : null}
+      </FormSection>
+      <FormSection
+        icon="paperclip"
+        title={t('programmes.apply.documentSection')}
+        description={t('programmes.apply.documentSectionHint', {
+          organisation: organisation.name,
+        })}
+      >
+        {requiredDocuments.map((label, index) => (
+          <UploadField
+            key={label}
+            name={`requiredUploads.${index}`}
+            label={label}
+          />
+        ))}
+        {requiredDocuments.length === 0 ? (
+          <UploadField
+            name="optionalUpload"
+            label={t('programmes.supportingDocument')}
+            isOptional
+          />
+        ) : null}
+      </FormSection>
     </FormScreen>
   );
 }

@@ -60,13 +60,17 @@ function Requirement({ icon, text }) {
   );
 }
 
-export function ProgrammeDetails({ programme }) {
+/** `guidance` goes below the heading. */
+export function ProgrammeDetails({
+  programme,
+  guidance = <UnverifiedWarning programme={programme} />,
+}) {
   const { t } = useTranslation();
   return (
     <>
       <ModerationNotice moderationStatus={programme.moderationStatus} />
       <ProgrammeHeading programme={programme} />
-      <UnverifiedWarning programme={programme} />
+      {guidance}
       <ListGroup>
         <ListRow
           icon="gift-outline"

@@ -1,29 +1,19 @@
-import { getUtcDate } from '@dandali/common/deadlines.js';
-import {
-  ELIGIBILITY_LENGTH,
-  MAX_DOCUMENT_COUNT,
-  PROGRAMME_DESCRIPTION_LENGTH,
-  PROGRAMME_KINDS,
-  programmeSchema,
-} from '@dandali/common/programmes.js';
+import { programmeSchema } from '@dandali/common/programmes.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../api/account';
 import { useProgramme, useSaveProgramme } from '../../api/programmes';
 import {
-  ChoiceField,
-  CompanyLogo,
-  DateField,
+  Card,
   EditorLoader,
+  FormPreview,
   FormScreen,
-  IconCircle,
   Notice,
-  PhotoField,
-  TagsField,
-  TextField,
   useApiForm,
   useCloseWithToast,
 } from '../../components';
-import { formatClosingTime } from '../../utils/deadlines';
+import { ProgrammeFields } from './ProgrammeFields';
+import { ProgrammeSummary } from './ProgrammeSummary';
 
 const NEW_PROGRAMME_VALUES = {
   kind: 'scholarship',
@@ -37,96 +27,25 @@ const NEW_PROGRAMME_VALUES = {
   logoUrl: null,
 };
 
-function DeadlineField() {
+function ProgrammePreview() {
   const { t } = useTranslation();
-  const deadline = useWatch({ name: 'deadline' });
+  const memberName = useAccount().data?.name ?? '';
+  const { kind, title, award, deadline, organisationName, logoUrl } =
+    useWatch();
+  const programme = {
+    kind,
+    title: title || t('programmes.editor.untitled'),
+    award,
+    deadline,
+    isOpen: true,
+    organisation: { name: organisationName || memberName, logoUrl },
+  };
   return (
-    <DateField
-      name="deadline"
-      label={t('programmes.deadline.label')}
-      minimumDate={getUtcDate(new Date())}
-      hint={
-        deadline &&
-        t('programmes.editor.deadlineHint', {
-          closingTime: formatClosingTime(deadline),
-        })
-      }
-    />
-  );
-}
-
-function renderLogoPreview(url) {
-  return url ? (
-    <CompanyLogo url={url} size={72} />
-  ) : (
-    <IconCircle name="image-plus-outline" size={72} />
-  );
-}
-
-function ProgrammeFields() {
-  const { t } = useTranslation();
-  return (
-    <>
-      <ChoiceField
-        name="kind"
-        label={t('programmes.kind')}
-        options={PROGRAMME_KINDS.map(value => ({
-          value,
-          label: t(`programmes.kinds.${value}`),
-        }))}
-      />
-      <TextField
-        name="title"
-        label={t('programmes.editor.title')}
-        placeholder={t('programmes.editor.titlePlaceholder')}
-        autoCapitalize="words"
-        nextField="award"
-      />
-      <TextField
-        name="award"
-        label={t('programmes.award')}
-        placeholder={t('programmes.editor.awardPlaceholder')}
-        isOptional
-        nextField="eligibility"
-      />
-      <TextField
-        name="eligibility"
-        label={t('programmes.eligibility')}
-        placeholder={t('programmes.editor.eligibilityPlaceholder')}
-        length={ELIGIBILITY_LENGTH}
-        multiline
-      />
-      <DeadlineField />
-      <TextField
-        name="description"
-        label={t('programmes.about')}
-        placeholder={t('programmes.editor.descriptionPlaceholder')}
-        length={PROGRAMME_DESCRIPTION_LENGTH}
-        isOptional
-        multiline
-      />
-      <TagsField
-        name="requiredDocuments"
-        label={t('programmes.editor.documents')}
-        placeholder={t('programmes.editor.documentsPlaceholder')}
-        hint={t('programmes.editor.documentsHint', { max: MAX_DOCUMENT_COUNT })}
-        isOptional
-      />
-      <TextField
-        name="organisationName"
-        label={t('programmes.editor.organisation')}
-        hint={t('programmes.editor.organisationHint')}
-        autoCapitalize="words"
-        autoComplete="organization"
-        isOptional
-      />
-      <PhotoField
-        name="logoUrl"
-        addLabel={t('hiring.company.addLogo')}
-        changeLabel={t('hiring.company.changeLogo')}
-        renderPreview={renderLogoPreview}
-      />
-    </>
+    <FormPreview>
+      <Card>
+        <ProgrammeSummary programme={programme} />
+      </Card>
+    </FormPreview>
   );
 }
 
@@ -161,6 +80,7 @@ function ProgrammeForm({ programme, defaultValues }) {
         />
       ) : null}
       <ProgrammeFields />
+      <ProgrammePreview />
     </FormScreen>
   );
 }

@@ -3,14 +3,16 @@ import {
   ROOM_TOPIC_LENGTH,
   roomSchema,
 } from '@dandali/common/rooms.js';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRoom, useSaveRoom } from '../../api/rooms';
 import { RADIUS } from '../../assets/theme';
 import {
+  Card,
   EditorLoader,
   FieldFrame,
+  FormPreview,
   FormScreen,
   Row,
   TextField,
@@ -20,8 +22,9 @@ import {
 } from '../../components';
 import { useTheme } from '../../providers/ThemeProvider';
 import { RoomIcon } from './RoomIcon';
+import { RoomSummary } from './RoomSummary';
 
-const NEW_ROOM = { name: '', topic: '', icon: 'chat' };
+const NEW_ROOM = { name: '', topic: '', icon: 'chat', memberCount: 0 };
 
 function IconField({ name, label }) {
   const { t } = useTranslation();
@@ -45,11 +48,29 @@ function IconField({ name, label }) {
               },
             ]}
           >
-            <RoomIcon icon={icon} />
+            <RoomIcon icon={icon} size={42} />
           </Touchable>
         ))}
       </Row>
     </FieldFrame>
+  );
+}
+
+function RoomPreview({ memberCount }) {
+  const { t } = useTranslation();
+  const { name, topic, icon } = useWatch();
+  const room = {
+    name: name || t('rooms.editor.name'),
+    topic,
+    icon,
+    memberCount,
+  };
+  return (
+    <FormPreview>
+      <Card padding={0}>
+        <RoomSummary room={room} />
+      </Card>
+    </FormPreview>
   );
 }
 
@@ -67,20 +88,23 @@ function RoomEditor({ title, room }) {
   });
   return (
     <FormScreen form={form} title={title} submitLabel={t('common.save')}>
-      <TextField
-        name="name"
-        label={t('rooms.editor.name')}
-        autoCapitalize="words"
-        nextField="topic"
-      />
-      <TextField
-        name="topic"
-        label={t('rooms.editor.topic')}
-        hint={t('rooms.editor.topicHint')}
-        length={ROOM_TOPIC_LENGTH}
-        multiline
-      />
-      <IconField name="icon" label={t('rooms.editor.icon')} />
+      <RoomPreview memberCount={room.memberCount} />
+      <Card gap={16}>
+        <TextField
+          name="name"
+          label={t('rooms.editor.name')}
+          autoCapitalize="words"
+          nextField="topic"
+        />
+        <TextField
+          name="topic"
+          label={t('rooms.editor.topic')}
+          hint={t('rooms.editor.topicHint')}
+          length={ROOM_TOPIC_LENGTH}
+          multiline
+        />
+        <IconField name="icon" label={t('rooms.editor.icon')} />
+      </Card>
     </FormScreen>
   );
 }
@@ -103,5 +127,5 @@ export function RoomEditorScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  option: { padding: 4, borderWidth: 2, borderRadius: RADIUS.pill },
+  option: { padding: 3, borderWidth: 2, borderRadius: RADIUS.pill },
 });
