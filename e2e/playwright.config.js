@@ -24,7 +24,7 @@ function findChromium() {
 export default defineConfig({
   globalSetup: './support/buildPreview.js',
   outputDir: '../test-results',
-  reporter: 'list',
+  reporter: [['list'], ['./support/coverageReporter.js']],
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {

@@ -1,15 +1,40 @@
 import path from 'node:path';
 import { PROJECT_DIRECTORY } from '@dandali/dev/environment.js';
+import { getApiPath } from '@dandali/dev/testing/screens/apiPaths.js';
 import { expect } from '@playwright/test';
+import {
+  findAccessibilityProblems,
+  findLowContrastTexts,
+} from './accessibility.js';
 import { getControl, getText, pressButton } from './actions.js';
+import { recordCapture } from './captureRecords.js';
+import { findClippedLargeTexts, findClippedTexts } from './clippedText.js';
+import { runWithLargeText } from './largeText.js';
 import { captureInLanguage } from './translatedCapture.js';
 
 const { CAPTURE_LANGUAGE } = process.env;
 const SETTLE_DELAY_MS = 250;
+const LAYOUT_DELAY_MS = 80;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
+/** Returns a handle of the element that receives touches: a dialog, the top sheet, or else the whole page. */
+function getTopLayer(page) {
+  return page.evaluateHandle(() => {
+    const findLastVisible = selector =>
+      [...document.querySelectorAll(selector)].findLast(element =>
+        element.checkVisibility(),
+      );
+    return (
+      findLastVisible('[role=alertdialog]') ??
+      // The footer of a sheet is a sibling of its dialog element.
+      findLastVisible(':has(> [role=dialog])') ??
+      document.body
+    );
+  });
+}
+
 async function saveScreenshot(page, fileName) {
-  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.waitForFunction(() =>
     [...document.images].every(image => image.complete),
   );
@@ -39,59 +64,90 @@ function captureTranslation(page, name, language) {
   });
 }
 
-/** Saves the current state as `<name>.png` and `<name>.dark.png`, or only in CAPTURE_LANGUAGE if that is set. */
-async function captureState(page, name) {
+/** Saves `<fileName>.png`. A result of `findProblems` fails the test without stopping it. */
+async function saveAndCheck(page, fileName, findProblems) {
+  await saveScreenshot(page, fileName);
+  const problems = new Set(await findProblems(await getTopLayer(page)));
+  expect.soft([...problems], `Problems in ${fileName}.png`).toEqual([]);
+}
+
+/** Saves `<name>.png` and `<name>.dark.png`, or only one picture in CAPTURE_LANGUAGE if that is set. */
+async function captureThemes(page, name) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await recordCapture(page, name);
   if (CAPTURE_LANGUAGE) {
     await captureTranslation(page, name, CAPTURE_LANGUAGE);
     return;
   }
-  await saveScreenshot(page, name);
+  await saveAndCheck(page, name, findAccessibilityProblems);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await saveScreenshot(page, `${name}.dark`);
+  await saveAndCheck(page, `${name}.dark`, findLowContrastTexts);
   await page.emulateMedia({ colorScheme: 'light' });
 }
 
-/** Waits until nothing is loading, then saves the screen in both themes and, as `<name>.320.png`, on a narrow phone. */
+/** Waits until nothing is loading, then saves the screen in both themes, with large text and on a narrow phone. */
 export async function captureScreen(page, name) {
   await expect(getControl(page, 'progressbar', 'Loading')).not.toBeInViewport();
-  await captureState(page, name);
-  if (!CAPTURE_LANGUAGE) {
-    await runInNarrowViewport(page, () => saveScreenshot(page, `${name}.320`));
+  await captureThemes(page, name);
+  if (CAPTURE_LANGUAGE) {
+    return;
   }
+  await runWithLargeText(page, () =>
+    saveAndCheck(page, `${name}.large`, findClippedLargeTexts),
+  );
+  await runInNarrowViewport(page, () =>
+    saveAndCheck(page, `${name}.320`, findClippedTexts),
+  );
+}
+
+/** Opens a sheet with the button `buttonName`, saves it and closes it. */
+export async function captureSheet(page, buttonName, name) {
+  await pressButton(page, buttonName);
+  await captureScreen(page, name);
+  await pressButton(page, 'Close');
 }
 
 /**
- * Saves the loading, error, loaded and offline states of the screen that `open` shows and that is filled by
- * GET `apiPath`. The screen must not be cached yet. It is left loaded and online.
+ * Saves, on a narrow phone, the loading and error states of the screen that `open` shows and that `apiPath`
+ * fills. The screen must not be cached yet. It is left loading again.
  */
-export async function captureQueryStates(page, name, { apiPath, open }) {
+export async function captureRequestStates(page, name, { apiPath, open }) {
   let failRequests;
   const failureTrigger = new Promise(resolve => {
     failRequests = resolve;
   });
   await page.route(
-    url => url.pathname === apiPath,
+    url => [url.pathname, getApiPath(url)].includes(apiPath),
     async route => {
       await failureTrigger;
       await route.fulfill({ status: 500 });
     },
   );
-  await open();
-  await expect(getControl(page, 'progressbar', 'Loading')).toBeVisible();
-  await captureState(page, `${name}-loading`);
-
-  failRequests();
-  await expect(getControl(page, 'button', 'Retry')).toBeVisible();
-  await captureState(page, `${name}-error`);
-
+  await runInNarrowViewport(page, async () => {
+    await open();
+    await expect(getControl(page, 'progressbar', 'Loading')).toBeVisible();
+    await captureThemes(page, `${name}-loading`);
+    failRequests();
+    await expect(getControl(page, 'button', 'Retry')).toBeVisible();
+    await captureThemes(page, `${name}-error`);
+  });
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await pressButton(page, 'Retry');
-  await captureScreen(page, name);
+}
 
+/** Saves, on a narrow phone, the current screen without a network. */
+export async function captureOfflineState(page, name) {
   await page.context().setOffline(true);
   await expect(getText(page, "You're offline.")).toBeVisible();
-  await captureState(page, `${name}-offline`);
+  await runInNarrowViewport(page, () => captureThemes(page, `${name}-offline`));
   await page.context().setOffline(false);
+}
+
+/** Saves the loading, error, loaded and offline states. `options` go to `captureRequestStates`. */
+export async function captureQueryStates(page, name, options) {
+  await captureRequestStates(page, name, options);
+  await captureScreen(page, name);
+  await captureOfflineState(page, name);
 }
 
 /** Restarts the app without its query cache. Use it as the `open` step of a screen that loads at start-up. */

@@ -1,8 +1,18 @@
+import { DEFAULT_LANGUAGE } from '@dandali/common/languages.js';
+import {
+  APP_LOCALE_DIRECTORIES,
+  readTranslations,
+} from '@dandali/dev/testing/translations.js';
+
+const APP_TEXTS = new Set(
+  readTranslations(APP_LOCALE_DIRECTORIES, DEFAULT_LANGUAGE).values(),
+);
+
 /**
- * Runs in the page. Returns `{ element, text, problem }` for each displayed text and placeholder.
- * `problem` is "truncated", "overflows", "splits a word", or undefined.
+ * Runs in the page. Returns `{ element, text, problem }` for each displayed text and placeholder in `root`.
+ * `problem` is "truncated", "overflows", "splits a word", "long placeholder", or undefined.
  */
-export function inspectTexts() {
+export function inspectTexts(root = document.body) {
   const TOLERANCE_PX = 1;
 
   function getTextRects(node, start = 0, end = node.length) {
@@ -21,16 +31,34 @@ export function inspectTexts() {
     );
   }
 
-  function isOutsideAncestor(rect, element) {
-    if (!element || /auto|scroll/.test(getComputedStyle(element).overflowX)) {
-      return false;
+  /** Returns the boxes that must contain the text of `element`. A scrolling or positioned box may exceed its parent. */
+  function listContainerRects(element) {
+    if (!element || /auto|scroll/.test(getComputedStyle(element).overflow)) {
+      return [];
     }
-    const { left, right, width } = element.getBoundingClientRect();
-    const isOutside =
-      rect.left < left - TOLERANCE_PX || rect.right > right + TOLERANCE_PX;
+    const rect = element.getBoundingClientRect();
+    return /absolute|fixed/.test(getComputedStyle(element).position)
+      ? [rect]
+      : [rect, ...listContainerRects(element.parentElement)];
+  }
+
+  function isOutside(textRect, containerRect) {
+    // The box of a font is taller than its glyphs.
+    const verticalTolerancePx = textRect.height / 4;
     return (
-      (width > 0 && isOutside) || isOutsideAncestor(rect, element.parentElement)
+      textRect.left < containerRect.left - TOLERANCE_PX ||
+      textRect.right > containerRect.right + TOLERANCE_PX ||
+      textRect.top < containerRect.top - verticalTolerancePx ||
+      textRect.bottom > containerRect.bottom + verticalTolerancePx
     );
+  }
+
+  function isOverflowing(element, textRects) {
+    return listContainerRects(element)
+      .filter(containerRect => containerRect.width > 0)
+      .some(containerRect =>
+        textRects.some(textRect => isOutside(textRect, containerRect)),
+      );
   }
 
   function findTextProblem(node) {
@@ -40,11 +68,7 @@ export function inspectTexts() {
     if (isTruncated(node.parentElement)) {
       return 'truncated';
     }
-    if (
-      rectsByWord
-        .flat()
-        .some(rect => isOutsideAncestor(rect, node.parentElement))
-    ) {
+    if (isOverflowing(node.parentElement, rectsByWord.flat())) {
       return 'overflows';
     }
     return rectsByWord.some(rects => rects.length > 1)
@@ -60,12 +84,12 @@ export function inspectTexts() {
       input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
     return canvasContext.measureText(input.placeholder).width >
       availableWidth + TOLERANCE_PX
-      ? 'truncated'
+      ? 'long placeholder'
       : undefined;
   }
 
   function inspectElement(element) {
-    if (element.matches('input[placeholder]')) {
+    if (element.matches('input:placeholder-shown')) {
       return [
         {
           element,
@@ -83,7 +107,8 @@ export function inspectTexts() {
       }));
   }
 
-  return [...document.body.querySelectorAll(':not(textarea)')]
+  // An inactive tab stays laid out, under aria-hidden.
+  return [...root.querySelectorAll(':not(textarea, [aria-hidden=true] *)')]
     .filter(element =>
       element.checkVisibility({
         opacityProperty: true,
@@ -91,4 +116,42 @@ export function inspectTexts() {
       }),
     )
     .flatMap(inspectElement);
+}
+
+/** Runs in the page. A server-rendered page has no `getComponentProp`. */
+function listProblems(results) {
+  return results
+    .filter(({ problem }) => problem)
+    .filter(
+      ({ element }) =>
+        // A box of one pixel holds text for screen readers only.
+        element.clientWidth !== 1 &&
+        !window.getComponentProp?.(element, 'adjustsFontSizeToFit'),
+    )
+    .map(({ element, text, problem }) => ({
+      text,
+      problem,
+      hasLineLimit: [element, element.parentElement].some(textElement => {
+        const { textOverflow, webkitLineClamp } = getComputedStyle(textElement);
+        return textOverflow === 'ellipsis' || webkitLineClamp !== 'none';
+      }),
+    }));
+}
+
+/**
+ * Describes each clipped text in `layer`, an element handle. A line limit may shorten what a member wrote,
+ * but not the app's own labels.
+ */
+export async function findClippedTexts(layer) {
+  const results = await layer.evaluateHandle(inspectTexts);
+  const problems = await results.evaluate(listProblems);
+  return problems
+    .filter(({ text, hasLineLimit }) => !hasLineLimit || APP_TEXTS.has(text))
+    .map(({ text, problem }) => `${problem}: "${text}"`);
+}
+
+/** A placeholder cannot wrap, and large text may shorten it. */
+export async function findClippedLargeTexts(layer) {
+  const problems = await findClippedTexts(layer);
+  return problems.filter(problem => !problem.startsWith('long placeholder'));
 }

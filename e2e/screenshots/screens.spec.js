@@ -1,0 +1,70 @@
+import {
+  setUpEmptyScreen,
+  setUpScreen,
+} from '@dandali/dev/testing/fixtures/screens.js';
+import {
+  getApiPath,
+  STARTUP_API_PATHS,
+} from '@dandali/dev/testing/screens/apiPaths.js';
+import { SCREEN_CASES } from '@dandali/dev/testing/screens/index.js';
+import { getText, openScreen } from '../support/actions.js';
+import {
+  captureOfflineState,
+  captureRequestStates,
+  captureScreen,
+  restartWithoutCache,
+} from '../support/capture.js';
+import { test } from '../support/test.js';
+
+test.use({ workerName: 'screens' });
+test.describe.configure({ mode: 'parallel' });
+test.afterEach(({ app }) => app.context.clock.resetTime());
+
+/** Opens the screen so that it requests `apiPath`, which the app may have cached at start-up. */
+async function openUncachedScreen(page, routeName, { params, apiPath }) {
+  if (STARTUP_API_PATHS.includes(apiPath)) {
+    await restartWithoutCache(page);
+  }
+  await openScreen(page, routeName, params);
+}
+
+/** A list that all members share holds the rows of the other cases. */
+function removeListItems(page, apiPath) {
+  return page.route(
+    url => getApiPath(url) === apiPath,
+    async route => {
+      const body = await (await route.fetch()).json();
+      await route.fulfill({ json: { ...body, items: [], nextCursor: null } });
+    },
+  );
+}
+
+for (const [routeName, screenCase] of Object.entries(SCREEN_CASES)) {
+  const { apiPath, isRequestOptional, expectedText, emptyText } = screenCase;
+  const name = `screens/${routeName}`;
+
+  test(`${routeName} screen`, async ({ app, openApp }) => {
+    const { user, params } = await setUpScreen(app, routeName);
+    const page = await openApp(user);
+    const open = () => openUncachedScreen(page, routeName, { params, apiPath });
+    if (apiPath && !isRequestOptional) {
+      await captureRequestStates(page, name, { apiPath, open });
+    } else {
+      await open();
+    }
+    await getText(page, expectedText).waitFor();
+    await captureScreen(page, name);
+    await captureOfflineState(page, name);
+  });
+
+  if (emptyText) {
+    test(`${routeName} screen, empty`, async ({ app, openApp }) => {
+      const { user, params } = await setUpEmptyScreen(app, routeName);
+      const page = await openApp(user);
+      await removeListItems(page, apiPath);
+      await openUncachedScreen(page, routeName, { params, apiPath });
+      await getText(page, emptyText).waitFor();
+      await captureScreen(page, `${name}-empty`);
+    });
+  }
+}
