@@ -66,7 +66,7 @@ test('reports a pause from the lock screen', () => {
   expect(onPlayingChange.mock.calls).toEqual([[false]]);
 });
 
-test('does not take a network stall for a pause', () => {
+test('does not report a network stall as a pause', () => {
   const onPlayingChange = renderPlayer();
 
   emitVideoEvent('playbackStateChanged', { isPlaying: false });

@@ -1,11 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  fillField,
-  pickDate,
-  pressButton,
-  pressControl,
-  selectTab,
-} from '../test/actions';
+import { pressButton, pressControl } from '../test/actions';
 import { createFakeDevice } from '../test/fakeDevice';
 import {
   readStorageText,
@@ -14,6 +8,7 @@ import {
   restartApp,
   waitUntilStored,
 } from '../test/renderApp';
+import { completeProfile, signInByEmail } from '../test/signIn';
 import { setUpTestServer } from '../test/testServer';
 import { navigationRef } from '../utils/navigation';
 
@@ -24,17 +19,8 @@ function launchAppWithUrl(initialUrl, user) {
 }
 
 async function completeSignUp(email) {
-  await selectTab('Email');
-  await fillField('Email address', email);
-  await pressButton('Send code');
-  await screen.findByText('Enter your code');
-  await fillField(
-    'Six-digit code',
-    await server.callFixture('getSignInCode', email),
-  );
-  await fillField('Name', 'Awa Diop');
-  await pickDate('Date of birth', new Date(1996, 2, 9));
-  await pressButton('Join Dandali');
+  await signInByEmail(server, email);
+  await completeProfile(new Date(1996, 2, 9));
 }
 
 function listRouteNames() {

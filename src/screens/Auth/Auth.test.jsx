@@ -2,10 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   openScreen,
-  pickDate,
   pressButton,
   pressControl,
-  selectTab,
 } from '../../test/actions';
 import { failNextRequest } from '../../test/network';
 import {
@@ -14,31 +12,16 @@ import {
   renderAppForNewUser,
   waitUntilStored,
 } from '../../test/renderApp';
+import {
+  completeProfile,
+  readSignInCode,
+  requestEmailCode,
+  signInByEmail,
+} from '../../test/signIn';
 import { setUpTestServer } from '../../test/testServer';
 import { ACCOUNT_ROUTES } from '../../utils/routes/account';
 
 const server = setUpTestServer();
-
-async function requestEmailCode(email, referralCode) {
-  await selectTab('Email');
-  await fillField('Email address', email);
-  if (referralCode) {
-    await pressButton('I have a referral code');
-    await fillField('Referral code', referralCode);
-  }
-  await pressButton('Send code');
-}
-
-async function readCode(destination) {
-  await screen.findByText('Enter your code');
-  return server.callFixture('getSignInCode', destination);
-}
-
-async function completeProfile(birthDate) {
-  await fillField('Name', 'Tunde Bakare');
-  await pickDate('Date of birth', birthDate);
-  await pressButton('Join Dandali');
-}
 
 async function createUserWithExpiredToken() {
   const user = await server.callFixture('createTestUser');
@@ -52,8 +35,7 @@ test('acceptance 1: signing up with a referral code credits the referrer 100 coi
   const referrer = await server.callFixture('createTestUser');
   await renderApp(server);
 
-  await requestEmailCode('tunde@example.com', referrer.referralCode);
-  await fillField('Six-digit code', await readCode('tunde@example.com'));
+  await signInByEmail(server, 'tunde@example.com', referrer.referralCode);
   await completeProfile(new Date(1998, 5, 15));
   await screen.findByLabelText('Wallet, 0 coins');
 
@@ -73,7 +55,7 @@ test('accepts a phone number and a code typed in Arabic-Indic digits', async () 
 
   await fillField('Phone number', '٠١٠٠٠٠٠٠٠٤٢');
   await pressButton('Send code');
-  const code = await readCode('+201000000042');
+  const code = await readSignInCode(server, '+201000000042');
   await fillField(
     'Six-digit code',
     code.replace(/\d/g, digit => '٠١٢٣٤٥٦٧٨٩'[digit]),
@@ -85,7 +67,7 @@ test('accepts a phone number and a code typed in Arabic-Indic digits', async () 
 test('explains a wrong code', async () => {
   await renderApp(server);
   await requestEmailCode('wrong@example.com');
-  const code = await readCode('wrong@example.com');
+  const code = await readSignInCode(server, 'wrong@example.com');
 
   await fillField('Six-digit code', code === '000000' ? '000001' : '000000');
 

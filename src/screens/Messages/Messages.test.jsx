@@ -41,7 +41,7 @@ describe('a direct thread', () => {
     expect(await screen.findByText('Is Friday fine?')).toBeOnTheScreen();
   });
 
-  test('loses its unread count once it is read', async () => {
+  test('has no unread count once it is read', async () => {
     const { threadId, sender, recipient } = await server.callFixture(
       'createTestDirectThread',
     );

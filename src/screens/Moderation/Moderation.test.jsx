@@ -7,6 +7,7 @@ import {
   selectTab,
 } from '../../test/actions';
 import { renderApp, renderAppForNewUser } from '../../test/renderApp';
+import { signInByEmail } from '../../test/signIn';
 import { setUpTestServer } from '../../test/testServer';
 import { JOB_ROUTES } from '../../utils/routes/jobs';
 import { MODERATION_ROUTES } from '../../utils/routes/moderation';
@@ -153,21 +154,14 @@ test('reinstates a member from the list of suspended members', async () => {
   expect(await screen.findByText('Reinstated a member')).toBeOnTheScreen();
 });
 
-test('signs out a suspended member and shows the reason at sign-in', async () => {
+test('shows a suspended member the reason at their next sign-in', async () => {
   const { user } = await renderAppForNewUser(server);
   await server.callFixture('waitUntilConnected', user);
 
   await server.callFixture('suspendTestMember', user, {
     note: 'You sold stolen phones.',
   });
-  await selectTab('Email');
-  await fillField('Email address', user.email);
-  await pressButton('Send code');
-  await screen.findByText('Enter your code');
-  await fillField(
-    'Six-digit code',
-    await server.callFixture('getSignInCode', user.email),
-  );
+  await signInByEmail(server, user.email);
 
   expect(await screen.findByText(/You sold stolen phones\./)).toBeOnTheScreen();
 });

@@ -56,7 +56,7 @@ async function saveDraftWithPhoto() {
   return user;
 }
 
-async function expectErasedPhone(user) {
+async function expectDeviceDataErased(user) {
   await screen.findByText('Sign in or join');
   await waitFor(() => expect(countStoredFiles()).toBe(0));
   expect(await readStorageText()).not.toContain(user.id);
@@ -135,15 +135,15 @@ test('deletion erases drafts and their photos from the phone', async () => {
 
   await confirmDeletion();
 
-  await expectErasedPhone(user);
+  await expectDeviceDataErased(user);
 });
 
-test('a deletion from elsewhere erases this phone too', async () => {
+test("a deletion on another device erases this device's data", async () => {
   const user = await saveDraftWithPhoto();
 
   await server.callFixture('callApi', user, 'DELETE', '/me');
 
-  await expectErasedPhone(user);
+  await expectDeviceDataErased(user);
 });
 
 test('a lost reply still confirms the deletion', async () => {
@@ -155,7 +155,7 @@ test('a lost reply still confirms the deletion', async () => {
   expect(await screen.findByText(DELETED_MESSAGE)).toBeOnTheScreen();
 });
 
-test('a failed deletion keeps the member signed in and says why', async () => {
+test('a failed deletion shows its error on the deletion screen', async () => {
   await openDeletionScreen(await server.callFixture('createTestUser'));
   failNextRequest('DELETE', /^\/me$/);
 
@@ -167,13 +167,21 @@ test('a failed deletion keeps the member signed in and says why', async () => {
   expect(screen.getByText('Before you go')).toBeOnTheScreen();
 });
 
-test('an export saves an archive with the files, and leaves no copy in the cache', async () => {
+test('an export saves an archive with the files', async () => {
   const { downloads, entryName } = await openExportScreen();
 
   await pressButton('Download');
 
   await screen.findByText(SAVED_MESSAGE);
   expect(hasSavedEntry(downloads, entryName)).toBe(true);
+});
+
+test('a saved export leaves no copy in the cache', async () => {
+  const { downloads } = await openExportScreen();
+
+  await pressButton('Download');
+
+  await screen.findByText(SAVED_MESSAGE);
   expect(downloads.cachedFiles.size).toBe(0);
 });
 

@@ -118,13 +118,26 @@ test('discarding a queued post erases it with its photos', async () => {
   expect(await readStorageText()).not.toContain('queuedPost');
 });
 
-test('sign-out warns about a queued post and erases it with its photos', async () => {
-  await queuePostOffline();
-
+async function pressSignOut() {
   await selectTab('Me');
   await pressButton('Settings');
   await pressButton('Sign out');
-  await screen.findByText(/1 post hasn't been sent yet/);
+}
+
+test('sign-out warns about a queued post', async () => {
+  await queuePostOffline();
+
+  await pressSignOut();
+
+  expect(
+    await screen.findByText(/1 post hasn't been sent yet/),
+  ).toBeOnTheScreen();
+});
+
+test('sign-out erases a queued post with its photos', async () => {
+  await queuePostOffline();
+  await pressSignOut();
+
   await pressButton('Yes, sign out');
 
   await waitFor(() => expect(countStoredFiles()).toBe(0));

@@ -176,7 +176,7 @@ test('a deleted post leaves the feed', async () => {
   expect(await screen.findByText('The Square is quiet')).toBeOnTheScreen();
 });
 
-test('a report is sent with its reason and confirmed', async () => {
+test('a sent report shows a confirmation', async () => {
   await openFeedAsReader();
 
   await pressButton(MENU_LABEL);
