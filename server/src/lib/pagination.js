@@ -5,6 +5,7 @@ import { ValidationError } from './errors.js';
 const PAGE_SIZE = 20;
 const DEFAULT_SORT_TYPE = 'timestamp';
 
+// The patterns limit the year to 1000–2999, because PostgreSQL rejects the year 0000.
 const CURSOR_SCHEMAS = {
   timestamp: z.tuple([
     z.iso.datetime({ precision: 3 }).regex(/^[12]/),

@@ -15,7 +15,7 @@ import { FormSkeleton } from '../states/Skeleton';
 import { Form, FormError, SubmitButton } from './Form';
 import { useDiscardGuard } from './useDiscardGuard';
 
-// Leaves room below the focused input for its error message.
+// Reserves space below the focused input for its error message.
 const FOCUSED_INPUT_MARGIN = 36;
 
 /**
