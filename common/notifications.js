@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** The notification types of each category. An important one is emailed if it stays unread. */
+/** The notification types of each category. An important one is sent by email or SMS if it stays unread. */
 export const NOTIFICATION_CATEGORIES = {
   messages: {
     importantTypes: [
@@ -131,7 +131,7 @@ export const IMPORTANT_NOTIFICATION_TYPES = categoryNames.flatMap(
 
 /** The channels of one category. `alert` covers the system tray and scheduled reminders. */
 export const notificationChannelsSchema = z
-  .object({ alert: z.boolean(), email: z.boolean() })
+  .object({ alert: z.boolean(), email: z.boolean(), sms: z.boolean() })
   .partial();
 
 /** Maps a category to its channels. A missing category or channel is enabled. */
@@ -146,15 +146,18 @@ export function listCategoryTypes(category) {
 }
 
 export function getCategoryChannels(preferences, category) {
-  return { alert: true, email: true, ...preferences?.[category] };
+  return { alert: true, email: true, sms: true, ...preferences?.[category] };
 }
 
-/** Returns `{ alert, email }` for the notification `type`. Both are true for an unknown type. */
-export function getTypeChannels(preferences, type) {
-  return getCategoryChannels(
-    preferences,
-    categoryNames.find(category => listCategoryTypes(category).includes(type)),
+export function getTypeCategory(type) {
+  return categoryNames.find(category =>
+    listCategoryTypes(category).includes(type),
   );
+}
+
+/** Returns `{ alert, email, sms }` for the notification `type`. All are true for an unknown type. */
+export function getTypeChannels(preferences, type) {
+  return getCategoryChannels(preferences, getTypeCategory(type));
 }
 
 /** Returns the plain-text `{ title, body }` of a notification, from common/locales through the i18next function `t`. */

@@ -1,7 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { BUSINESSES_KEY } from './businesses';
 import { useApi } from './context';
 import { useApiMutation, useApiQuery } from './hooks';
 import { JOBS_KEY } from './jobs';
+import { LISTINGS_KEY } from './listings';
+import { MENTORS_KEY } from './mentors';
+import { PROGRAMMES_KEY } from './programmes';
 
 export const ACCOUNT_KEY = ['account'];
 export const PROFILES_KEY = ['profiles'];
@@ -54,5 +58,20 @@ export function useEnableRole() {
   return useApiMutation({
     sendRequest: (client, role) => client.put(`/me/roles/${role}`, {}),
     onSuccess: useAccountCacheUpdate(),
+  });
+}
+
+export function useDisableRole() {
+  return useApiMutation({
+    sendRequest: (client, role) => client.delete(`/me/roles/${role}`),
+    onSuccess: useAccountCacheUpdate(),
+    invalidatedKeys: [
+      BUSINESSES_KEY,
+      JOBS_KEY,
+      LISTINGS_KEY,
+      MENTORS_KEY,
+      PROFILES_KEY,
+      PROGRAMMES_KEY,
+    ],
   });
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   hashKey,
   useInfiniteQuery,
@@ -6,6 +7,8 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useApi } from './context';
+
+const TAB_LIST_STALE_TIME_MS = 2 * 60 * 1000;
 
 /** Fetches `path`. `params` become the query string and the last element of the query key. */
 export function useApiQuery({ queryKey, path, params = {}, ...options }) {
@@ -67,6 +70,15 @@ export function usePagedQuery({ queryKey, path, params = {}, ...options }) {
     fetchNextPage,
     refetch: refetchFirstPage,
   };
+}
+
+/** A `usePagedQuery` for a tab, which never unmounts. It refetches when the member returns to a stale list. */
+export function useTabListQuery(options) {
+  return usePagedQuery({
+    subscribed: useIsFocused(),
+    staleTime: TAB_LIST_STALE_TIME_MS,
+    ...options,
+  });
 }
 
 export function invalidateQueryKeys(queryClient, queryKeys) {

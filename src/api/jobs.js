@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { updateCachedItem } from './cachedItems';
-import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { useApiMutation, useApiQuery, useTabListQuery } from './hooks';
 
 export const JOBS_KEY = ['jobs'];
 export const JOB_DETAILS_KEY = [...JOBS_KEY, 'detail'];
@@ -9,7 +9,7 @@ const JOB_LIST_KEY = [...JOBS_KEY, 'list'];
 
 export function useJobs(filters) {
   const isUnfiltered = !Object.values(filters).some(Boolean);
-  return usePagedQuery({
+  return useTabListQuery({
     queryKey: JOB_LIST_KEY,
     path: '/jobs',
     params: filters,

@@ -1,10 +1,15 @@
-import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  useTabListQuery,
+} from './hooks';
 import { useCreateRequest } from './idempotency';
 
 export const LISTINGS_KEY = ['listings'];
 
 export function useListings(filters) {
-  return usePagedQuery({
+  return useTabListQuery({
     queryKey: [...LISTINGS_KEY, 'list'],
     path: '/listings',
     params: filters,

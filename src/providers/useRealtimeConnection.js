@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { ACCOUNT_KEY } from '../api/account';
+import { ACCOUNT_KEY, useAccount, useAccountCacheUpdate } from '../api/account';
 import { useApi, useSocketEvent } from '../api/context';
 import { invalidateQueryKeys } from '../api/hooks';
 import { NOTIFICATIONS_KEY } from '../api/notifications';
@@ -8,12 +8,28 @@ import { maintainConnection } from '../api/socket';
 import { WALLET_KEY } from '../api/wallet';
 import { useIsOnline } from './DeviceProvider';
 
-/** Holds the socket open while online, and keeps the coin balance and unread count current. */
+function useExchangeRateUpdates() {
+  const { data: account, refetch } = useAccount();
+  const updateAccountCache = useAccountCacheUpdate();
+  // Every connected member receives this event, so a refetch by all of them would overload the server.
+  useSocketEvent('rates:changed', ({ currency, exchangeRates }) => {
+    const canPaymentCurrencyChange =
+      currency === account?.currency && currency !== account.paymentCurrency;
+    if (canPaymentCurrencyChange) {
+      refetch();
+    } else {
+      updateAccountCache({ exchangeRates });
+    }
+  });
+}
+
+/** Holds the socket open while online, and keeps the coin balance, unread count and exchange rates current. */
 export function useRealtimeConnection() {
   const api = useApi();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const hasConnectedRef = useRef(false);
+  useExchangeRateUpdates();
 
   useEffect(
     () => (isOnline ? maintainConnection(api) : undefined),

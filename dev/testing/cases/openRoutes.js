@@ -29,6 +29,7 @@ export const PUBLIC_ROUTES = [
 export const SHARED_ROUTES = [
   'GET /users/:id',
   'PUT /me/roles/:role',
+  'DELETE /me/roles/:role',
   'PUT /me/track-record/:part',
   'PUT /me/blocks/:id',
   'DELETE /me/blocks/:id',

@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { JobFields } from './JobFields';
 import { JobPreview } from './JobPreview';
+import { EmployerGate } from './EmployerGate';
 
 const NEW_JOB_VALUES = {
   title: '',
@@ -91,5 +92,9 @@ function ExistingJobEditor({ jobId }) {
 
 export function JobEditorScreen({ route }) {
   const jobId = route.params?.jobId;
-  return jobId ? <ExistingJobEditor jobId={jobId} /> : <NewJobEditor />;
+  return (
+    <EmployerGate>
+      {jobId ? <ExistingJobEditor jobId={jobId} /> : <NewJobEditor />}
+    </EmployerGate>
+  );
 }

@@ -14,6 +14,7 @@ import {
 import { ShareButton } from '../../components/controls/ShareButton';
 import { formatElapsedTime } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
+import { FounderGate } from './FounderGate';
 import { FundingCard } from './FundingCard';
 import { formatShareMessage } from './pitchLabels';
 import { BackingStatusTag } from './StatusTags';
@@ -39,9 +40,9 @@ function BackerRow({ backing }) {
   );
 }
 
-export function PitchBackersScreen({ route }) {
+function BackerList({ pitchId }) {
   const { t } = useTranslation();
-  const query = useReceivedBackings(route.params.pitchId);
+  const query = useReceivedBackings(pitchId);
   const pitch = query.firstPage?.pitch;
   const listHeader = pitch && (
     <>
@@ -86,5 +87,13 @@ export function PitchBackersScreen({ route }) {
         emptyState={emptyState}
       />
     </Screen>
+  );
+}
+
+export function PitchBackersScreen({ route }) {
+  return (
+    <FounderGate>
+      <BackerList pitchId={route.params.pitchId} />
+    </FounderGate>
   );
 }

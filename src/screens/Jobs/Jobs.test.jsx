@@ -41,6 +41,20 @@ async function openJobList(title) {
   await screen.findByText(title);
 }
 
+test('shows a new job when the member returns to the tab after two minutes', async () => {
+  await openJobList('Tailor');
+  await selectTab('Square');
+  await server.callFixture('createTestJob', { title: 'Surveyor' });
+  const clockSpy = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(new Date().getTime() + 2 * 60 * 1000);
+
+  await selectTab('Jobs');
+  clockSpy.mockRestore();
+
+  expect(await screen.findByText('Surveyor')).toBeOnTheScreen();
+});
+
 test('filters the list by the search text', async () => {
   await openJobList('Beekeeper');
 

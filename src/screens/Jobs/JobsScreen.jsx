@@ -38,7 +38,7 @@ export function JobsScreen({ navigation }) {
       const action = (
         <Button
           label={t('hiring.postRole')}
-          onPress={() => navigation.navigate(HIRING_ROUTES.myRoles)}
+          onPress={() => navigation.navigate(HIRING_ROUTES.jobEditor)}
         />
       );
       return (

@@ -7,11 +7,11 @@ import {
   EmptyState,
   Header,
   PagedList,
-  RoleGate,
   Screen,
 } from '../../components';
 import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
 import { OwnProgrammeCard } from './OwnProgrammeCard';
+import { ProviderGate } from './ProviderGate';
 
 function OwnProgrammeList() {
   const { t } = useTranslation();
@@ -60,16 +60,9 @@ function OwnProgrammeList() {
 }
 
 export function MyProgrammesScreen() {
-  const { t } = useTranslation();
   return (
-    <RoleGate
-      roleName="provider"
-      icon="hand-heart-outline"
-      title={t('programmes.provider.introTitle')}
-      message={t('programmes.provider.introMessage')}
-      actionLabel={t('programmes.provider.introAction')}
-    >
+    <ProviderGate>
       <OwnProgrammeList />
-    </RoleGate>
+    </ProviderGate>
   );
 }

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { ProgrammeFields } from './ProgrammeFields';
 import { ProgrammeSummary } from './ProgrammeSummary';
+import { ProviderGate } from './ProviderGate';
 
 const NEW_PROGRAMME_VALUES = {
   kind: 'scholarship',
@@ -107,11 +108,15 @@ function ExistingProgrammeEditor({ programmeId }) {
 
 export function ProgrammeEditorScreen({ route }) {
   const { programmeId, defaultValues } = route.params ?? {};
-  return programmeId ? (
-    <ExistingProgrammeEditor programmeId={programmeId} />
-  ) : (
-    <ProgrammeForm
-      defaultValues={{ ...NEW_PROGRAMME_VALUES, ...defaultValues }}
-    />
+  return (
+    <ProviderGate>
+      {programmeId ? (
+        <ExistingProgrammeEditor programmeId={programmeId} />
+      ) : (
+        <ProgrammeForm
+          defaultValues={{ ...NEW_PROGRAMME_VALUES, ...defaultValues }}
+        />
+      )}
+    </ProviderGate>
   );
 }

@@ -86,11 +86,11 @@ function CategoryControls({ account, category }) {
   return (
     <Row gap={0} canWrap>
       <ChannelCheckbox account={account} category={category} channel="alert" />
-      {account.email && importantTypes.length > 0 ? (
+      {importantTypes.length > 0 ? (
         <ChannelCheckbox
           account={account}
           category={category}
-          channel="email"
+          channel={account.email ? 'email' : 'sms'}
         />
       ) : null}
     </Row>

@@ -52,6 +52,16 @@ test('a member enables a role', async () => {
   await expectAccountToMatch(user, { roles: ['employer'] });
 });
 
+test('a member disables a role', async () => {
+  const { user } = await openSettings({ roles: ['employer', 'mentor'] });
+  await pressButton('Roles');
+  await pressControl('switch', 'Employer');
+
+  await pressButton('Turn off');
+
+  await expectAccountToMatch(user, { roles: ['mentor'] });
+});
+
 test('a member changes their currency', async () => {
   const { user } = await openSettings();
   await pressButton('Currency');

@@ -60,6 +60,15 @@ test('the empty state leads to a first post, which appears in the feed', async (
   );
 });
 
+test("an empty feed loads another member's first post without a prompt", async () => {
+  await renderAppForNewUser(server);
+  await screen.findByText('The Square is quiet');
+
+  await server.callFixture('createTestPost', { body: 'Fresh from the loom' });
+
+  expect(await screen.findByText('Fresh from the loom')).toBeOnTheScreen();
+});
+
 test("the prompt loads another member's new post", async () => {
   await openFeedAsReader();
   await server.callFixture('createTestPost', { body: 'Fresh from the loom' });

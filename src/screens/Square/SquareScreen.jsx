@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePostQueue, useQueuedPostCount } from '../../api/postQueue';
@@ -55,6 +55,15 @@ function NewPostsButton({ query, type, listRef }) {
     type,
     fetchedAt: query.firstPage?.fetchedAt,
   });
+
+  // An empty feed has no reading position to keep, and its prompt for a first post is now wrong.
+  const shouldLoadAtOnce = hasNewPosts && query.firstPage.items.length === 0;
+  const refetchFeed = useEffectEvent(query.refetch);
+  useEffect(() => {
+    if (shouldLoadAtOnce) {
+      refetchFeed();
+    }
+  }, [shouldLoadAtOnce]);
 
   async function handlePress() {
     scrollToTop(listRef);

@@ -134,3 +134,24 @@ test("lets staff approve and pay the withdrawal of a sale's earnings", async () 
     await screen.findByText('Paid with bank reference TRF-0042'),
   ).toBeOnTheScreen();
 });
+
+test('shows the value of the balance at a rate that staff have just saved', async () => {
+  const moderator = await server.callFixture('createTestModerator');
+  const { user } = await renderAppForNewUser(server, {
+    country: 'GH',
+    coinBalance: 100,
+  });
+  await server.callFixture('waitUntilConnected', user);
+  await pressButton('Wallet, 100 coins');
+  await screen.findByText(/^Worth \$1 /);
+
+  await server.callFixture(
+    'callApi',
+    moderator,
+    'PUT',
+    '/staff/exchange-rates/GHS',
+    { rateMicros: 77000000 },
+  );
+
+  expect(await screen.findByText(/^Worth \$1 .*77$/)).toBeOnTheScreen();
+});

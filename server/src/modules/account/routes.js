@@ -1,7 +1,8 @@
 import { notificationPreferencesSchema } from '@dandali/common/notifications.js';
 import { profileUpdateSchema } from '@dandali/common/profile.js';
 import { z } from 'zod';
-import { enableRole, getAccount, updateProfile } from './service.js';
+import { disableRole, enableRole } from './roles.js';
+import { getAccount, updateProfile } from './service.js';
 
 const accountSchema = z.object({
   id: z.string(),
@@ -51,18 +52,19 @@ export function registerAccountRoutes(app) {
       }),
   );
 
-  app.put(
+  const roleRouteSchema = {
+    params: z.object({ role: z.string().regex(/^[a-z]+$/) }),
+    response,
+  };
+
+  app.put('/me/roles/:role', { schema: roleRouteSchema }, ({ user, params }) =>
+    enableRole(context, { userId: user.id, role: params.role }),
+  );
+
+  app.delete(
     '/me/roles/:role',
-    {
-      schema: {
-        params: z.object({ role: z.string().regex(/^[a-z]+$/) }),
-        response,
-      },
-    },
-    request =>
-      enableRole(context, {
-        userId: request.user.id,
-        role: request.params.role,
-      }),
+    { schema: roleRouteSchema },
+    ({ user, params }) =>
+      disableRole(context, { userId: user.id, role: params.role }),
   );
 }

@@ -3,7 +3,7 @@ import {
   MINIMUM_AGE,
   profileSetupSchema,
 } from '@dandali/common/profile.js';
-import { BusinessRuleError, ForbiddenError } from '../../lib/errors.js';
+import { BusinessRuleError } from '../../lib/errors.js';
 import { validateInput } from '../../lib/validation.js';
 import { resolveOwnImageId } from '../media/service.js';
 import { getImageUrl } from '../media/urls.js';
@@ -14,7 +14,7 @@ import {
 } from '../payments/currencies.js';
 import { getExchangeRates } from '../payments/rates.js';
 import { rewardReferrer } from '../referrals/service.js';
-import { addUserRole, findUser, lockUser } from '../users/queries.js';
+import { findUser, lockUser } from '../users/queries.js';
 import { buildUserSearchVector } from '../users/search.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import { getCoinBalance } from '../wallet/ledger.js';
@@ -77,22 +77,6 @@ export async function updateProfile(
       });
     if (!user.profileCompletedAt) {
       await completeProfile(context, trx, { user, changes });
-    }
-  });
-  return getAccount(context, { userId });
-}
-
-export async function enableRole(context, { userId, role }) {
-  const initializeRole = context.roleInitializers.get(role);
-  if (!initializeRole) {
-    throw new ForbiddenError(
-      'ROLE_NOT_AVAILABLE',
-      `Members cannot enable the role ${role}`,
-    );
-  }
-  await context.db.transaction(async trx => {
-    if (await addUserRole(trx, { userId, role })) {
-      await initializeRole(context, trx, await findUser(trx, userId));
     }
   });
   return getAccount(context, { userId });

@@ -1,7 +1,7 @@
 import { USD_RATE_MICROS } from '@dandali/common/exchange.js';
 import { addMilliseconds, DAY_MS } from '../../lib/time.js';
 import { notifyStaff } from '../notifications/staff.js';
-import { saveExchangeRates } from '../payments/rates.js';
+import { getExchangeRates, saveExchangeRates } from '../payments/rates.js';
 import { logStaffAction } from '../users/staff.js';
 
 const MAX_REMINDER_LEAD_DAYS = 2;
@@ -41,8 +41,11 @@ function formatRateChange(currency, ratesMicros) {
   return `1 USD = ${rates.join(' → ')} ${currency}`;
 }
 
-export function updateExchangeRate(context, { staffId, currency, rateMicros }) {
-  return context.db.transaction(async trx => {
+export async function updateExchangeRate(
+  context,
+  { staffId, currency, rateMicros },
+) {
+  await context.db.transaction(async trx => {
     const previousRate = await trx('exchangeRates').where({ currency }).first();
     await saveExchangeRates(context, trx, { [currency]: rateMicros });
     await logStaffAction(context, trx, {
@@ -54,6 +57,10 @@ export function updateExchangeRate(context, { staffId, currency, rateMicros }) {
         rateMicros,
       ]),
     });
+  });
+  context.io.emit('rates:changed', {
+    currency,
+    exchangeRates: await getExchangeRates(context, context.db),
   });
 }
 

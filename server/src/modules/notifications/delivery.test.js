@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomInt } from 'node:crypto';
 import { test } from 'node:test';
 import {
   createTestDirectThread,
@@ -18,6 +19,7 @@ import {
 } from '@dandali/dev/testing/serverTest.js';
 import { MINUTE_MS } from '../../lib/time.js';
 import { emailUnreadNotifications } from './emails.js';
+import { sendUnreadNotificationSms } from './sms.js';
 
 const app = await createSharedTestApp();
 
@@ -42,6 +44,27 @@ async function runFailingEmailTask(testContext, errorFields) {
   );
   await runEmailTask();
   mock.restore();
+}
+
+async function createNotifiedPhoneUser(columns) {
+  const user = await createNotifiedUser();
+  const phone = `+234803${randomInt(1_000_000, 10_000_000)}`;
+  await app.context
+    .db('users')
+    .where({ id: user.id })
+    .update({ email: null, phone, ...columns });
+  return { ...user, phone };
+}
+
+function runSmsTask({ afterMinutes = 10 } = {}) {
+  app.context.clock.advanceTime(afterMinutes * MINUTE_MS);
+  return sendUnreadNotificationSms(app.context);
+}
+
+function listSmsTexts(user) {
+  return app.inbox.messages
+    .filter(message => message.to === user.phone)
+    .map(message => message.text);
 }
 
 test('emails an important notification that is unread after ten minutes', async () => {
@@ -146,11 +169,7 @@ for (const [condition, suppressEmail] of Object.entries(EMAIL_SUPPRESSORS)) {
 }
 
 test('continues past a member who has no email address', async () => {
-  const phoneUser = await createNotifiedUser();
-  await app.context
-    .db('users')
-    .where({ id: phoneUser.id })
-    .update({ email: null });
+  await createNotifiedPhoneUser();
   const user = await createNotifiedUser();
 
   await runEmailTask();
@@ -263,4 +282,82 @@ test("notification:sync returns the member's own types since the previous sync",
   });
 
   assert.deepEqual(data.types, ['application_shortlisted']);
+});
+
+test('sends an SMS to a member who has no email address', async () => {
+  const user = await createNotifiedPhoneUser();
+
+  await runEmailTask();
+  await runSmsTask({ afterMinutes: 0 });
+
+  assert.deepEqual(listSmsTexts(user), [
+    'Dandali has an update about an application. Open the app and tap the bell to read it.',
+  ]);
+});
+
+test("writes the SMS in the member's language", async () => {
+  const user = await createNotifiedPhoneUser({ language: 'fr' });
+
+  await runSmsTask();
+
+  assert.deepEqual(listSmsTexts(user), [
+    'Une notification concerne une candidature. Ouvrez Dandali et touchez la cloche pour la lire.',
+  ]);
+});
+
+test('sends one SMS across concurrent runs', async () => {
+  const user = await createNotifiedPhoneUser();
+
+  await Promise.all([runSmsTask(), runSmsTask()]);
+
+  assert.equal(listSmsTexts(user).length, 1);
+});
+
+test('sends no second SMS within six hours', async () => {
+  const user = await createNotifiedPhoneUser();
+  await runSmsTask();
+  await sendTestNotification(app, user);
+
+  await runSmsTask({ afterMinutes: 359 });
+
+  assert.equal(listSmsTexts(user).length, 1);
+});
+
+test('covers the notifications of the last six hours in the next SMS', async () => {
+  const user = await createNotifiedPhoneUser();
+  await runSmsTask();
+  await sendTestNotification(app, user);
+  await sendTestNotification(app, user);
+
+  await runSmsTask({ afterMinutes: 360 });
+
+  assert.equal(
+    listSmsTexts(user)[1],
+    'Dandali has 2 updates for you, including one about an application. Open the app and tap the bell to read them.',
+  );
+});
+
+test('sends no SMS for a category whose SMS channel is off', async () => {
+  const user = await createNotifiedPhoneUser();
+  await setNotificationChannels(app, user, 'applications', { sms: false });
+
+  await runSmsTask();
+
+  assert.deepEqual(listSmsTexts(user), []);
+});
+
+test('retries a failed SMS after six hours', async testContext => {
+  const user = await createNotifiedPhoneUser();
+  const { mock } = testContext.mock.method(
+    app.context.smsSender,
+    'sendSms',
+    () => Promise.reject(new Error('SMS provider failure')),
+  );
+  await runSmsTask();
+  mock.restore();
+
+  await runSmsTask({ afterMinutes: 360 });
+
+  assert.equal(mock.calls[0].arguments[0].to, user.phone);
+  assert.equal(listSmsTexts(user).length, 1);
 });

@@ -1,56 +1,16 @@
-import {
-  getTypeChannels,
-  IMPORTANT_NOTIFICATION_TYPES,
-  translateNotification,
-} from '@dandali/common/notifications.js';
-import { fetchColumnValues } from '../../lib/database.js';
-import { DAY_MS, getCutoffTime, MINUTE_MS } from '../../lib/time.js';
+import { translateNotification } from '@dandali/common/notifications.js';
 import { getTranslator } from '../../lib/translation.js';
 import { findUser } from '../users/queries.js';
-import { fetchNotifications, serializeNotification } from './service.js';
+import {
+  claimNotifications,
+  fetchEnabledNotifications,
+  listDueRecipientIds,
+  releaseNotifications,
+} from './fallbackQueue.js';
 
-const EMAIL_DELAY_MS = 10 * MINUTE_MS;
-const MAX_NOTIFICATION_AGE_MS = DAY_MS;
-const MAX_RECIPIENTS_PER_RUN = 500;
 const MAX_NOTIFICATIONS_PER_EMAIL = 10;
 // Nodemailer's codes for an SMTP server that is reachable but rejects one recipient or message.
 const REJECTION_CODES = ['EENVELOPE', 'EMESSAGE'];
-
-function selectPendingNotifications({ db, clock }) {
-  return db('notifications')
-    .where({ readAt: null, emailHandledAt: null })
-    .whereIn('type', IMPORTANT_NOTIFICATION_TYPES)
-    .where('createdAt', '>', getCutoffTime(clock, MAX_NOTIFICATION_AGE_MS));
-}
-
-function listDueRecipientIds(context) {
-  return fetchColumnValues(
-    selectPendingNotifications(context)
-      .where('createdAt', '<=', getCutoffTime(context.clock, EMAIL_DELAY_MS))
-      .groupBy('userId')
-      .orderByRaw('min(created_at)')
-      .limit(MAX_RECIPIENTS_PER_RUN),
-    'userId',
-  );
-}
-
-/**
- * Marks the pending notifications of `userId` as handled, so that no other process emails them, and returns their
- * ids. It includes those that are not due yet, which limits a member to one email per EMAIL_DELAY_MS.
- */
-async function claimNotifications(context, userId) {
-  const rows = await selectPendingNotifications(context)
-    .where({ userId })
-    .update({ emailHandledAt: context.clock.getCurrentTime() })
-    .returning('id');
-  return rows.map(row => row.id);
-}
-
-function releaseNotifications({ db }, notificationIds) {
-  return db('notifications')
-    .whereRaw('id = ANY(?)', [notificationIds])
-    .update({ emailHandledAt: null });
-}
 
 /** The email has no HTML part, so markup in members' text is never rendered. */
 function buildEmail(user, notifications) {
@@ -84,19 +44,20 @@ async function sendEmail({ db, mailer }, { userId, notificationIds }) {
   if (!user.email || user.deletedAt) {
     return;
   }
-  const notifications = (await fetchNotifications(db, notificationIds))
-    .filter(
-      ({ type }) => getTypeChannels(user.notificationPreferences, type).email,
-    )
-    .map(serializeNotification);
+  const notifications = await fetchEnabledNotifications(db, {
+    user,
+    notificationIds,
+    channel: 'email',
+  });
   if (notifications.length > 0) {
     await mailer.sendMail(buildEmail(user, notifications));
   }
 }
 
-/** Sends one email to each member who has left an important notification unread for EMAIL_DELAY_MS. */
+/** Sends one email to each member who has left an important notification unread. */
 export async function emailUnreadNotifications(context) {
-  for (const userId of await listDueRecipientIds(context)) {
+  const userQuery = context.db('users').whereNotNull('email');
+  for (const userId of await listDueRecipientIds(context, userQuery)) {
     const notificationIds = await claimNotifications(context, userId);
     try {
       await sendEmail(context, { userId, notificationIds });

@@ -15,3 +15,9 @@ export async function addUserRole(db, { userId, role }) {
     .update({ roles: db.raw('array_append(roles, ?)', [role]) });
   return rowCount > 0;
 }
+
+export function removeUserRole(db, { userId, role }) {
+  return db('users')
+    .where({ id: userId })
+    .update({ roles: db.raw('array_remove(roles, ?)', [role]) });
+}

@@ -1,5 +1,5 @@
 import { ForbiddenError } from '../../lib/errors.js';
-import { addUserRole } from './queries.js';
+import { addUserRole, removeUserRole } from './queries.js';
 
 export const STAFF_ROLE = 'moderator';
 
@@ -8,9 +8,7 @@ export function grantStaffRole(db, userId) {
 }
 
 export function revokeStaffRole(db, userId) {
-  return db('users')
-    .where({ id: userId })
-    .update({ roles: db.raw('array_remove(roles, ?)', [STAFF_ROLE]) });
+  return removeUserRole(db, { userId, role: STAFF_ROLE });
 }
 
 /** Appends to the audit log, in the transaction of the action itself. `memberId` is the member whom it concerns. */
