@@ -17,3 +17,12 @@ export function validateInput(schema, input) {
     ),
   };
 }
+
+/** Returns the parsed `input`, or throws ValidationError. */
+export function parseInput(schema, input) {
+  const { value, error } = validateInput(schema, input);
+  if (error) {
+    throw error;
+  }
+  return value;
+}

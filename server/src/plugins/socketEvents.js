@@ -1,6 +1,6 @@
 import fastifyPlugin from 'fastify-plugin';
 import { buildErrorResponse } from '../lib/errorResponse.js';
-import { validateInput } from '../lib/validation.js';
+import { parseInput } from '../lib/validation.js';
 
 /**
  * Adds `app.socketEvents`, which maps an event name to `{ schema, handler }`. `handler(socket, payload)` receives
@@ -12,11 +12,7 @@ export default fastifyPlugin(async function registerSocketEvents(app) {
 
   async function handleEvent(socket, { schema, handler }, payload) {
     await app.assertSocketRate(socket.data.user.id);
-    const { value, error } = validateInput(schema, payload);
-    if (error) {
-      throw error;
-    }
-    return handler(socket, value);
+    return handler(socket, parseInput(schema, payload));
   }
 
   async function respondToEvent(socket, definition, args) {

@@ -4,7 +4,7 @@ import {
   profileSetupSchema,
 } from '@dandali/common/profile.js';
 import { BusinessRuleError } from '../../lib/errors.js';
-import { validateInput } from '../../lib/validation.js';
+import { parseInput } from '../../lib/validation.js';
 import { resolveOwnImageId } from '../media/service.js';
 import { getImageUrl } from '../media/urls.js';
 import { countUnreadNotifications } from '../notifications/service.js';
@@ -42,10 +42,7 @@ export async function getAccount(context, { userId }) {
 }
 
 async function completeProfile(context, trx, { user, changes }) {
-  const { error } = validateInput(profileSetupSchema, changes);
-  if (error) {
-    throw error;
-  }
+  parseInput(profileSetupSchema, changes);
   await trx('users')
     .where({ id: user.id })
     .update({ profileCompletedAt: context.clock.getCurrentTime() });

@@ -1,6 +1,6 @@
 import { fetchApplicationDetail } from './queries.js';
 
-/** Lets the reviewer of an application of `workflow` report it, and lets its two sides message each other. */
+/** Lets the reviewer of an application of `type` report it, and lets its two sides message each other. */
 export function registerApplicationType(
   context,
   type,

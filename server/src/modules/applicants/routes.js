@@ -12,7 +12,7 @@ import {
 } from './service.js';
 
 /** Registers the routes under `path` that read one application, decide one or many, and save a private note. */
-export function registerReviewRoutes(
+export function registerDecisionRoutes(
   app,
   { path, workflow, decisionStatuses, detailSchema, getApplication },
 ) {

@@ -4,7 +4,7 @@ import {
   EMPLOYER_APPLICATION_STATUSES,
 } from '@dandali/common/applications.js';
 import { idParamsSchema } from '../../lib/schemas.js';
-import { registerReviewRoutes } from '../applicants/routes.js';
+import { registerDecisionRoutes } from '../applicants/routes.js';
 import {
   createApplicantListRouteSchema,
   createTrackerRouteSchema,
@@ -24,7 +24,7 @@ import { JOB_WORKFLOW } from './workflow.js';
 export function registerApplicationRoutes(app) {
   const { context } = app;
 
-  registerReviewRoutes(app, {
+  registerDecisionRoutes(app, {
     path: '/applications',
     workflow: JOB_WORKFLOW,
     decisionStatuses: EMPLOYER_APPLICATION_STATUSES,

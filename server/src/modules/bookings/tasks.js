@@ -1,10 +1,8 @@
-import {
-  JOIN_GRACE_MINUTES,
-  PAYMENT_HOLD_MINUTES,
-} from '@dandali/common/bookings.js';
+import { JOIN_GRACE_MINUTES } from '@dandali/common/bookings.js';
 import { fetchColumnValues } from '../../lib/database.js';
 import { processEachIdInTransaction } from '../../lib/tasks.js';
 import { getCutoffTime, MINUTE_MS } from '../../lib/time.js';
+import { getHoldCutoffTime } from '../mentors/queries.js';
 import { cancelPurchase } from '../payments/purchases.js';
 import { lockPurchase } from '../payments/queries.js';
 import { lockBooking } from './queries.js';
@@ -22,11 +20,7 @@ export async function expireUnpaidBookings(context, { userIds } = {}) {
   const { db, clock } = context;
   const query = db('bookings')
     .where({ status: 'pending_payment' })
-    .where(
-      'createdAt',
-      '<=',
-      getCutoffTime(clock, PAYMENT_HOLD_MINUTES * MINUTE_MS),
-    );
+    .where('createdAt', '<=', getHoldCutoffTime(clock));
   if (userIds) {
     query.where(condition =>
       condition.whereIn('mentorId', userIds).orWhereIn('menteeId', userIds),

@@ -7,7 +7,7 @@ const EXCERPT_LENGTH = 140;
 const LINK_PATTERN = /^(https?:\/\/|mailto:)/;
 const INLINE_TAG_PATTERN = /<\/?(a|strong|em|u|s)\b[^>]*>/g;
 
-// The reader passes each href to the system, so a relative or app-specific one must not survive.
+// The reader passes each href to the system, so a relative or app-specific one is removed.
 function transformLink(tagName, { href = '' }) {
   return LINK_PATTERN.test(href)
     ? { tagName, attribs: { href } }

@@ -2,7 +2,7 @@ import { isShopKind, listingSchema } from '@dandali/common/listings.js';
 import { countRowsByColumn, insertIdempotently } from '../../lib/database.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { buildSearchVector } from '../../lib/search.js';
-import { validateInput } from '../../lib/validation.js';
+import { parseInput } from '../../lib/validation.js';
 import { resolveOwnImageId } from '../media/service.js';
 import { assertPayableCurrency, getExchangeRates } from '../payments/rates.js';
 import { findUser } from '../users/queries.js';
@@ -109,13 +109,7 @@ export async function updateListing(context, { userId, listingId, changes }) {
       listingId,
     );
     const changedListing = { ...serializeListing(listing), ...changes };
-    const { value: values, error } = validateInput(
-      listingSchema,
-      changedListing,
-    );
-    if (error) {
-      throw error;
-    }
+    const values = parseInput(listingSchema, changedListing);
     // An expired rate must not stop the seller from hiding or restocking the listing.
     const sortPriceColumns = hasPriceChanged(listing, values)
       ? await buildSortPriceColumns(context, trx, values)

@@ -40,7 +40,7 @@ export async function isSubscribed({ io, log }, { threadId, userId }) {
   }
 }
 
-/** Reaches only the sockets that have the room on screen, because a busy room would use up members' data. */
+/** Reaches only the sockets that have the room on screen, because a busy room would consume members' mobile data. */
 export function broadcastRoomMessage({ io }, message, blockedUserIds) {
   io.to(getThreadChannel(message.threadId))
     .except(blockedUserIds.map(getUserChannel))

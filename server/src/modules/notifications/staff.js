@@ -1,5 +1,5 @@
 import { fetchColumnValues } from '../../lib/database.js';
-import { sendNotification } from './service.js';
+import { sendNotifications } from './service.js';
 
 /** Sends `notification` to every active moderator. */
 export async function notifyStaff(context, trx, notification) {
@@ -9,7 +9,5 @@ export async function notifyStaff(context, trx, notification) {
       .where({ suspendedAt: null, deletedAt: null }),
     'id',
   );
-  for (const userId of staffIds) {
-    await sendNotification(context, trx, { ...notification, userId });
-  }
+  await sendNotifications(context, trx, { ...notification, userIds: staffIds });
 }

@@ -4,6 +4,7 @@ import { addMilliseconds, DAY_MS } from '../../lib/time.js';
 import { sendDeduplicatedNotification } from '../notifications/service.js';
 import { excludeDisputed } from '../payments/disputes.js';
 import { buildNotificationParams } from './lifecycle.js';
+import { findOrder } from './queries.js';
 
 const WARNING_LEAD_MS = 3 * DAY_MS;
 
@@ -35,7 +36,7 @@ function selectOrdersToWarn({ db, clock }, { status, type }) {
 }
 
 async function sendWarning(context, trx, { warning, orderId }) {
-  const order = await trx('orders').where({ id: orderId }).first();
+  const order = await findOrder(trx, orderId);
   await sendDeduplicatedNotification(context, trx, {
     userId: order[warning.recipientColumn],
     actorId: order[warning.actorColumn],

@@ -44,8 +44,8 @@ async function convertBackingAmount(context, trx, { price, pitchCurrency }) {
 }
 
 function getPaymentExpiry(pitch, createdAt) {
-  const timeout = addMilliseconds(createdAt, PAYMENT_TIMEOUT_MS);
-  return new Date(Math.min(timeout, getClosingTime(pitch.deadline)));
+  const expiresAt = addMilliseconds(createdAt, PAYMENT_TIMEOUT_MS);
+  return new Date(Math.min(expiresAt, getClosingTime(pitch.deadline)));
 }
 
 /** Creates a pending backing and its purchase. It counts towards the pitch once `confirmBacking` accepts its payment. */

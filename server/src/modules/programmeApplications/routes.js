@@ -4,7 +4,7 @@ import {
   PROVIDER_APPLICATION_STATUSES,
 } from '@dandali/common/programmes.js';
 import { idParamsSchema } from '../../lib/schemas.js';
-import { registerReviewRoutes } from '../applicants/routes.js';
+import { registerDecisionRoutes } from '../applicants/routes.js';
 import {
   createApplicantListRouteSchema,
   createTrackerRouteSchema,
@@ -26,7 +26,7 @@ const creationRouteSchema = {
 export function registerProgrammeApplicationRoutes(app) {
   const { context } = app;
 
-  registerReviewRoutes(app, {
+  registerDecisionRoutes(app, {
     path: '/programme-applications',
     workflow: PROGRAMME_WORKFLOW,
     decisionStatuses: PROVIDER_APPLICATION_STATUSES,

@@ -5,6 +5,7 @@ import {
   mdiVideoOutline,
 } from '@mdi/js';
 import { extractPlainText } from '../content/articles.js';
+import { hasEventEnded } from '../content/events.js';
 import { fetchContent, selectContentSummaries } from '../content/queries.js';
 import { serializeContent } from '../content/serializers.js';
 import {
@@ -75,7 +76,7 @@ export async function getEventPage(
   const event = await getPublicContent(db, link);
   // A page without script cannot read the visitor's time zone.
   const startTime = formatTimeInCountry(event.startsAt, event.author.country);
-  const hasEnded = event.endsAt <= clock.getCurrentTime();
+  const hasEnded = hasEventEnded(clock, event);
   return {
     ...describeContent(event),
     label: t('pages.event.label'),

@@ -1,4 +1,4 @@
-import { isDeadlinePassed } from '@dandali/common/deadlines.js';
+import { isPitchOpen } from '@dandali/common/pitches.js';
 import {
   mdiAccountHeartOutline,
   mdiCalendarClockOutline,
@@ -28,9 +28,7 @@ export async function getPitchPage({ db, clock }, locale, { id }) {
   assertActiveAuthor(pitch.founder);
   const raised = formatMoney(pitch.raisedMinor, pitch.currency);
   const goal = formatMoney(pitch.goalMinor, pitch.currency);
-  const isOpen =
-    pitch.status !== 'closed' &&
-    !isDeadlinePassed(pitch.deadline, clock.getCurrentTime());
+  const isOpen = isPitchOpen(pitch, clock.getCurrentTime());
   const openNotice =
     pitch.status === 'funded'
       ? { tone: 'success', text: t('pages.pitch.fundedNotice') }

@@ -17,7 +17,7 @@ import {
   listOwnWithdrawals,
 } from './service.js';
 
-const withdrawalReplySchema = z.object({
+const withdrawalResponseSchema = z.object({
   id: z.string(),
   coins: z.int(),
   bankName: z.string(),
@@ -30,7 +30,7 @@ const withdrawalReplySchema = z.object({
   updatedAt: z.date(),
 });
 
-const queueItemSchema = withdrawalReplySchema.extend({
+const queueItemSchema = withdrawalResponseSchema.extend({
   member: authorSchema,
   currency: z.string(),
   coinSources: z.array(z.object({ reason: z.string(), coins: z.int() })),
@@ -59,7 +59,7 @@ export function registerMemberRoutes(app) {
         body: withdrawalSchema.extend({
           idempotencyKey: idempotencyKeySchema.optional(),
         }),
-        response: { 201: withdrawalReplySchema },
+        response: { 201: withdrawalResponseSchema },
       },
     },
     async (request, reply) => {
@@ -77,7 +77,7 @@ export function registerMemberRoutes(app) {
       schema: {
         querystring: pageQuerySchema,
         response: {
-          200: createPageSchema(withdrawalReplySchema).extend({
+          200: createPageSchema(withdrawalResponseSchema).extend({
             balance: z.int(),
           }),
         },
@@ -95,7 +95,7 @@ export function registerMemberRoutes(app) {
     {
       schema: {
         params: idParamsSchema,
-        response: { 200: withdrawalReplySchema },
+        response: { 200: withdrawalResponseSchema },
       },
     },
     request =>
@@ -141,7 +141,7 @@ export function registerStaffRoutes(app) {
       schema: {
         params: idParamsSchema,
         body: withdrawalDecisionSchema,
-        response: { 200: withdrawalReplySchema },
+        response: { 200: withdrawalResponseSchema },
       },
     },
     request =>

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { buildErrorResponse } from '../../../lib/errorResponse.js';
 import { UnauthorizedError } from '../../../lib/errors.js';
 import { getRequestLanguage } from '../../../lib/translation.js';
-import { validateInput } from '../../../lib/validation.js';
+import { parseInput } from '../../../lib/validation.js';
 import { PAGE_ROUTE_OPTIONS, renderPage } from '../../../plugins/pages.js';
 import { CODE_REQUESTS_PER_IP_PER_MINUTE } from '../../auth/routes.js';
 import { requestSignInCode } from '../../auth/service.js';
@@ -58,11 +58,7 @@ function parseContactForm(schema, { contact, ...values }) {
   const destination = contact.includes('@')
     ? { email: contact }
     : { phone: contact };
-  const { value, error } = validateInput(schema, { ...values, ...destination });
-  if (error) {
-    throw error;
-  }
-  return value;
+  return parseInput(schema, { ...values, ...destination });
 }
 
 export async function registerDeletionPages(app) {
