@@ -31,6 +31,8 @@ export const LINK_TYPES = Object.keys(ID_SCHEMAS_BY_LINK_TYPE);
 
 // With a link path appended, this gives dandali://go/<type>/<id>.
 const APP_BASE_URL = 'dandali:/';
+/** Opens the app without a destination. */
+export const APP_HOME_URL = `${APP_BASE_URL}${LINK_PATH_PREFIX}`;
 // Chat apps append tracking parameters.
 const TYPE_AND_ID_PATTERN = /^([a-z]+)\/([^/?#]+)\/?(?:[?#]|$)/;
 

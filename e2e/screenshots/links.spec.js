@@ -1,4 +1,5 @@
 import { buildAppUrl, buildLinkUrl } from '@dandali/common/links.js';
+import { buildCodeEmail } from '@dandali/server/src/modules/auth/codeEmail.js';
 import { getText } from '../support/actions.js';
 import { captureScreen } from '../support/capture.js';
 import { expect, test } from '../support/test.js';
@@ -70,6 +71,12 @@ test('listings on a business page', async ({ app, members, page }) => {
     .getByRole('heading', { name: 'What we offer' })
     .evaluate(heading => heading.scrollIntoView());
   await captureScreen(page, 'links/business-listings');
+});
+
+test('sign-in code email', async ({ page }) => {
+  const { html } = buildCodeEmail('en', { code: '042917', minutes: 10 });
+  await page.goto(`data:text/html,${encodeURIComponent(html)}`);
+  await captureScreen(page, 'emails/sign-in-code');
 });
 
 test('sign-in after a link', async ({ members, openApp, previewUrl }) => {

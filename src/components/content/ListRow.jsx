@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { RADIUS } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
@@ -7,6 +7,10 @@ import { Touchable } from '../controls/Touchable';
 import { Column } from '../layout/Flex';
 import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
+
+// Both grow with the font scale, so that large text shows as many words.
+const TITLE_LINE_COUNT = 2;
+const SUBTITLE_LINE_COUNT = 3;
 
 /** A row with an icon circle (or `leading`), a title and a subtitle. Other props go to Touchable. */
 export function ListRow({
@@ -19,16 +23,23 @@ export function ListRow({
   hasChevron = true,
   ...props
 }) {
+  const { fontScale } = useWindowDimensions();
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
       {icon ? <IconCircle name={icon} tone={tone} /> : leading}
       <Column flex={1}>
-        <Text variant="label" numberOfLines={2}>
+        <Text
+          variant="label"
+          numberOfLines={Math.ceil(TITLE_LINE_COUNT * fontScale)}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={3}>
+          <Text
+            variant="secondary"
+            numberOfLines={Math.ceil(SUBTITLE_LINE_COUNT * fontScale)}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -3,7 +3,12 @@ import { RADIUS } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
 
 /** `progress` is a fraction; values above 1 fill the bar. */
-export function ProgressBar({ label, progress, color = 'primary' }) {
+export function ProgressBar({
+  label,
+  progress,
+  color = 'primary',
+  trackColor = 'surfaceVariant',
+}) {
   const { colors } = useTheme();
   const percentage = Math.floor(Math.min(progress, 1) * 100);
   return (
@@ -14,7 +19,7 @@ export function ProgressBar({ label, progress, color = 'primary' }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}
+      style={[styles.bar, { backgroundColor: colors[trackColor] }]}
     >
       <View
         style={[

@@ -67,9 +67,9 @@ export function ChipTabs({ options, value, onChange }) {
           key={String(option.value)}
           role="tab"
           label={
-            option.count === undefined
-              ? option.label
-              : `${option.label} ${formatNumber(option.count)}`
+            option.count > 0
+              ? `${option.label} ${formatNumber(option.count)}`
+              : option.label
           }
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

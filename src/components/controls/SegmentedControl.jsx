@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 export function SegmentedControl({ options, value, onChange }) {
   const { colors } = useTheme();
   const selectedStyle = {
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: `0 1px 3px ${colors.shadow}`,
   };
   return (

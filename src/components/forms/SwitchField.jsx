@@ -2,15 +2,22 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { SwitchRow } from '../controls/SwitchRow';
 
-export function SwitchField({ name, label, hint }) {
+/** `onChange` is optional and runs after the value is stored. */
+export function SwitchField({ name, label, hint, onChange }) {
   const { field } = useController({ name });
+
+  function handleChange(value) {
+    field.onChange(value);
+    onChange?.(value);
+  }
+
   return (
     <View style={styles.field}>
       <SwitchRow
         title={label}
         subtitle={hint}
         value={field.value}
-        onChange={field.onChange}
+        onChange={handleChange}
       />
     </View>
   );

@@ -4,9 +4,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { translateFieldError } from '../../api/errors';
-import { CONTROL_HEIGHT, RADIUS } from '../../assets/theme';
+import { CONTROL_HEIGHT } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
-import { FieldFrame } from '../forms/FieldFrame';
+import { FieldFrame, useInputBoxStyle } from '../forms/FieldFrame';
 import { Input } from '../forms/Input';
 import { Row } from '../layout/Flex';
 
@@ -79,6 +79,7 @@ export function DecimalField({
   const error = hasParseError
     ? { message: translateFieldError({ code: errorCode, count: exponent }) }
     : fieldState.error;
+  const boxStyle = useInputBoxStyle({ hasError: Boolean(error) });
   return (
     <FieldFrame
       label={label}
@@ -86,8 +87,14 @@ export function DecimalField({
       error={error}
       hint={errorCode ? hint : describeValue(value)}
     >
-      <Row align="stretch">
-        <View style={[styles.unit, { backgroundColor: colors.surfaceVariant }]}>
+      <Row gap={0} align="stretch">
+        <View
+          style={[
+            boxStyle,
+            styles.unit,
+            { backgroundColor: colors.surfaceVariant },
+          ]}
+        >
           {unit}
         </View>
         <Input
@@ -114,7 +121,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 12,
-    borderRadius: RADIUS.card,
+    borderRightWidth: 0,
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
   },
-  input: { flex: 1 },
+  input: { flex: 1, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
 });

@@ -2,13 +2,17 @@ import { StyleSheet } from 'react-native';
 import { Text } from '../content/Text';
 import { Row } from '../layout/Flex';
 
-/** One line of a receipt. Other props go to the Text of the value. */
+/** One line of a receipt. A long value moves below its label. Other props go to the Text of the value. */
 export function DetailRow({ label, value, ...props }) {
   return (
-    <Row gap={16} align="flex-start">
-      <Text color="textSecondary" style={styles.label}>
-        {label}
-      </Text>
+    <Row
+      gap={16}
+      align="flex-start"
+      justify="space-between"
+      canWrap
+      style={styles.row}
+    >
+      <Text color="textSecondary">{label}</Text>
       <Text variant="label" style={styles.value} {...props}>
         {value}
       </Text>
@@ -17,6 +21,6 @@ export function DetailRow({ label, value, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '55%' },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  row: { rowGap: 0 },
+  value: { maxWidth: '100%' },
 });

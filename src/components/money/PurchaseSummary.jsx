@@ -128,7 +128,7 @@ export function PurchaseDetails({ purchase }) {
       {purchase.dispute ? <DisputeCard purchase={purchase} /> : null}
       {purchase.price.amountMinor > 0 ? (
         <Card gap={10}>
-          <Row justify="space-between">
+          <Row justify="space-between" canWrap>
             <Text variant="heading" role="heading">
               {purchase.isBuyer
                 ? t('purchase.payment')

@@ -53,7 +53,10 @@ export function ConfirmDialog({
       />
       <Column
         gap={10}
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
+        style={[
+          styles.dialog,
+          { backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
       >
         <Text variant="header" role="heading">
           {title}
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
     maxHeight: '85%',
     padding: 22,
     paddingBottom: 12,
+    borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
   message: { flexGrow: 0, marginBottom: 10 },

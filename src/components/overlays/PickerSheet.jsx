@@ -17,6 +17,13 @@ function getSearchKey(text) {
     .toLowerCase();
 }
 
+function moveOptionToStart(options, value) {
+  return [
+    ...options.filter(option => option.value === value),
+    ...options.filter(option => option.value !== value),
+  ];
+}
+
 function OptionRow({ option, isSelected, onPress }) {
   return (
     <Touchable
@@ -47,7 +54,12 @@ function OpenPickerSheet({ sheet, title, options, value, onChange }) {
   const listRef = useRef(null);
   const [searchText, setSearchText] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
-  const matchingOptions = options.filter(({ label, detail = '' }) =>
+  // The order follows the initial value, so that rows do not move while the sheet closes.
+  const [initialValue] = useState(value);
+  const orderedOptions = isSearchable
+    ? moveOptionToStart(options, initialValue)
+    : options;
+  const matchingOptions = orderedOptions.filter(({ label, detail = '' }) =>
     getSearchKey(label + detail).includes(getSearchKey(searchText)),
   );
 

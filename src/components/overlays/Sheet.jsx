@@ -57,7 +57,7 @@ export function SheetFrame({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" numberOfLines={1}>
+            <Text variant="secondary" numberOfLines={2} style={styles.subtitle}>
               {subtitle}
             </Text>
           ) : null}
@@ -109,6 +109,7 @@ export function Sheet({ contentStyle, children, ...props }) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: 18, paddingBottom: 8, paddingHorizontal: PAGE_MARGIN },
+  subtitle: { marginBottom: 6 },
   closeButton: { marginRight: -10 },
   content: {
     gap: 16,

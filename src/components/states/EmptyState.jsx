@@ -1,24 +1,33 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TONES } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 
+// In a shorter window, the full-size artwork pushes the action out of view.
+const MIN_HEIGHT_FOR_FULL_ARTWORK = 700;
+
+function Artwork({ icon, tone }) {
+  const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const { foreground, background } = TONES[tone];
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_ARTWORK;
+  return (
+    <View style={[styles.artwork, isCompact && styles.compactArtwork]}>
+      <View style={[styles.diamond, { backgroundColor: colors[background] }]} />
+      <View style={[styles.accent, { backgroundColor: colors.coin }]} />
+      <Icon name={icon} size={54} color={foreground} />
+    </View>
+  );
+}
+
 /** Artwork, a sentence and the next action (`action`, usually a Button). */
 export function EmptyState({ icon, tone = 'primary', title, message, action }) {
-  const { colors } = useTheme();
-  const { foreground, background } = TONES[tone];
   return (
     <View style={styles.container}>
-      <View style={styles.artwork}>
-        <View
-          style={[styles.diamond, { backgroundColor: colors[background] }]}
-        />
-        <View style={[styles.accent, { backgroundColor: colors.coin }]} />
-        <Icon name={icon} size={54} color={foreground} />
-      </View>
+      <Artwork icon={icon} tone={tone} />
       <Text variant="header" role="heading" isCentered>
         {title}
       </Text>
@@ -65,6 +74,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: 12,
+  },
+  compactArtwork: {
+    marginTop: -32,
+    marginBottom: -22,
+    transform: [{ scale: 0.65 }],
   },
   diamond: {
     position: 'absolute',

@@ -126,6 +126,26 @@ function FieldPlaceholder() {
   );
 }
 
+/** For a screen of a Hero, a row and a card of labelled values. */
+export function HeroSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={132} borderRadius={RADIUS.hero} />
+      <Card>
+        <RowPlaceholder borderRadius={RADIUS.pill} />
+      </Card>
+      <Card gap={18}>
+        {PLACEHOLDER_INDEXES.map(index => (
+          <Row key={index} justify="space-between">
+            <SkeletonBlock width="35%" />
+            <SkeletonBlock width="25%" />
+          </Row>
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
+
 export function FormSkeleton() {
   return (
     <Skeleton>

@@ -22,6 +22,7 @@ import {
   Icon,
   Row,
   Screen,
+  ScrollContent,
   showToast,
   Text,
   TextField,
@@ -191,17 +192,20 @@ export function BookSessionScreen({ navigation, route }) {
     }
     return (
       <Screen header={<Header title={title} />}>
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('bookings.form.noSlotsTitle')}
-          message={t('bookings.form.noSlotsMessage')}
-          action={
-            <Button
-              label={t('bookings.findMentor')}
-              onPress={() => navigation.popTo(MENTOR_ROUTES.list)}
-            />
-          }
-        />
+        <ScrollContent>
+          {' '}
+          <EmptyState
+            icon="calendar-remove-outline"
+            title={t('bookings.form.noSlotsTitle')}
+            message={t('bookings.form.noSlotsMessage')}
+            action={
+              <Button
+                label={t('bookings.findMentor')}
+                onPress={() => navigation.popTo(MENTOR_ROUTES.list)}
+              />
+            }
+          />
+        </ScrollContent>
       </Screen>
     );
   }

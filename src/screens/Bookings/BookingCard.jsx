@@ -1,16 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
-import {
-  Avatar,
-  Card,
-  Column,
-  Icon,
-  Row,
-  Text,
-  Touchable,
-} from '../../components';
+import { Avatar, Card, Column, Row, Text, Touchable } from '../../components';
+import { DateTile } from '../../components/content/DateTile';
 import { joinDetails } from '../../utils/format';
 import { BOOKING_ROUTES } from '../../utils/routes/mentors';
 import { formatSessionStart } from '../../utils/sessionTimes';
@@ -22,7 +14,8 @@ export function BookingCard({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const callPhase = useCallPhase(booking);
-  const { otherMember } = booking;
+  const { otherMember, status } = booking;
+  const isActive = status === 'pending_payment' || status === 'confirmed';
   return (
     <Card>
       <Touchable
@@ -32,24 +25,13 @@ export function BookingCard({ booking }) {
         }
         style={styles.summary}
       >
-        <Row>
-          <Icon name="calendar-clock-outline" size={20} color="primary" />
-          <Text variant="heading" style={styles.startTime}>
-            {formatSessionStart(booking.startAt)}
-          </Text>
-          <BookingStatusTag status={booking.status} />
-        </Row>
-        <Divider bold />
-        <Row gap={12}>
-          <Avatar
-            name={otherMember.name}
-            url={otherMember.avatarUrl}
-            size={44}
-          />
-          <Column flex={1}>
-            <Text variant="label" numberOfLines={1}>
-              {otherMember.name}
-            </Text>
+        <DateTile
+          time={booking.startAt}
+          tone={isActive ? 'primary' : 'neutral'}
+        />
+        <Column flex={1} gap={10}>
+          <Column gap={2}>
+            <Text variant="heading">{formatSessionStart(booking.startAt)}</Text>
             <Text variant="secondary">
               {joinDetails(
                 booking.viewerRole === 'mentee'
@@ -59,10 +41,22 @@ export function BookingCard({ booking }) {
               )}
             </Text>
           </Column>
-          <Icon name="chevron-right" />
-        </Row>
+          <Row justify="space-between" canWrap>
+            <Row style={styles.member}>
+              <Avatar
+                name={otherMember.name}
+                url={otherMember.avatarUrl}
+                size={28}
+              />
+              <Text variant="label" numberOfLines={1}>
+                {otherMember.name}
+              </Text>
+            </Row>
+            <BookingStatusTag status={status} />
+          </Row>
+        </Column>
       </Touchable>
-      {booking.status === 'pending_payment' ? (
+      {status === 'pending_payment' ? (
         <HoldActions booking={booking} variant="tonal" isCompact />
       ) : null}
       {callPhase === 'open' ? <JoinButton booking={booking} isCompact /> : null}
@@ -71,6 +65,6 @@ export function BookingCard({ booking }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 12 },
-  startTime: { flex: 1 },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  member: { maxWidth: '100%' },
 });

@@ -19,6 +19,7 @@ import { MessageButton } from '../../components/chat/MessageButton';
 import { DisputeButton } from '../../components/money/DisputeButton';
 import { PurchaseSummary } from '../../components/money/PurchaseSummary';
 import { ContentMenu } from '../../components/safety/ContentMenu';
+import { HeroSkeleton } from '../../components/states/Skeleton';
 import {
   formatSessionDate,
   formatSessionPeriod,
@@ -33,7 +34,7 @@ function SessionHero({ booking }) {
   const { t } = useTranslation();
   return (
     <Hero>
-      <Row justify="space-between">
+      <Row justify="space-between" canWrap>
         <Text variant="label" color="onHero">
           {formatSessionDate(booking.startAt)}
         </Text>
@@ -42,6 +43,7 @@ function SessionHero({ booking }) {
       <Column gap={2}>
         <Text
           variant="display"
+          maxFontSizeMultiplier={1.2}
           color="onHero"
           style={booking.status === 'cancelled' && styles.cancelledPeriod}
         >
@@ -134,6 +136,7 @@ export function BookingScreen({ route }) {
       <DetailScreen
         query={query}
         header={<Header title={t('bookings.detailTitle')} />}
+        skeleton={<HeroSkeleton />}
         renderContent={booking => <BookingDetails booking={booking} />}
         renderFooter={booking => <BookingActionBar booking={booking} />}
       />

@@ -6,18 +6,11 @@ import { RatingLine } from '../../components/content/Rating';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
 import { describeBusiness } from './businessLabels';
 
-export const BusinessCard = memo(function BusinessCard({ business }) {
+/** The content of a business's card in the directory and in the editor's preview. */
+export function BusinessSummary({ business }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <Card
-      gap={10}
-      onPress={() =>
-        navigation.navigate(BUSINESS_ROUTES.profile, {
-          businessId: business.id,
-        })
-      }
-    >
+    <>
       <Row gap={12}>
         <CompanyLogo name={business.name} url={business.logoUrl} size={52} />
         <Column flex={1}>
@@ -30,7 +23,25 @@ export const BusinessCard = memo(function BusinessCard({ business }) {
           <RatingLine rating={business.rating} />
         </Column>
       </Row>
-      <Text numberOfLines={2}>{business.excerpt}</Text>
+      {business.excerpt ? (
+        <Text numberOfLines={2}>{business.excerpt}</Text>
+      ) : null}
+    </>
+  );
+}
+
+export const BusinessCard = memo(function BusinessCard({ business }) {
+  const navigation = useNavigation();
+  return (
+    <Card
+      gap={10}
+      onPress={() =>
+        navigation.navigate(BUSINESS_ROUTES.profile, {
+          businessId: business.id,
+        })
+      }
+    >
+      <BusinessSummary business={business} />
     </Card>
   );
 });

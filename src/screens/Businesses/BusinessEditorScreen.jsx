@@ -2,14 +2,19 @@ import {
   BUSINESS_DESCRIPTION_LENGTH,
   businessSchema,
 } from '@dandali/common/businesses.js';
+import { normalizeLine } from '@dandali/common/text.js';
 import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOwnBusiness, useUpdateBusiness } from '../../api/businesses';
 import {
+  Card,
   CompanyLogo,
   CountryField,
   EditorLoader,
+  FormPreview,
   FormScreen,
+  FormSection,
   IconCircle,
   PhotoField,
   SelectField,
@@ -18,10 +23,11 @@ import {
   TextField,
   useApiForm,
 } from '../../components';
+import { BusinessSummary } from './BusinessCard';
 import { listCategoryOptions } from './businessLabels';
 import { SellerGate } from './SellerGate';
 
-const LOGO_SIZE = 88;
+const LOGO_SIZE = 72;
 
 function getSaveLabels(t, { wasPublished, isPublished }) {
   if (!isPublished) {
@@ -40,6 +46,23 @@ function getSaveLabels(t, { wasPublished, isPublished }) {
     submitLabel: t('businesses.editor.publish'),
     successMessage: t('businesses.editor.published'),
   };
+}
+
+function BusinessPreview() {
+  const { t } = useTranslation();
+  const values = useWatch();
+  const business = {
+    ...values,
+    name: values.name.trim() || t('businesses.profile.unnamed'),
+    excerpt: normalizeLine(values.description),
+  };
+  return (
+    <FormPreview>
+      <Card gap={10}>
+        <BusinessSummary business={business} />
+      </Card>
+    </FormPreview>
+  );
 }
 
 function BusinessForm({ business }) {
@@ -76,51 +99,65 @@ function BusinessForm({ business }) {
       title={t('businesses.editor.title')}
       submitLabel={submitLabel}
     >
-      <PhotoField
-        name="logoUrl"
-        addLabel={t('businesses.editor.addLogo')}
-        changeLabel={t('businesses.editor.changeLogo')}
-        renderPreview={renderLogo}
-      />
-      <SwitchField
-        name="published"
-        label={t('businesses.editor.visibility')}
-        hint={t('businesses.editor.visibilityHint')}
-      />
-      <TextField
-        name="name"
-        label={t('businesses.editor.name')}
-        autoCapitalize="words"
-        autoComplete="organization"
-        nextField="description"
-      />
-      <SelectField
-        name="category"
-        label={t('businesses.category')}
-        placeholder={t('businesses.editor.chooseCategory')}
-        options={listCategoryOptions(t)}
-      />
-      <TextField
-        name="description"
-        label={t('businesses.editor.description')}
-        placeholder={t('businesses.editor.descriptionPlaceholder')}
-        length={BUSINESS_DESCRIPTION_LENGTH}
-        multiline
-      />
-      <CountryField />
-      <TextField
-        name="city"
-        label={t('businesses.editor.city')}
-        autoCapitalize="words"
-        isOptional
-        nextField="openingHours"
-      />
-      <TextField
-        name="openingHours"
-        label={t('businesses.openingHours')}
-        placeholder={t('businesses.editor.openingHoursPlaceholder')}
-        isOptional
-      />
+      <BusinessPreview />
+      <FormSection
+        icon="storefront-outline"
+        title={t('businesses.editor.sections.identity')}
+      >
+        <PhotoField
+          name="logoUrl"
+          addLabel={t('businesses.editor.addLogo')}
+          changeLabel={t('businesses.editor.changeLogo')}
+          hint={t('businesses.editor.logoHint')}
+          renderPreview={renderLogo}
+        />
+        <TextField
+          name="name"
+          label={t('businesses.editor.name')}
+          autoCapitalize="words"
+          autoComplete="organization"
+          nextField="description"
+        />
+        <SelectField
+          name="category"
+          label={t('businesses.category')}
+          placeholder={t('businesses.editor.chooseCategory')}
+          options={listCategoryOptions(t)}
+        />
+        <TextField
+          name="description"
+          label={t('businesses.editor.description')}
+          placeholder={t('businesses.editor.descriptionPlaceholder')}
+          length={BUSINESS_DESCRIPTION_LENGTH}
+          multiline
+        />
+      </FormSection>
+      <FormSection
+        icon="map-marker-outline"
+        title={t('businesses.editor.sections.location')}
+      >
+        <CountryField />
+        <TextField
+          name="city"
+          label={t('businesses.editor.city')}
+          autoCapitalize="words"
+          isOptional
+          nextField="openingHours"
+        />
+        <TextField
+          name="openingHours"
+          label={t('businesses.openingHours')}
+          placeholder={t('businesses.editor.openingHoursPlaceholder')}
+          isOptional
+        />
+      </FormSection>
+      <Card>
+        <SwitchField
+          name="published"
+          label={t('businesses.editor.visibility')}
+          hint={t('businesses.editor.visibilityHint')}
+        />
+      </Card>
     </FormScreen>
   );
 }

@@ -52,6 +52,7 @@ export function CallStatus({ call, peer, isAudioOnly }) {
           label={t('common.retry')}
           requiresNetwork
           onPress={call.retryCall}
+          style={styles.retryButton}
         />
       ) : null}
     </ScrollView>
@@ -66,4 +67,5 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: 16,
   },
+  retryButton: { marginTop: 10 },
 });

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 import { useUserId } from '../../api/context';
 import { useOpenDisputes, useResolveDispute } from '../../api/finance';
 import {
+  Avatar,
   Button,
   Card,
   EmptyState,
@@ -10,13 +12,29 @@ import {
   PagedList,
   Row,
   Screen,
+  Text,
 } from '../../components';
-import { DisputeStatement } from '../../components/money/DisputeStatement';
+import { Panel } from '../../components/content/Panel';
 import { formatMoney } from '../../utils/money';
 import { CaseHeading } from './CaseHeading';
 import { DisputeEvidence } from './DisputeEvidence';
 import { NoteSheet } from './NoteSheet';
 import { useItemSheet } from './useItemSheet';
+
+function PartyStatement({ member, label, text }) {
+  const { t } = useTranslation();
+  return (
+    <Row align="flex-start">
+      <Avatar name={member.name} url={member.avatarUrl} size={32} />
+      <Panel flex={1} gap={2}>
+        <Text variant="secondaryStrong">{label}</Text>
+        <Text color={text ? 'text' : 'textSecondary'}>
+          {text ?? t('finance.disputes.noResponse')}
+        </Text>
+      </Panel>
+    </Row>
+  );
+}
 
 function OpenDisputeCard({ dispute, onDecide }) {
   const { t } = useTranslation();
@@ -25,18 +43,21 @@ function OpenDisputeCard({ dispute, onDecide }) {
   return (
     <Card>
       <CaseHeading item={dispute} money={price} />
-      <DisputeEvidence dispute={dispute} />
-      <DisputeStatement
+      <PartyStatement
+        member={buyer}
         label={t('finance.disputes.buyer', { name: buyer.name })}
         text={reason}
       />
-      <DisputeStatement
+      <PartyStatement
+        member={payee}
         label={t('finance.disputes.payee', {
           name: payee.name,
           context: dispute.type,
         })}
-        text={response ?? t('finance.disputes.noResponse')}
+        text={response}
       />
+      <DisputeEvidence dispute={dispute} />
+      <Divider bold />
       {[buyer.id, payee.id].includes(userId) ? (
         <Notice tone="warning" message={t('errors.CONFLICT_OF_INTEREST')} />
       ) : (

@@ -5,6 +5,7 @@ import {
   useRetryRefund,
 } from '../../api/finance';
 import {
+  Avatar,
   Button,
   Card,
   Column,
@@ -18,6 +19,7 @@ import {
   showToast,
   Text,
 } from '../../components';
+import { Panel } from '../../components/content/Panel';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { joinDetails } from '../../utils/format';
 import { formatMoney } from '../../utils/money';
@@ -45,25 +47,32 @@ function FailedRefundCard({ refund, onRecord }) {
   return (
     <Card>
       <CaseHeading item={refund} money={refund} />
-      <Column>
-        <Text variant="secondary">{t('finance.refunds.owedTo')}</Text>
-        <Text variant="label">{refund.buyer.name}</Text>
-      </Column>
-      <Row>
-        <Column flex={1}>
-          <Text variant="secondary">
-            {t('finance.refunds.providerReference')}
-          </Text>
-          <Text variant="secondary" color="text">
-            {refund.id}
-          </Text>
-        </Column>
-        <IconButton
-          icon="content-copy"
-          label={t('finance.refunds.copyReference')}
-          onPress={handleCopy}
+      <Row gap={12}>
+        <Avatar
+          name={refund.buyer.name}
+          url={refund.buyer.avatarUrl}
+          size={44}
         />
+        <Column flex={1}>
+          <Text variant="secondary">{t('finance.refunds.owedTo')}</Text>
+          <Text variant="label">{refund.buyer.name}</Text>
+        </Column>
       </Row>
+      <Panel>
+        <Row>
+          <Column flex={1}>
+            <Text variant="secondary">
+              {t('finance.refunds.providerReference')}
+            </Text>
+            <Text variant="secondaryStrong">{refund.id}</Text>
+          </Column>
+          <IconButton
+            icon="content-copy"
+            label={t('finance.refunds.copyReference')}
+            onPress={handleCopy}
+          />
+        </Row>
+      </Panel>
       <Row>
         <Button
           variant="tonal"

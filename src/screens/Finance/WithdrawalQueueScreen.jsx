@@ -6,23 +6,29 @@ import {
   Avatar,
   Card,
   ChipTabs,
-  CoinAmount,
+  CoinIcon,
   Column,
   EmptyState,
   Header,
+  Icon,
   PagedList,
   Row,
   Screen,
   Text,
 } from '../../components';
+import { Panel } from '../../components/content/Panel';
+import { useCoinValueFormatter } from '../../components/money/useCoinValueFormatter';
 import { formatElapsedTime } from '../../utils/dates';
 import { formatNumber, joinDetails } from '../../utils/format';
+import { formatCoins } from '../../utils/money';
 import { FINANCE_ROUTES } from '../../utils/routes/finance';
 import { WithdrawalFlags } from './WithdrawalFlags';
 
 function WithdrawalCard({ withdrawal, onPress }) {
   const { t } = useTranslation();
-  const { member, coins, bankName, coinSources, createdAt } = withdrawal;
+  const formatCoinValue = useCoinValueFormatter();
+  const { member, coins, currency, bankName, coinSources, createdAt } =
+    withdrawal;
   const sourceTexts = coinSources.map(
     source =>
       `${t(`finance.sources.${source.reason}`)}\u00a0${formatNumber(source.coins)}`,
@@ -39,8 +45,17 @@ function WithdrawalCard({ withdrawal, onPress }) {
             {joinDetails(bankName, formatElapsedTime(createdAt))}
           </Text>
         </Column>
-        <CoinAmount coins={coins} />
+        <Icon name="chevron-right" />
       </Row>
+      <Panel>
+        <Row gap={12}>
+          <CoinIcon size={28} />
+          <Column flex={1}>
+            <Text variant="header">{formatCoins(coins)}</Text>
+            <Text variant="secondary">{formatCoinValue(coins, currency)}</Text>
+          </Column>
+        </Row>
+      </Panel>
       <Text variant="secondary">
         {t('finance.queue.earned', { sources: joinDetails(...sourceTexts) })}
       </Text>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Divider } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { useWithdrawalReview } from '../../api/finance';
 import {
   Button,
@@ -16,9 +16,11 @@ import {
   showToast,
   Text,
 } from '../../components';
+import { AmountHero } from '../../components/money/AmountHero';
 import { DetailRow } from '../../components/money/DetailRow';
 import { useCoinValueFormatter } from '../../components/money/useCoinValueFormatter';
 import { WithdrawalStatusTag } from '../../components/money/WithdrawalStatusTag';
+import { HeroSkeleton } from '../../components/states/Skeleton';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { formatNumber } from '../../utils/format';
 import { formatCoins } from '../../utils/money';
@@ -28,9 +30,7 @@ import { WithdrawalFlags } from './WithdrawalFlags';
 function TransferCard({ withdrawal }) {
   const { t } = useTranslation();
   const { sharing } = useDeviceAdapters();
-  const formatCoinValue = useCoinValueFormatter();
-  const { coins, currency, status, bankName, accountNumber, accountName } =
-    withdrawal;
+  const { status, bankName, accountNumber, accountName } = withdrawal;
 
   function handleCopy() {
     sharing.copyText(accountNumber);
@@ -39,15 +39,12 @@ function TransferCard({ withdrawal }) {
 
   return (
     <Card gap={10}>
-      <Column>
-        <Row justify="space-between">
-          <Text variant="title">{formatCoins(coins)}</Text>
-          <WithdrawalStatusTag status={status} />
-        </Row>
-        <Text color="textSecondary">{formatCoinValue(coins, currency)}</Text>
-      </Column>
-      <WithdrawalFlags withdrawal={withdrawal} />
-      <Divider bold />
+      <Row justify="space-between">
+        <Text variant="heading" role="heading">
+          {t('withdrawals.details')}
+        </Text>
+        <WithdrawalStatusTag status={status} />
+      </Row>
       <DetailRow label={t('withdrawals.bankName')} value={bankName} />
       <DetailRow
         label={t('withdrawals.accountName')}
@@ -115,14 +112,24 @@ function LinkedMembers({ title, members }) {
 
 export function WithdrawalReviewScreen({ route }) {
   const { t } = useTranslation();
+  const formatCoinValue = useCoinValueFormatter();
   return (
     <DetailScreen
       query={useWithdrawalReview(route.params.withdrawalId)}
       header={<Header title={t('finance.review.title')} />}
+      skeleton={<HeroSkeleton />}
       renderContent={withdrawal => (
         <>
+          <AmountHero
+            label={t('finance.review.amount')}
+            amount={formatCoins(withdrawal.coins)}
+            caption={formatCoinValue(withdrawal.coins, withdrawal.currency)}
+          />
           <ListGroup>
             <MemberRow member={withdrawal.member} />
+            <View style={styles.flags}>
+              <WithdrawalFlags withdrawal={withdrawal} />
+            </View>
           </ListGroup>
           <TransferCard withdrawal={withdrawal} />
           <CoinSources withdrawal={withdrawal} />
@@ -142,3 +149,5 @@ export function WithdrawalReviewScreen({ route }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ flags: { padding: 14 } });

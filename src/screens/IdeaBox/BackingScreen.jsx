@@ -3,19 +3,17 @@ import { PITCHES_KEY, useBacking } from '../../api/pitches';
 import {
   ActionBar,
   Button,
-  Column,
   DetailScreen,
   Header,
-  Hero,
   Notice,
-  Text,
 } from '../../components';
+import { AmountHero } from '../../components/money/AmountHero';
 import { PurchaseSummary } from '../../components/money/PurchaseSummary';
+import { HeroSkeleton } from '../../components/states/Skeleton';
 import { formatMoney } from '../../utils/money';
 import { PAYMENT_ROUTES } from '../../utils/routes/payments';
 import { FundingNotice } from './FundingNotice';
 import { PitchCard } from './PitchCard';
-import { PitchListSkeleton } from './PitchSkeletons';
 import { UnavailablePitchNotice } from './UnavailablePitchNotice';
 
 function BackingDetails({ backing }) {
@@ -24,14 +22,10 @@ function BackingDetails({ backing }) {
   const isActive = status === 'pending' || status === 'succeeded';
   return (
     <>
-      <Hero>
-        <Column>
-          <Text color="onHero">{t('backings.towardsGoal')}</Text>
-          <Text variant="display" color="onHero">
-            {formatMoney(backing.amountMinor, backing.currency)}
-          </Text>
-        </Column>
-      </Hero>
+      <AmountHero
+        label={t('backings.towardsGoal')}
+        amount={formatMoney(backing.amountMinor, backing.currency)}
+      />
       {pitch ? <PitchCard pitch={pitch} /> : <UnavailablePitchNotice />}
       {status === 'pending' ? (
         <Notice
@@ -70,7 +64,7 @@ export function BackingScreen({ navigation, route }) {
     <DetailScreen
       query={query}
       header={<Header title={t('backings.detailTitle')} />}
-      skeleton={<PitchListSkeleton />}
+      skeleton={<HeroSkeleton />}
       renderContent={backing => <BackingDetails backing={backing} />}
       renderFooter={renderFooter}
     />

@@ -36,7 +36,7 @@ export function PitchSummary({ pitch }) {
     <Row gap={12}>
       <PitchThumbnail url={pitch.coverUrl} />
       <Column flex={1} gap={8}>
-        <Row justify="space-between" align="flex-start">
+        <Row gap={4} justify="space-between" canWrap>
           <Text variant="bodyStrong" numberOfLines={2}>
             {pitch.title}
           </Text>

@@ -14,6 +14,7 @@ import {
   DateField,
   EditorLoader,
   FormScreen,
+  FormSection,
   Notice,
   showToast,
   TextField,
@@ -83,25 +84,33 @@ function PitchForm({ pitch, mutation, onSaved, ...screenProps }) {
   return (
     <FormScreen form={form} {...screenProps}>
       <DraftNotice form={form} />
-      <CoverField name="coverUrl" />
-      <TextField
-        name="title"
-        label={t('pitches.editor.title')}
-        placeholder={t('pitches.editor.titlePlaceholder')}
-        nextField="summary"
-      />
-      <TextField
-        name="summary"
-        label={t('pitches.editor.summary')}
-        placeholder={t('pitches.editor.summaryPlaceholder')}
-        length={PITCH_SUMMARY_LENGTH}
-        multiline
-      />
-      {pitch.status === 'draft' ? (
-        <TermFields />
-      ) : (
-        <FrozenTermsNotice pitch={pitch} />
-      )}
+      <FormSection icon="lightbulb-on-outline" title={t('pitches.editor.idea')}>
+        <CoverField name="coverUrl" />
+        <TextField
+          name="title"
+          label={t('pitches.editor.title')}
+          placeholder={t('pitches.editor.titlePlaceholder')}
+          nextField="summary"
+        />
+        <TextField
+          name="summary"
+          label={t('pitches.editor.summary')}
+          placeholder={t('pitches.editor.summaryPlaceholder')}
+          length={PITCH_SUMMARY_LENGTH}
+          multiline
+        />
+      </FormSection>
+      <FormSection
+        icon="flag-checkered"
+        title={t('pitches.editor.funding')}
+        description={t('pitches.editor.fundingDescription')}
+      >
+        {pitch.status === 'draft' ? (
+          <TermFields />
+        ) : (
+          <FrozenTermsNotice pitch={pitch} />
+        )}
+      </FormSection>
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useCreatePitchUpdate } from '../../api/pitches';
 import {
   FormScreen,
+  FormSection,
   TextField,
   useApiForm,
   useCloseWithToast,
@@ -26,15 +27,20 @@ export function PitchUpdateEditorScreen({ route }) {
       title={t('pitches.updates.newTitle')}
       submitLabel={t('pitches.updates.post')}
     >
-      <TextField
-        name="body"
-        label={t('pitches.updates.body')}
-        placeholder={t('pitches.updates.bodyPlaceholder')}
-        hint={t('pitches.updates.bodyHint')}
-        length={PITCH_UPDATE_LENGTH}
-        multiline
-        autoFocus
-      />
+      <FormSection
+        icon="bullhorn-outline"
+        title={t('pitches.updates.heading')}
+        description={t('pitches.updates.bodyHint')}
+      >
+        <TextField
+          name="body"
+          label={t('pitches.updates.body')}
+          placeholder={t('pitches.updates.bodyPlaceholder')}
+          length={PITCH_UPDATE_LENGTH}
+          multiline
+          autoFocus
+        />
+      </FormSection>
     </FormScreen>
   );
 }

@@ -10,7 +10,7 @@ const PITCH_TONES = {
 const BACKING_TONES = {
   pending: 'warning',
   succeeded: 'success',
-  refunded: 'primary',
+  refunded: 'neutral',
   cancelled: 'neutral',
 };
 

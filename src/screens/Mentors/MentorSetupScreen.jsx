@@ -8,11 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { useOwnMentorProfile, useUpdateMentorProfile } from '../../api/mentors';
 import { usePricing } from '../../api/pricing';
 import {
+  Card,
   EditorLoader,
   FormScreen,
+  FormSection,
   Notice,
   RoleGate,
-  Section,
   showToast,
   SwitchField,
   TagsField,
@@ -62,25 +63,30 @@ function MentorProfileForm({ profile }) {
       submitLabel={t('common.save')}
     >
       <ModerationNotice moderationStatus={profile.moderationStatus} />
-      <TagsField
-        name="topics"
-        label={t('mentors.setup.topics')}
-        placeholder={t('mentors.setup.topicsPlaceholder')}
-      />
-      <TextField
-        name="about"
-        label={t('mentors.setup.about')}
-        placeholder={t('mentors.setup.aboutPlaceholder')}
-        length={MENTOR_ABOUT_LENGTH}
-        isOptional
-        multiline
-      />
-      <SwitchField
-        name="beginnerFriendly"
-        label={t('mentors.beginnerFriendly')}
-        hint={t('mentors.setup.beginnerHint')}
-      />
-      <Section title={t('mentors.setup.price')}>
+      <FormSection
+        icon="account-star-outline"
+        title={t('mentors.setup.expertise')}
+      >
+        <TagsField
+          name="topics"
+          label={t('mentors.setup.topics')}
+          placeholder={t('mentors.setup.topicsPlaceholder')}
+        />
+        <TextField
+          name="about"
+          label={t('mentors.setup.about')}
+          placeholder={t('mentors.setup.aboutPlaceholder')}
+          length={MENTOR_ABOUT_LENGTH}
+          isOptional
+          multiline
+        />
+        <SwitchField
+          name="beginnerFriendly"
+          label={t('mentors.beginnerFriendly')}
+          hint={t('mentors.setup.beginnerHint')}
+        />
+      </FormSection>
+      <FormSection icon="cash-multiple" title={t('mentors.setup.price')}>
         <CoinField
           name="priceCoins"
           label={t('mentors.setup.coinPrice')}
@@ -96,17 +102,22 @@ function MentorProfileForm({ profile }) {
           tone="neutral"
           message={t('mentors.setup.priceHint', { hours: PAYOUT_DELAY_HOURS })}
         />
-      </Section>
-      <Section title={t('mentors.setup.availability')}>
+      </FormSection>
+      <FormSection
+        icon="calendar-clock-outline"
+        title={t('mentors.setup.availability')}
+      >
+        <WeeklyHoursField />
         <TimeZoneField />
-      </Section>
-      <WeeklyHoursField />
-      <DatesOffField />
-      <SwitchField
-        name="isPaused"
-        label={t('mentors.setup.pause')}
-        hint={t('mentors.setup.pauseHint')}
-      />
+        <DatesOffField />
+      </FormSection>
+      <Card>
+        <SwitchField
+          name="isPaused"
+          label={t('mentors.setup.pause')}
+          hint={t('mentors.setup.pauseHint')}
+        />
+      </Card>
     </FormScreen>
   );
 }

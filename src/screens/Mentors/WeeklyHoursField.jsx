@@ -1,13 +1,18 @@
+import { WEEKDAYS } from '@dandali/common/mentors.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, TONES } from '../../assets/theme';
 import {
   Button,
+  Column,
   FieldFrame,
   IconButton,
-  ListGroup,
-  ListRow,
+  Row,
+  Text,
   useSheet,
 } from '../../components';
+import { useTheme } from '../../providers/ThemeProvider';
 import { AddHoursSheet } from './AddHoursSheet';
 import { formatWeekday } from './schedule';
 
@@ -24,24 +29,62 @@ function sortWindows(windows) {
 function WindowRow({ weeklyWindow, onRemove }) {
   const { t } = useTranslation();
   const { weekday, startTime, endTime, durationMin } = weeklyWindow;
-  const title = t('mentors.hours.window', {
+  const name = t('mentors.hours.window', {
     weekday: formatWeekday(weekday),
     startTime,
     endTime,
   });
   return (
-    <ListRow
-      title={title}
-      subtitle={t('mentors.hours.sessions', { minutes: durationMin })}
-      trailing={
-        <IconButton
-          icon="close"
-          color="textSecondary"
-          label={t('common.removeItem', { name: title })}
-          onPress={onRemove}
-        />
-      }
-    />
+    <Row gap={0}>
+      <Column flex={1}>
+        <Text variant="bodyStrong">{`${startTime} – ${endTime}`}</Text>
+        <Text variant="secondary">
+          {t('mentors.hours.sessions', { minutes: durationMin })}
+        </Text>
+      </Column>
+      <IconButton
+        icon="close"
+        color="textSecondary"
+        label={t('common.removeItem', { name })}
+        onPress={onRemove}
+      />
+    </Row>
+  );
+}
+
+function WeekdayRow({ weekday, windows, onRemove }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isAvailable = windows.length > 0;
+  const { foreground, background } = isAvailable
+    ? TONES.primary
+    : TONES.neutral;
+  return (
+    <Row gap={12} align="stretch">
+      <View style={[styles.weekday, { backgroundColor: colors[background] }]}>
+        <Text
+          variant="secondaryStrong"
+          color={foreground}
+          aria-label={formatWeekday(weekday)}
+          maxFontSizeMultiplier={1.4}
+          isCentered
+        >
+          {formatWeekday(weekday, 'ddd')}
+        </Text>
+      </View>
+      <Column flex={1} justify="center">
+        {sortWindows(windows).map(weeklyWindow => (
+          <WindowRow
+            key={getWindowKey(weeklyWindow)}
+            weeklyWindow={weeklyWindow}
+            onRemove={() => onRemove(weeklyWindow)}
+          />
+        ))}
+        {isAvailable ? null : (
+          <Text variant="secondary">{t('mentors.hours.unavailable')}</Text>
+        )}
+      </Column>
+    </Row>
   );
 }
 
@@ -50,23 +93,29 @@ export function WeeklyHoursField() {
   const sheet = useSheet();
   const { field, fieldState } = useController({ name: 'slots' });
   const windows = field.value;
+
+  function handleRemove(weeklyWindow) {
+    field.onChange(windows.filter(other => other !== weeklyWindow));
+  }
+
   return (
     <FieldFrame
       label={t('mentors.hours.title')}
       error={fieldState.error}
       hint={windows.length === 0 ? t('mentors.hours.emptyHint') : null}
     >
-      <ListGroup>
-        {sortWindows(windows).map(weeklyWindow => (
-          <WindowRow
-            key={getWindowKey(weeklyWindow)}
-            weeklyWindow={weeklyWindow}
-            onRemove={() =>
-              field.onChange(windows.filter(other => other !== weeklyWindow))
-            }
+      <Column gap={6} style={styles.week}>
+        {WEEKDAYS.map(weekday => (
+          <WeekdayRow
+            key={weekday}
+            weekday={weekday}
+            windows={windows.filter(
+              weeklyWindow => weeklyWindow.weekday === weekday,
+            )}
+            onRemove={handleRemove}
           />
         ))}
-      </ListGroup>
+      </Column>
       <Button
         variant="tonal"
         icon="plus"
@@ -83,3 +132,13 @@ export function WeeklyHoursField() {
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  week: { paddingVertical: 4 },
+  weekday: {
+    width: 52,
+    justifyContent: 'center',
+    paddingVertical: 7,
+    borderRadius: RADIUS.card - 2,
+  },
+});

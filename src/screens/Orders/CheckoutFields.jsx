@@ -5,13 +5,14 @@ import {
 import { useEffect, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   CoinIcon,
   CountryField,
+  FormSection,
   ListGroup,
   Section,
   SwitchRow,
-  Text,
   TextField,
 } from '../../components';
 import { RadioRow } from '../../components/controls/RadioRow';
@@ -68,10 +69,7 @@ export function FulfilmentField({ options, currency }) {
 export function AddressFields() {
   const { t } = useTranslation();
   return (
-    <>
-      <Text variant="heading" role="heading">
-        {t('orders.deliveryAddress')}
-      </Text>
+    <FormSection icon="map-marker-outline" title={t('orders.deliveryAddress')}>
       <TextField
         name="address.name"
         label={t('checkout.address.name')}
@@ -109,7 +107,7 @@ export function AddressFields() {
         autoComplete="postal-code"
         autoCapitalize="characters"
       />
-    </>
+    </FormSection>
   );
 }
 
@@ -136,23 +134,25 @@ export function CoinFields({ coinBalance, maxCoins }) {
     return null;
   }
   return (
-    <>
-      <ListGroup>
-        <SwitchRow
-          leading={<CoinIcon size={40} />}
-          title={t('checkout.coins.toggle')}
-          subtitle={t('checkout.coins.balance', { count: coinBalance })}
-          value={isEnabled}
-          onChange={handleToggle}
-        />
-      </ListGroup>
+    <ListGroup>
+      <SwitchRow
+        leading={<CoinIcon size={40} />}
+        title={t('checkout.coins.toggle')}
+        subtitle={t('checkout.coins.balance', { count: coinBalance })}
+        value={isEnabled}
+        onChange={handleToggle}
+      />
       {isEnabled ? (
-        <CoinField
-          name="coins"
-          label={t('checkout.coins.label')}
-          hint={t('checkout.coins.limit', { max: maxCoins })}
-        />
+        <View style={styles.coinField}>
+          <CoinField
+            name="coins"
+            label={t('checkout.coins.label')}
+            hint={t('checkout.coins.limit', { max: maxCoins })}
+          />
+        </View>
       ) : null}
-    </>
+    </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ coinField: { padding: 14 } });

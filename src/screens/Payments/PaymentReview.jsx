@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { Column, Hero, ListGroup, ListRow, Text } from '../../components';
+import { Column, ListGroup, ListRow, Text } from '../../components';
+import { AmountHero } from '../../components/money/AmountHero';
 import { CardUnavailableNotice } from '../../components/money/CardUnavailableNotice';
 import { DetailRow } from '../../components/money/DetailRow';
 import { formatDay, formatTime, isToday } from '../../utils/dates';
@@ -21,20 +22,11 @@ export function PaymentReview({ purchase }) {
   const chargeText = formatMoney(charge.amountMinor, charge.currency);
   return (
     <>
-      <Hero style={styles.hero}>
-        <Text color="onHero">{t('payment.review.youPay')}</Text>
-        <Text
-          variant="display"
-          color="onHero"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {chargeText}
-        </Text>
-        <Text variant="secondary" color="onHero" isCentered>
-          {describeDeadline(t, expiresAt)}
-        </Text>
-      </Hero>
+      <AmountHero
+        label={t('payment.review.youPay')}
+        amount={chargeText}
+        caption={describeDeadline(t, expiresAt)}
+      />
       <CardUnavailableNotice />
       <ListGroup>
         <PurchaseRow purchase={purchase} />
@@ -79,6 +71,5 @@ export function PaymentReview({ purchase }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: 4, paddingVertical: 24 },
   breakdown: { padding: 14 },
 });

@@ -9,25 +9,14 @@ import {
   DetailScreen,
   FormError,
   Header,
-  Skeleton,
-  SkeletonBlock,
 } from '../../components';
+import { HeroSkeleton } from '../../components/states/Skeleton';
 import { HostedCheckout } from './HostedCheckout';
 import { PaymentActions } from './PaymentActions';
 import { PaymentOutcome } from './PaymentOutcome';
 import { PaymentReview } from './PaymentReview';
 import { getPaymentStage } from './paymentStages';
 import { useCheckout } from './useCheckout';
-
-function PaymentSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={135} />
-      <SkeletonBlock height={160} />
-      <SkeletonBlock height={160} />
-    </Skeleton>
-  );
-}
 
 function PurchasePayment({
   purchaseId,
@@ -94,7 +83,7 @@ function PurchasePayment({
     <DetailScreen
       query={query}
       header={header}
-      skeleton={<PaymentSkeleton />}
+      skeleton={<HeroSkeleton />}
       renderContent={renderContent}
       renderFooter={renderFooter}
     />

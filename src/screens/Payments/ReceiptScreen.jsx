@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { usePurchase } from '../../api/purchases';
-import {
-  DetailScreen,
-  Header,
-  ListGroup,
-  RowListSkeleton,
-} from '../../components';
+import { DetailScreen, Header, ListGroup } from '../../components';
+import { AmountHero } from '../../components/money/AmountHero';
 import { PurchaseSummary } from '../../components/money/PurchaseSummary';
+import { HeroSkeleton } from '../../components/states/Skeleton';
+import { formatLongDate } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
 import { openPurchaseSource } from '../../utils/purchases';
 import { PurchaseRow } from './PurchaseRow';
 
@@ -16,9 +15,17 @@ export function ReceiptScreen({ navigation, route }) {
     <DetailScreen
       query={usePurchase(route.params.purchaseId)}
       header={<Header title={t('purchase.receipt')} />}
-      skeleton={<RowListSkeleton />}
+      skeleton={<HeroSkeleton />}
       renderContent={purchase => (
         <>
+          <AmountHero
+            label={t(`purchase.types.${purchase.type}`)}
+            amount={formatMoney(
+              purchase.price.amountMinor,
+              purchase.price.currency,
+            )}
+            caption={purchase.paidAt && formatLongDate(purchase.paidAt)}
+          />
           <ListGroup>
             <PurchaseRow
               purchase={purchase}

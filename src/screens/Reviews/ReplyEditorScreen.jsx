@@ -31,13 +31,15 @@ function ReplyForm({ review }) {
         <ReviewByline review={review} />
         {review.body ? <LinkedText text={review.body} isFoldable /> : null}
       </Card>
-      <TextField
-        name="body"
-        label={t('reviews.reply.body')}
-        hint={t('reviews.reply.hint')}
-        length={REPLY_LENGTH}
-        multiline
-      />
+      <Card>
+        <TextField
+          name="body"
+          label={t('reviews.reply.body')}
+          hint={t('reviews.reply.hint')}
+          length={REPLY_LENGTH}
+          multiline
+        />
+      </Card>
     </FormScreen>
   );
 }

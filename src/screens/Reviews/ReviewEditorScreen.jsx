@@ -54,15 +54,17 @@ function ReviewFields({ purchaseType, avatar, subtitle }) {
         </Column>
         <StarsField />
       </Card>
-      <TextField
-        name="body"
-        label={t('reviews.editor.body')}
-        placeholder={t(`reviews.editor.placeholders.${purchaseType}`)}
-        hint={t('reviews.editor.visibility')}
-        length={REVIEW_LENGTH}
-        isOptional
-        multiline
-      />
+      <Card>
+        <TextField
+          name="body"
+          label={t('reviews.editor.body')}
+          placeholder={t(`reviews.editor.placeholders.${purchaseType}`)}
+          hint={t('reviews.editor.visibility')}
+          length={REVIEW_LENGTH}
+          isOptional
+          multiline
+        />
+      </Card>
     </>
   );
 }

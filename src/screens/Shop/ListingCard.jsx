@@ -55,7 +55,7 @@ export function ListingCard({ listing, style }) {
         style={styles.image}
       />
       <Column gap={1} style={styles.details}>
-        <Text numberOfLines={1}>{listing.title}</Text>
+        <Text numberOfLines={2}>{listing.title}</Text>
         <Text variant="heading" color={getPriceColor(listing)}>
           {formatListingPrice(t, listing)}
         </Text>

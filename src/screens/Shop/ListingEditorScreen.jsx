@@ -15,8 +15,7 @@ import {
   EditorLoader,
   FormScreen,
   Header,
-  ListGroup,
-  ListRow,
+  Icon,
   Notice,
   Screen,
   ScrollContent,
@@ -24,6 +23,7 @@ import {
   useApiForm,
   useCloseWithToast,
 } from '../../components';
+import { Tile, TileGrid } from '../../components/controls/Tile';
 import { DraftNotice } from '../../components/forms/DraftNotice';
 import { useDraft } from '../../components/forms/useDraft';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
@@ -52,17 +52,18 @@ function KindPicker({ onSelect }) {
     <Screen header={<Header title={t('selling.newListing')} />}>
       <ScrollContent>
         <Section title={t('selling.chooseKind')}>
-          <ListGroup>
+          <TileGrid>
             {LISTING_KINDS.map(kind => (
-              <ListRow
+              <Tile
                 key={kind}
                 icon={KIND_ICONS[kind]}
                 title={t(`selling.kinds.${kind}.choice`)}
                 subtitle={t(`selling.kinds.${kind}.explanation`)}
+                trailing={<Icon name="chevron-right" />}
                 onPress={() => onSelect(kind)}
               />
             ))}
-          </ListGroup>
+          </TileGrid>
         </Section>
         <Notice icon="wallet-outline" message={t('selling.noCommission')} />
       </ScrollContent>

@@ -5,55 +5,54 @@ import {
   MAX_LISTING_IMAGE_COUNT,
   PRICE_UNITS_BY_KIND,
 } from '@dandali/common/listings.js';
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  Card,
   ChoiceField,
+  Column,
   CountryField,
   FieldFrame,
+  FormSection,
   Icon,
-  ListGroup,
   SelectField,
-  SwitchRow,
+  SwitchField,
   TextField,
 } from '../../components';
 import { CurrencyField } from '../../components/money/CurrencyField';
 import { DecimalField } from '../../components/money/DecimalField';
 import { MoneyField } from '../../components/money/MoneyField';
-import { FULFILMENT_ICONS, listCategoryOptions } from './listingLabels';
+import { KIND_ICONS, listCategoryOptions } from './listingLabels';
 import { PhotoListField } from './PhotoListField';
 
 function PriceFields({ kind }) {
   const { t } = useTranslation();
   const { setValue, clearErrors } = useFormContext();
-  const { field: noPriceField } = useController({ name: 'hasNoPrice' });
+  const hasNoPrice = useWatch({ name: 'hasNoPrice' });
   const unitOptions = PRICE_UNITS_BY_KIND[kind].map(value => ({
     value,
     label: t(`selling.priceUnits.${value}`),
   }));
 
-  function handleNoPriceChange(hasNoPrice) {
-    noPriceField.onChange(hasNoPrice);
-    setValue('priceMinor', hasNoPrice ? 0 : null);
+  function handleNoPriceChange(isChecked) {
+    setValue('priceMinor', isChecked ? 0 : null);
     clearErrors('priceMinor');
   }
 
   return (
     <>
       {kind === 'product' ? null : (
-        <ListGroup>
-          <SwitchRow
-            title={
-              kind === 'declutter'
-                ? t('selling.fields.isFree')
-                : t('shop.priceOnRequest')
-            }
-            value={noPriceField.value}
-            onChange={handleNoPriceChange}
-          />
-        </ListGroup>
+        <SwitchField
+          name="hasNoPrice"
+          label={
+            kind === 'declutter'
+              ? t('selling.fields.isFree')
+              : t('shop.priceOnRequest')
+          }
+          onChange={handleNoPriceChange}
+        />
       )}
-      {noPriceField.value ? null : (
+      {hasNoPrice ? null : (
         <>
           <MoneyField name="priceMinor" label={t('selling.fields.price')} />
           {unitOptions.length > 1 ? (
@@ -73,48 +72,42 @@ function PriceFields({ kind }) {
 function FulfilmentFields() {
   const { t } = useTranslation();
   const { setValue, clearErrors } = useFormContext();
-  const { field: deliveryField } = useController({ name: 'offersDelivery' });
-  const { field: pickupField, fieldState } = useController({
-    name: 'offersPickup',
-  });
+  const { errors } = useFormState({ name: 'offersPickup' });
+  const offersDelivery = useWatch({ name: 'offersDelivery' });
 
-  function handleDeliveryChange(offersDelivery) {
-    deliveryField.onChange(offersDelivery);
-    setValue('deliveryFeeMinor', offersDelivery ? null : 0);
+  function handleDeliveryChange(isChecked) {
+    setValue('deliveryFeeMinor', isChecked ? null : 0);
     clearErrors(['deliveryFeeMinor', 'offersPickup']);
   }
 
   return (
-    <>
-      <FieldFrame
-        label={t('selling.fields.fulfilment')}
-        error={fieldState.error}
-      >
-        <ListGroup>
-          <SwitchRow
-            icon={FULFILMENT_ICONS.pickup}
-            title={t('shop.fulfilment.pickup')}
-            subtitle={t('selling.fields.pickupHint')}
-            value={pickupField.value}
-            onChange={pickupField.onChange}
+    <FormSection
+      icon="package-variant-closed"
+      title={t('selling.fields.fulfilment')}
+    >
+      <FieldFrame error={errors.offersPickup}>
+        <Column gap={16}>
+          <SwitchField
+            name="offersPickup"
+            label={t('shop.fulfilment.pickup')}
+            hint={t('selling.fields.pickupHint')}
           />
-          <SwitchRow
-            icon={FULFILMENT_ICONS.delivery}
-            title={t('shop.fulfilment.delivery')}
-            subtitle={t('selling.fields.deliveryHint')}
-            value={deliveryField.value}
+          <SwitchField
+            name="offersDelivery"
+            label={t('shop.fulfilment.delivery')}
+            hint={t('selling.fields.deliveryHint')}
             onChange={handleDeliveryChange}
           />
-        </ListGroup>
+        </Column>
       </FieldFrame>
-      {deliveryField.value ? (
+      {offersDelivery ? (
         <MoneyField
           name="deliveryFeeMinor"
           label={t('selling.fields.deliveryFee')}
           hint={t('selling.fields.deliveryFeeHint')}
         />
       ) : null}
-    </>
+    </FormSection>
   );
 }
 
@@ -123,47 +116,65 @@ export function ListingFields({ kind }) {
   const { t } = useTranslation();
   return (
     <>
-      <PhotoListField name="images" maxCount={MAX_LISTING_IMAGE_COUNT} />
-      <TextField
-        name="title"
-        label={t('selling.fields.title')}
-        placeholder={t(`selling.kinds.${kind}.titlePlaceholder`)}
-        length={LISTING_TITLE_LENGTH}
-        nextField="description"
-      />
-      <TextField
-        name="description"
-        label={t('shop.description')}
-        placeholder={t(`selling.kinds.${kind}.descriptionPlaceholder`)}
-        length={LISTING_DESCRIPTION_LENGTH}
-        multiline
-      />
-      {isShopKind(kind) ? (
-        <SelectField
-          name="category"
-          label={t('selling.fields.category')}
-          placeholder={t('selling.fields.chooseCategory')}
-          options={listCategoryOptions(t)}
+      <Card>
+        <PhotoListField name="images" maxCount={MAX_LISTING_IMAGE_COUNT} />
+      </Card>
+      <FormSection
+        icon={KIND_ICONS[kind]}
+        title={t('selling.sections.details')}
+      >
+        <TextField
+          name="title"
+          label={t('selling.fields.title')}
+          placeholder={t(`selling.kinds.${kind}.titlePlaceholder`)}
+          length={LISTING_TITLE_LENGTH}
+          nextField="description"
         />
-      ) : null}
-      <PriceFields kind={kind} />
-      {kind === 'product' ? (
-        <DecimalField
-          name="stock"
-          label={t('selling.fields.stock')}
-          exponent={0}
-          unit={<Icon name="package-variant-closed" />}
-          describeValue={count => t('selling.fields.stockHint', { count })}
+        <TextField
+          name="description"
+          label={t('shop.description')}
+          placeholder={t(`selling.kinds.${kind}.descriptionPlaceholder`)}
+          length={LISTING_DESCRIPTION_LENGTH}
+          multiline
         />
-      ) : null}
+        {isShopKind(kind) ? (
+          <SelectField
+            name="category"
+            label={t('selling.fields.category')}
+            placeholder={t('selling.fields.chooseCategory')}
+            options={listCategoryOptions(t)}
+          />
+        ) : null}
+      </FormSection>
+      <FormSection
+        icon="cash-multiple"
+        title={t('selling.sections.price')}
+        description={t('selling.sections.priceDescription')}
+      >
+        <PriceFields kind={kind} />
+        {kind === 'product' ? (
+          <DecimalField
+            name="stock"
+            label={t('selling.fields.stock')}
+            exponent={0}
+            unit={<Icon name="package-variant-closed" />}
+            describeValue={count => t('selling.fields.stockHint', { count })}
+          />
+        ) : null}
+      </FormSection>
       {isShopKind(kind) ? <FulfilmentFields /> : null}
-      <TextField
-        name="city"
-        label={t('shop.city')}
-        isOptional
-        autoCapitalize="words"
-      />
-      <CountryField />
+      <FormSection
+        icon="map-marker-outline"
+        title={t('selling.sections.location')}
+      >
+        <TextField
+          name="city"
+          label={t('shop.city')}
+          isOptional
+          autoCapitalize="words"
+        />
+        <CountryField />
+      </FormSection>
     </>
   );
 }

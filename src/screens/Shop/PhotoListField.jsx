@@ -149,9 +149,9 @@ export function PhotoListField({ name, maxCount }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 82, height: 82, borderRadius: RADIUS.card },
+  tile: { width: 76, height: 76, borderRadius: RADIUS.card },
   addTile: { alignItems: 'center', justifyContent: 'center', gap: 4 },
-  wideTile: { width: '100%', height: 104 },
+  wideTile: { width: '100%', height: 120 },
   editBadge: {
     position: 'absolute',
     top: 4,

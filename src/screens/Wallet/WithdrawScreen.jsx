@@ -11,53 +11,51 @@ import {
   Column,
   EditorLoader,
   FormScreen,
-  IconCircle,
-  Notice,
+  FormSection,
   ProgressBar,
-  Row,
   showToast,
   Text,
   TextField,
   useApiForm,
   useConfirm,
 } from '../../components';
+import { AmountHero } from '../../components/money/AmountHero';
 import { CoinField } from '../../components/money/CoinField';
+import { useCoinValueFormatter } from '../../components/money/useCoinValueFormatter';
 import { formatCoins } from '../../utils/money';
 import { WALLET_ROUTES } from '../../utils/routes/wallet';
 
 function AvailableBalance({ balance, onUseAll }) {
   const { t } = useTranslation();
+  const formatCoinValue = useCoinValueFormatter();
   const missingCoins = MIN_WITHDRAWAL_COINS - balance;
   return (
-    <Card>
-      <Row gap={12}>
-        <IconCircle name="wallet-outline" tone="warning" />
-        <Column flex={1}>
-          <Text variant="secondary">{t('withdraw.available')}</Text>
-          <Text variant="header">{formatCoins(balance)}</Text>
-        </Column>
-        {missingCoins > 0 ? null : (
-          <Button
-            variant="tonal"
-            isCompact
-            label={t('withdraw.useAll')}
-            onPress={onUseAll}
-          />
-        )}
-      </Row>
+    <AmountHero
+      label={t('withdraw.available')}
+      amount={formatCoins(balance)}
+      caption={formatCoinValue(balance)}
+    >
       {missingCoins > 0 ? (
-        <Column gap={6}>
+        <Column gap={8}>
           <ProgressBar
             label={t('withdraw.progress')}
             progress={balance / MIN_WITHDRAWAL_COINS}
             color="coin"
+            trackColor="heroHighlight"
           />
-          <Text variant="secondary">
+          <Text variant="secondary" color="onHero" isCentered>
             {t('withdraw.missing', { count: missingCoins })}
           </Text>
         </Column>
-      ) : null}
-    </Card>
+      ) : (
+        <Button
+          variant="heroTonal"
+          isCompact
+          label={t('withdraw.useAll')}
+          onPress={onUseAll}
+        />
+      )}
+    </AmountHero>
   );
 }
 
@@ -112,37 +110,44 @@ function WithdrawForm({ balance, previousWithdrawal }) {
       submitLabel={t('withdraw.submit')}
     >
       <AvailableBalance balance={balance} onUseAll={handleUseAll} />
-      <CoinField
-        name="coins"
-        label={t('withdraw.coins')}
-        placeholder={t('withdraw.coinsPlaceholder', {
-          min: MIN_WITHDRAWAL_COINS,
-        })}
-        nextField="bankName"
-      />
-      <TextField
-        name="bankName"
-        label={t('withdrawals.bankName')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        nextField="accountNumber"
-      />
-      <TextField
-        name="accountNumber"
-        label={t('withdrawals.accountNumber')}
-        hint={t('withdraw.accountNumberHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        nextField="accountName"
-      />
-      <TextField
-        name="accountName"
-        label={t('withdrawals.accountName')}
-        hint={t('withdraw.accountNameHint')}
-        autoCapitalize="words"
-        autoComplete="name"
-      />
-      <Notice icon="lock-outline" message={t('withdraw.privacy')} />
+      <Card>
+        <CoinField
+          name="coins"
+          label={t('withdraw.coins')}
+          placeholder={t('withdraw.coinsPlaceholder', {
+            min: MIN_WITHDRAWAL_COINS,
+          })}
+          nextField="bankName"
+        />
+      </Card>
+      <FormSection
+        icon="bank-outline"
+        title={t('withdrawals.details')}
+        description={t('withdraw.privacy')}
+      >
+        <TextField
+          name="bankName"
+          label={t('withdrawals.bankName')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          nextField="accountNumber"
+        />
+        <TextField
+          name="accountNumber"
+          label={t('withdrawals.accountNumber')}
+          hint={t('withdraw.accountNumberHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          nextField="accountName"
+        />
+        <TextField
+          name="accountName"
+          label={t('withdrawals.accountName')}
+          hint={t('withdraw.accountNameHint')}
+          autoCapitalize="words"
+          autoComplete="name"
+        />
+      </FormSection>
     </FormScreen>
   );
 }

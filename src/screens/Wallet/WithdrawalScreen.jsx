@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useWithdrawal } from '../../api/wallet';
 import {
   ActionBar,
   Button,
   Card,
-  Column,
   DetailScreen,
   Header,
-  IconCircle,
   Notice,
   Row,
   StepTracker,
   Text,
 } from '../../components';
+import { AmountHero } from '../../components/money/AmountHero';
 import { DetailRow } from '../../components/money/DetailRow';
 import { useCoinValueFormatter } from '../../components/money/useCoinValueFormatter';
 import { WithdrawalStatusTag } from '../../components/money/WithdrawalStatusTag';
+import { HeroSkeleton } from '../../components/states/Skeleton';
 import { formatCoins } from '../../utils/money';
 import { WALLET_ROUTES } from '../../utils/routes/wallet';
 
@@ -56,17 +55,11 @@ function WithdrawalContent({ withdrawal }) {
     withdrawal;
   return (
     <>
-      <Column gap={12} align="center" style={styles.amount}>
-        <IconCircle name="bank-outline" size={64} />
-        <Column>
-          <Text variant="display" isCentered>
-            {formatCoins(coins)}
-          </Text>
-          <Text color="textSecondary" isCentered>
-            {formatCoinValue(coins)}
-          </Text>
-        </Column>
-      </Column>
+      <AmountHero
+        label={t('wallet.reasons.withdrawal')}
+        amount={formatCoins(coins)}
+        caption={formatCoinValue(coins)}
+      />
       <WithdrawalProgress withdrawal={withdrawal} />
       <Card gap={10}>
         <Text variant="heading" role="heading">
@@ -96,6 +89,7 @@ export function WithdrawalScreen({ navigation, route }) {
     <DetailScreen
       query={useWithdrawal(route.params.withdrawalId)}
       header={<Header title={t('withdrawals.detailTitle')} />}
+      skeleton={<HeroSkeleton />}
       renderContent={withdrawal => (
         <WithdrawalContent withdrawal={withdrawal} />
       )}
@@ -112,5 +106,3 @@ export function WithdrawalScreen({ navigation, route }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ amount: { paddingVertical: 8 } });

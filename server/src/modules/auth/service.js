@@ -12,6 +12,7 @@ import {
   resolveReferrerId,
 } from '../referrals/service.js';
 import { findLatestStaffAction } from '../users/staff.js';
+import { buildCodeEmail } from './codeEmail.js';
 import { recordDevice } from './devices.js';
 import { createSession } from './sessions.js';
 import { consumeSignInCode, createSignInCode } from './signInCodes.js';
@@ -27,11 +28,7 @@ function deliverCode({ mailer, smsSender }, { email, phone, code, language }) {
       text: t('signInCode.sms', values),
     });
   }
-  return mailer.sendMail({
-    to: email,
-    subject: t('signInCode.subject', values),
-    text: t('signInCode.email', values),
-  });
+  return mailer.sendMail({ to: email, ...buildCodeEmail(language, values) });
 }
 
 export async function requestSignInCode(

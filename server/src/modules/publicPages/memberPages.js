@@ -9,7 +9,7 @@ import {
 import { NotFoundError } from '../../lib/errors.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 
-function listBenefits(t) {
+export function listBenefits(t) {
   return Object.entries({
     work: mdiBriefcaseOutline,
     mentors: mdiSchoolOutline,

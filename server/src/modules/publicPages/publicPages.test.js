@@ -174,6 +174,12 @@ for (const path of [
   });
 }
 
+test('links the 404 page to the app', async () => {
+  const response = await app.inject('/go/job/019b9f');
+
+  assert.match(response.body, /href="dandali:\/\/go">Open Dandali</);
+});
+
 test("omits an event's online link", async () => {
   const { url } = await createLinkedItem(app, 'event', {
     onlineUrl: 'https://meet.example/private-room',

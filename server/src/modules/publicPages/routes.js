@@ -1,4 +1,5 @@
 import {
+  APP_HOME_URL,
   buildAppUrl,
   buildLinkUrl,
   LINK_PATH_PREFIX,
@@ -18,7 +19,11 @@ import {
 } from './contentPages.js';
 import { getPitchPage, getProgrammePage } from './fundingPages.js';
 import { getLocale } from './locale.js';
-import { getInvitationPage, getMembersOnlyPage } from './memberPages.js';
+import {
+  getInvitationPage,
+  getMembersOnlyPage,
+  listBenefits,
+} from './memberPages.js';
 import { getPreviewImagePath } from './previewImages.js';
 import { getBusinessPage, getListingPage } from './shopPages.js';
 import { getJobPage, getMentorPage } from './workPages.js';
@@ -51,6 +56,13 @@ function buildOpenGraph({ PUBLIC_URL }, link, { summary, coverUrl, owner }) {
   };
 }
 
+function getDownloadUrls(config) {
+  return {
+    androidDownloadUrl: config.ANDROID_DOWNLOAD_URL,
+    iosDownloadUrl: config.IOS_DOWNLOAD_URL,
+  };
+}
+
 async function renderLinkPage(request, reply) {
   const { context } = request.server;
   const { config } = context;
@@ -68,8 +80,7 @@ async function renderLinkPage(request, reply) {
     getInitials,
     openGraph: buildOpenGraph(config, link, page),
     appUrl: buildAppUrl(link),
-    androidDownloadUrl: config.ANDROID_DOWNLOAD_URL,
-    iosDownloadUrl: config.IOS_DOWNLOAD_URL,
+    ...getDownloadUrls(config),
   });
 }
 
@@ -88,7 +99,15 @@ function renderErrorPage(error, request, reply) {
           title: t('pages.failure.title'),
           message: t('pages.failure.message'),
         };
-  return renderPage(reply.code(statusCode), 'publicPages/error', { page });
+  return renderPage(reply.code(statusCode), 'publicPages/error', {
+    page: {
+      ...page,
+      benefits: listBenefits(t),
+      actionLabel: t('pages.launchApp'),
+    },
+    appUrl: APP_HOME_URL,
+    ...getDownloadUrls(request.server.context.config),
+  });
 }
 
 /** Register it as a plugin, so that its HTML error handler stays local. */

@@ -1,9 +1,7 @@
 import { getEventStatus } from '@dandali/common/content.js';
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { RADIUS, TONES } from '../../../assets/theme';
 import {
   Card,
   Column,
@@ -12,32 +10,11 @@ import {
   Row,
   Text,
 } from '../../../components';
-import { useTheme } from '../../../providers/ThemeProvider';
+import { DateTile } from '../../../components/content/DateTile';
 import { joinDetails } from '../../../utils/format';
 import { CONTENT_ROUTES } from '../../../utils/routes/content';
 import { EventTags } from './EventTags';
 import { formatEventStart } from './eventTimes';
-
-function DateTile({ event }) {
-  const { colors } = useTheme();
-  const hasEnded = getEventStatus(event, new Date()) === 'ended';
-  const { foreground, background } = hasEnded ? TONES.neutral : TONES.primary;
-  const date = dayjs(event.startsAt);
-  return (
-    <Column
-      aria-hidden
-      align="center"
-      style={[styles.dateTile, { backgroundColor: colors[background] }]}
-    >
-      <Text variant="tag" color={foreground} allowFontScaling={false}>
-        {date.format('MMM').toUpperCase()}
-      </Text>
-      <Text variant="title" color={foreground} allowFontScaling={false}>
-        {date.format('D')}
-      </Text>
-    </Column>
-  );
-}
 
 function DetailLine({ icon, text }) {
   return (
@@ -54,6 +31,7 @@ function DetailLine({ icon, text }) {
 export function EventCard({ event, isCompact }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasEnded = getEventStatus(event, new Date()) === 'ended';
   return (
     <Card
       gap={0}
@@ -66,7 +44,10 @@ export function EventCard({ event, isCompact }) {
         <RemoteImage url={event.coverUrl} variant="feed" style={styles.cover} />
       ) : null}
       <Row gap={12} align="flex-start" style={styles.details}>
-        <DateTile event={event} />
+        <DateTile
+          time={event.startsAt}
+          tone={hasEnded ? 'neutral' : 'primary'}
+        />
         <Column flex={1} gap={10}>
           <Column gap={3}>
             <Text variant="heading" numberOfLines={2}>
@@ -91,10 +72,4 @@ export function EventCard({ event, isCompact }) {
 const styles = StyleSheet.create({
   cover: { width: '100%', aspectRatio: 2.4 },
   details: { padding: 14 },
-  dateTile: {
-    width: 52,
-    paddingTop: 8,
-    paddingBottom: 4,
-    borderRadius: RADIUS.card,
-  },
 });

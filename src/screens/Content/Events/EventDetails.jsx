@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
-  Column,
+  Hero,
   IconButton,
   ListGroup,
   ListRow,
@@ -8,6 +8,7 @@ import {
   showToast,
   Text,
 } from '../../../components';
+import { DateTile } from '../../../components/content/DateTile';
 import { useDeviceAdapters } from '../../../providers/DeviceProvider';
 import { formatWeekdayDate } from '../../../utils/dates';
 import { ContentCover } from '../ContentCover';
@@ -27,18 +28,34 @@ function CopyButton({ label, text }) {
   return <IconButton icon="content-copy" label={label} onPress={handleCopy} />;
 }
 
+function EventHeading({ event: { title, coverUrl, startsAt } }) {
+  if (coverUrl) {
+    return (
+      <>
+        <ContentCover url={coverUrl} />
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+      </>
+    );
+  }
+  return (
+    <Hero>
+      <DateTile time={startsAt} />
+      <Text variant="title" color="onHero" role="heading">
+        {title}
+      </Text>
+    </Hero>
+  );
+}
+
 export function EventDetails({ event }) {
   const { t } = useTranslation();
   const { location: venue, onlineUrl } = event;
   return (
     <>
-      <ContentCover url={event.coverUrl} />
-      <Column gap={8}>
-        <Text variant="title" role="heading">
-          {event.title}
-        </Text>
-        <EventTags event={event} />
-      </Column>
+      <EventHeading event={event} />
+      <EventTags event={event} />
       <ListGroup>
         <ListRow
           icon="calendar-outline"

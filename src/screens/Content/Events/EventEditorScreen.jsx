@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import {
   CoverField,
   FormScreen,
+  FormSection,
   Notice,
   SelectField,
   TextField,
@@ -66,46 +67,61 @@ function EventForm({ title, content }) {
       {content?.attendeeCount ? (
         <Notice icon="bell-outline" message={t('events.editor.changeNotice')} />
       ) : null}
-      <CoverField name="coverUrl" />
-      <TextField
-        name="title"
-        label={t('content.titleLabel')}
-        placeholder={t('events.editor.titlePlaceholder')}
-        length={CONTENT_TITLE_LENGTH}
-      />
-      <StartTimeField />
-      <SelectField
-        name="durationMin"
-        label={t('events.editor.duration')}
-        options={listDurationOptions(t)}
-      />
-      <TextField
-        name="location"
-        label={t('events.editor.venue')}
-        placeholder={t('events.editor.venuePlaceholder')}
-        hint={t('fieldErrors.EVENT_LOCATION_REQUIRED')}
-        autoCapitalize="words"
-        nextField="onlineUrl"
-      />
-      <TextField
-        name="onlineUrl"
-        label={t('events.editor.link')}
-        placeholder={t('events.editor.linkPlaceholder')}
-        hint={t('events.linkHidden')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onChange={() => form.methods.clearErrors('location')}
-        nextField="body"
-      />
-      <TextField
-        name="body"
-        label={t('events.about')}
-        placeholder={t('events.editor.bodyPlaceholder')}
-        length={CONTENT_DESCRIPTION_LENGTH}
-        isOptional
-        multiline
-      />
+      <FormSection
+        icon="bullhorn-outline"
+        title={t('events.editor.sections.event')}
+      >
+        <CoverField name="coverUrl" />
+        <TextField
+          name="title"
+          label={t('content.titleLabel')}
+          placeholder={t('events.editor.titlePlaceholder')}
+          length={CONTENT_TITLE_LENGTH}
+          nextField="body"
+        />
+        <TextField
+          name="body"
+          label={t('events.about')}
+          placeholder={t('events.editor.bodyPlaceholder')}
+          length={CONTENT_DESCRIPTION_LENGTH}
+          isOptional
+          multiline
+        />
+      </FormSection>
+      <FormSection
+        icon="calendar-clock-outline"
+        title={t('events.editor.sections.time')}
+      >
+        <StartTimeField />
+        <SelectField
+          name="durationMin"
+          label={t('events.editor.duration')}
+          options={listDurationOptions(t)}
+        />
+      </FormSection>
+      <FormSection
+        icon="map-marker-outline"
+        title={t('events.editor.sections.location')}
+      >
+        <TextField
+          name="location"
+          label={t('events.editor.venue')}
+          placeholder={t('events.editor.venuePlaceholder')}
+          hint={t('fieldErrors.EVENT_LOCATION_REQUIRED')}
+          autoCapitalize="words"
+          nextField="onlineUrl"
+        />
+        <TextField
+          name="onlineUrl"
+          label={t('events.editor.link')}
+          placeholder={t('events.editor.linkPlaceholder')}
+          hint={t('events.linkHidden')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChange={() => form.methods.clearErrors('location')}
+        />
+      </FormSection>
     </FormScreen>
   );
 }

@@ -6,7 +6,13 @@ import {
 import { getMaxUploadMegabytes } from '@dandali/common/media.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, PhotoField, TextField } from '../../../components';
+import {
+  Card,
+  FormScreen,
+  FormSection,
+  PhotoField,
+  TextField,
+} from '../../../components';
 import { DraftNotice } from '../../../components/forms/DraftNotice';
 import { FileField } from '../../../components/forms/FileField';
 import { EpisodeArtwork } from '../../../components/player/EpisodeArtwork';
@@ -59,28 +65,33 @@ function PodcastForm({ title, content }) {
   return (
     <FormScreen form={form} title={title} submitLabel={form.submitLabel}>
       <DraftNotice form={form} />
-      <PhotoField
-        name="coverUrl"
-        addLabel={t('photo.addCover')}
-        changeLabel={t('photo.changeCover')}
-        renderPreview={url => <EpisodeArtwork url={url} size={104} />}
-      />
-      <AudioField episode={content} />
-      <TextField
-        name="title"
-        label={t('content.titleLabel')}
-        placeholder={t('podcasts.editor.titlePlaceholder')}
-        length={CONTENT_TITLE_LENGTH}
-        nextField="body"
-      />
-      <TextField
-        name="body"
-        label={t('podcasts.about')}
-        placeholder={t('podcasts.editor.bodyPlaceholder')}
-        length={CONTENT_DESCRIPTION_LENGTH}
-        isOptional
-        multiline
-      />
+      <Card>
+        <AudioField episode={content} />
+      </Card>
+      <FormSection icon="podcast" title={t('podcasts.editor.details')}>
+        <PhotoField
+          name="coverUrl"
+          addLabel={t('photo.addCover')}
+          changeLabel={t('photo.changeCover')}
+          hint={t('podcasts.editor.coverHint')}
+          renderPreview={url => <EpisodeArtwork url={url} size={72} />}
+        />
+        <TextField
+          name="title"
+          label={t('content.titleLabel')}
+          placeholder={t('podcasts.editor.titlePlaceholder')}
+          length={CONTENT_TITLE_LENGTH}
+          nextField="body"
+        />
+        <TextField
+          name="body"
+          label={t('podcasts.about')}
+          placeholder={t('podcasts.editor.bodyPlaceholder')}
+          length={CONTENT_DESCRIPTION_LENGTH}
+          isOptional
+          multiline
+        />
+      </FormSection>
     </FormScreen>
   );
 }
