@@ -93,11 +93,8 @@ test('the dark appearance applies to the app and to native views after a restart
   expect(device.systemUi.setAppearance.mock.calls).toEqual([['dark']]);
 });
 
-test("signing out on all devices ends another session and erases this device's data", async () => {
+test("signing out on all devices erases this device's data", async () => {
   const { user } = await openSettings();
-  const otherSession = await server.callFixture('createTestSession', {
-    email: user.email,
-  });
   await waitUntilStored(user.email);
 
   await pressButton('Sign out on all devices');
@@ -106,6 +103,18 @@ test("signing out on all devices ends another session and erases this device's d
   await waitFor(async () =>
     expect(await readStorageText()).not.toContain(user.id),
   );
+});
+
+test('signing out on all devices ends another session', async () => {
+  const { user } = await openSettings();
+  const otherSession = await server.callFixture('createTestSession', {
+    email: user.email,
+  });
+
+  await pressButton('Sign out on all devices');
+  await pressButton('Yes, sign out');
+  await screen.findByText('Sign in or join');
+
   await expect(
     server.callFixture('callApi', otherSession, 'GET', '/me'),
   ).rejects.toThrow('401');
