@@ -1,6 +1,5 @@
 import { useApi, useUserId } from './context';
 import { useApiMutation, useApiQuery } from './hooks';
-import { getDeviceId } from './sessionStore';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 
@@ -16,7 +15,7 @@ export function useRequestCode() {
 }
 
 export function useVerifyCode() {
-  const { sessionStore } = useApi();
+  const { sessionStore, getDeviceId } = useApi();
   return useApiMutation({
     sendRequest: async (client, values) =>
       client.post('/auth/verify', { ...values, deviceId: await getDeviceId() }),

@@ -8,7 +8,7 @@ import {
 
 export const ApiContext = createContext(null);
 
-/** Returns `{ apiUrl, client, socket, sessionStore, refreshTokens, eraseDeviceData }`. */
+/** Returns `{ apiUrl, client, socket, sessionStore, refreshTokens, eraseDeviceData, getDeviceId }`. */
 export function useApi() {
   return useContext(ApiContext);
 }

@@ -1,8 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { nanoid } from 'nanoid/non-secure';
 
 export const SESSION_STORAGE_KEY = 'dandali:v1:session';
-const DEVICE_ID_STORAGE_KEY = 'dandali:v1:deviceId';
 
 /** Returns a store of `{ accessToken, refreshToken, userId, isProfileComplete }`, or null when signed out. */
 export async function loadSessionStore() {
@@ -24,12 +22,4 @@ export async function loadSessionStore() {
       return () => listeners.delete(listener);
     },
   };
-}
-
-/** Identifies this installation for the self-referral check. It is not a secret. */
-export async function getDeviceId() {
-  const deviceId =
-    (await AsyncStorage.getItem(DEVICE_ID_STORAGE_KEY)) ?? nanoid();
-  await AsyncStorage.setItem(DEVICE_ID_STORAGE_KEY, deviceId);
-  return deviceId;
 }

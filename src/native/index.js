@@ -1,3 +1,4 @@
+import { getUniqueId } from 'react-native-device-info';
 import { getCountry, getLocales } from 'react-native-localize';
 import { CachedImage } from './CachedImage';
 import { createConnectivity } from './connectivity';
@@ -26,6 +27,8 @@ export function createDeviceAdapters({ apiUrl }) {
       getCountryCode: getCountry,
       getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     },
+    // ANDROID_ID, or an id in the iOS keychain. Both outlast a reinstall, which the self-referral check needs.
+    getDeviceId: () => getUniqueId(),
     documentPicker,
     imagePicker,
     links,

@@ -17,6 +17,7 @@ async function createApi(apiUrl, deviceAdapters) {
     ...options,
     ...createApiClient(options),
     socket: createSocket(options),
+    getDeviceId: deviceAdapters.getDeviceId,
   };
 }
 

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { nanoid } from 'nanoid/non-secure';
 import { View } from 'react-native';
 import { createFakeCalls } from './fakeCalls';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
@@ -54,6 +55,7 @@ export function createFakeDevice({
         return jest.fn();
       },
     },
+    getDeviceId: jest.fn().mockResolvedValue(nanoid()),
     documentPicker: { pickFile: jest.fn().mockResolvedValue(null) },
     imagePicker: {
       pickImages: jest.fn().mockResolvedValue([]),

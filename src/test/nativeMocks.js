@@ -23,6 +23,9 @@ jest.mock('@react-native-documents/picker', () => ({
 jest.mock('react-native-blob-util', () => ({
   fs: { dirs: { CacheDir: '/cache' }, unlink: jest.fn() },
 }));
+jest.mock('react-native-device-info', () =>
+  require('react-native-device-info/jest/react-native-device-info-mock'),
+);
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),

@@ -1,6 +1,7 @@
 import { CachedImage } from './CachedImage';
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { getDeviceId } from './deviceId';
 import { documentPicker, imagePicker } from './filePickers';
 import { links } from './links';
 import { notifications } from './notifications';
@@ -23,6 +24,7 @@ export const browserAdapters = {
     getCountryCode: () => new Intl.Locale(navigator.language).region,
     getLanguageTags: () => navigator.languages,
   },
+  getDeviceId,
   documentPicker,
   imagePicker,
   links,

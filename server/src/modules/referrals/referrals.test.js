@@ -8,6 +8,7 @@ import {
   TEST_PROFILE,
 } from '@dandali/dev/testing/fixtures/users.js';
 import { createSharedTestApp } from '@dandali/dev/testing/serverTest.js';
+import { eraseAccount } from '../account/deletion/erasure.js';
 
 const app = await createSharedTestApp();
 
@@ -29,6 +30,7 @@ async function verifyReferee(
 async function signUpReferee(referrer, overrides) {
   const session = await verifyReferee(referrer, overrides);
   await callApi(app, session, 'PATCH', '/me', TEST_PROFILE);
+  return session;
 }
 
 async function getBalance(user) {
@@ -115,6 +117,22 @@ test("credits nothing for a tagged variant of the referrer's address", async () 
 
   assert.equal(await getBalance(referrer), 0);
 });
+
+for (const [name, identity] of Object.entries({
+  device: { deviceId: randomUUID() },
+  address: { email: generateEmail() },
+})) {
+  test(`credits once for the same ${name} when it signs up again after deletion`, async () => {
+    const referrer = await createTestUser(app);
+    const session = await signUpReferee(referrer, identity);
+    await callApi(app, session, 'DELETE', '/me');
+    await eraseAccount(app.context, session.userId);
+
+    await signUpReferee(referrer, identity);
+
+    assert.equal(await getBalance(referrer), 100);
+  });
+}
 
 test('credits nothing when an existing member signs in with a code', async () => {
   const referrer = await createTestUser(app);
