@@ -52,14 +52,9 @@ export function useCreateRequest(path, { updateMethod = 'PATCH' } = {}) {
 
 /**
  * Returns the `sendRequest` of a form that appends an immutable item under `path`.
- * A retry of the same values reuses their key. Edited values get a new one, or the server would ignore them.
+ * If an attempt with other values was stored, the server answers IDEMPOTENCY_KEY_REUSED and stores no second item.
  */
 export function useAppendRequest(path) {
-  const keysByValuesRef = useRef({});
-  return function sendRequest(client, values) {
-    const serializedValues = JSON.stringify(values);
-    keysByValuesRef.current[serializedValues] ??= nanoid();
-    const idempotencyKey = keysByValuesRef.current[serializedValues];
-    return client.post(path, { ...values, idempotencyKey });
-  };
+  const idempotencyKey = useIdempotencyKey();
+  return (client, values) => client.post(path, { ...values, idempotencyKey });
 }

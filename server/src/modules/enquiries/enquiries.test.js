@@ -197,6 +197,24 @@ test('creates one enquiry for concurrent requests with one idempotency key', asy
   );
 });
 
+for (const [name, changes] of Object.entries({
+  message: { message: 'Do you deliver to Kumasi?' },
+  'contact detail': { contactPreference: 'email', email: 'ama@example.com' },
+})) {
+  test(`rejects a repeated idempotency key with another ${name}`, async () => {
+    const { business } = await createTestBusiness(app);
+    const idempotencyKey = business.id;
+    await postEnquiry(visitor, business, { idempotencyKey });
+
+    const response = await postEnquiry(visitor, business, {
+      ...changes,
+      idempotencyKey,
+    });
+
+    assertApiError(response, 409, 'IDEMPOTENCY_KEY_REUSED');
+  });
+}
+
 test('hides an enquiry from a third member', async () => {
   const { enquiry } = await createTestEnquiry(app);
 

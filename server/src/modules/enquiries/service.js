@@ -2,6 +2,7 @@ import { getStatusAfterMessage } from '@dandali/common/enquiries.js';
 import { normalizePhoneNumber } from '@dandali/common/phone.js';
 import { countRows } from '../../lib/database.js';
 import { BusinessRuleError, RateLimitError } from '../../lib/errors.js';
+import { assertSameRequest } from '../../lib/idempotency.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
 import { fetchVisibleBusiness } from '../businesses/queries.js';
 import { fetchListing, selectPublicListings } from '../listings/queries.js';
@@ -102,6 +103,19 @@ async function insertEnquiry(context, trx, { userId, businessId, values }) {
   return enquiry;
 }
 
+async function assertSameEnquiry(trx, enquiry, values) {
+  const { body } = await trx('messages')
+    .where({ threadId: enquiry.threadId, sequence: 1 })
+    .first('body');
+  assertSameRequest(
+    { ...enquiry, message: body },
+    {
+      message: values.message,
+      contactDetail: getContactDetail(values) ?? null,
+    },
+  );
+}
+
 export async function createEnquiry(context, { userId, businessId, values }) {
   const { idempotencyKey } = values;
   const enquiry = await context.db.transaction(async trx => {
@@ -111,11 +125,12 @@ export async function createEnquiry(context, { userId, businessId, values }) {
       idempotencyKey &&
       (await trx('enquiries')
         .where({ fromUserId: userId, idempotencyKey })
-        .first('id'));
-    return (
-      existingEnquiry ??
-      insertEnquiry(context, trx, { userId, businessId, values })
-    );
+        .first());
+    if (!existingEnquiry) {
+      return insertEnquiry(context, trx, { userId, businessId, values });
+    }
+    await assertSameEnquiry(trx, existingEnquiry, values);
+    return existingEnquiry;
   });
   return getEnquiry(context, { viewerId: userId, enquiryId: enquiry.id });
 }

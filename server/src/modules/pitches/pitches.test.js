@@ -234,6 +234,20 @@ test('rejects an update on a draft', async () => {
   assertApiError(await postUpdate(founder, pitch), 422, 'PITCH_NOT_PUBLISHED');
 });
 
+test('rejects the idempotency key of an update with another body', async () => {
+  const { pitch, founder } = await createTestPitch(app);
+  const url = `/pitches/${pitch.id}/updates`;
+  const idempotencyKey = 'first-update';
+  await founder.client.post(url, { body: 'Ten panels.', idempotencyKey });
+
+  const response = await founder.client.post(url, {
+    body: 'Twelve panels.',
+    idempotencyKey,
+  });
+
+  assertApiError(response, 409, 'IDEMPOTENCY_KEY_REUSED');
+});
+
 test('deletes an update', async () => {
   const { pitch, founder } = await createTestPitch(app);
   const update = (await postUpdate(founder, pitch)).json();
