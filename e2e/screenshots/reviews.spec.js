@@ -1,3 +1,5 @@
+import { createTestMentor } from '@dandali/dev/testing/fixtures/mentors.js';
+import { createCompletedTestBooking } from '@dandali/dev/testing/fixtures/reviews.js';
 import {
   fillField,
   getControl,
@@ -86,4 +88,26 @@ test('ratings', async ({ app, members, openApp }) => {
     subjectId: members.nakato.id,
   });
   await captureScreen(page, 'reviews/list-empty');
+});
+
+test('review of a free session', async ({ app, members, openApp }) => {
+  const mentor = await createTestMentor(app, {
+    name: 'Sipho Dube',
+    priceCoins: 0,
+    priceMinor: 0,
+  });
+  const { booking, mentee } = await createCompletedTestBooking(app, { mentor });
+  await mentee.client.post('/reviews', {
+    purchaseId: booking.id,
+    stars: 5,
+    body: 'I left with three clear changes for my portfolio.',
+  });
+  const page = await openApp(members.nakato);
+  await openScreen(page, 'Reviews', {
+    subjectType: 'mentor',
+    subjectId: mentor.id,
+    subjectName: mentor.name,
+  });
+  await getText(page, 'Free session').waitFor();
+  await captureScreen(page, 'reviews/free-session');
 });

@@ -102,6 +102,31 @@ export function ReviewByline({ review }) {
   );
 }
 
+function PurchaseLabel({ review }) {
+  const { t } = useTranslation();
+  if (review.isFree) {
+    return (
+      <Row gap={5}>
+        <Icon name="gift-outline" size={15} color="textSecondary" />
+        <Text variant="secondary">
+          {t(`reviews.free.${review.purchaseType}`)}
+        </Text>
+      </Row>
+    );
+  }
+  return (
+    <Row gap={5}>
+      <Icon name="check-decagram" size={15} color="success" />
+      <Text variant="secondary" numberOfLines={1}>
+        {joinDetails(
+          t(`reviews.verified.${review.purchaseType}`),
+          review.listingTitle,
+        )}
+      </Text>
+    </Row>
+  );
+}
+
 export const ReviewCard = memo(function ReviewCard({ review }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -129,15 +154,7 @@ export const ReviewCard = memo(function ReviewCard({ review }) {
         />
       </Row>
       {review.body ? <LinkedText text={review.body} isFoldable /> : null}
-      <Row gap={5}>
-        <Icon name="check-decagram" size={15} color="success" />
-        <Text variant="secondary" numberOfLines={1}>
-          {joinDetails(
-            t(`reviews.verified.${review.purchaseType}`),
-            review.listingTitle,
-          )}
-        </Text>
-      </Row>
+      <PurchaseLabel review={review} />
       {reply ? <Reply reviewId={reviewId} reply={reply} /> : null}
       {canReply ? (
         <Button

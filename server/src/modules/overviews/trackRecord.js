@@ -25,7 +25,9 @@ const fetchTrackRecords = compileQuery((db, { userId }) =>
     .modify(selectRating, 'member', 'users.id')
     .select({
       orderCount: db('orders')
-        .where({ sellerId: userId, status: 'delivered' })
+        .where({ sellerId: userId })
+        // Literals, unlike parameters, let a reused plan use the partial index.
+        .whereRaw("status = 'delivered' AND total_minor > 0")
         .count(),
       sessionCount: db('bookings')
         .where({ mentorId: userId, status: 'completed' })

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestBusiness } from '@dandali/dev/testing/fixtures/businesses.js';
 import { createTestListing } from '@dandali/dev/testing/fixtures/listings.js';
+import { createTestMentor } from '@dandali/dev/testing/fixtures/mentors.js';
+import { createTestOrder } from '@dandali/dev/testing/fixtures/orders.js';
 import {
   createCompletedTestBooking,
   createTestReview,
@@ -36,6 +38,24 @@ async function createRatedListing(starValues) {
   }
   const reviewsPath = `/reviews?subjectType=listing&subjectId=${listing.id}`;
   return { business, listing, seller, sales, reviewsPath };
+}
+
+/** Returns `{ listing, seller }` for a free item with one review. */
+async function createReviewedGiveaway() {
+  const { order, buyer, listing, seller } = await createTestOrder(app, {
+    kind: 'declutter',
+    category: 'other',
+    condition: 'good',
+    priceMinor: 0,
+    fulfilment: 'pickup',
+  });
+  await callApi(app, seller, 'POST', `/orders/${order.id}/ship`, {});
+  await callApi(app, buyer, 'POST', `/orders/${order.id}/confirm-receipt`);
+  await callApi(app, buyer, 'POST', '/reviews', {
+    purchaseId: order.id,
+    stars: 5,
+  });
+  return { listing, seller };
 }
 
 test('gives a listing without reviews no rating', async () => {
@@ -162,4 +182,38 @@ test('returns 404 for the reviews of a hidden listing', async () => {
   await createTestReports(app, { targetType: 'listing', targetId: listing.id });
 
   assertApiError(await viewer.client.get(reviewsPath), 404, 'NOT_FOUND');
+});
+
+test('lists the review of a free order without counting it', async () => {
+  const { seller } = await createReviewedGiveaway();
+
+  const { items, rating } = await getJson(
+    `/reviews?subjectType=member&subjectId=${seller.id}`,
+  );
+
+  assert.deepEqual(
+    items.map(review => review.isFree),
+    [true],
+  );
+  assert.equal(rating, null);
+});
+
+test('does not count a free order as a sale in the track record', async () => {
+  const { seller } = await createReviewedGiveaway();
+
+  const trackRecord = await callApi(app, seller, 'GET', '/me/track-record');
+
+  assert.equal(trackRecord.orderCount, 0);
+});
+
+test('does not count the review of a free session', async () => {
+  const mentor = await createTestMentor(app, { priceCoins: 0, priceMinor: 0 });
+  const { booking, mentee } = await createCompletedTestBooking(app, { mentor });
+
+  await callApi(app, mentee, 'POST', '/reviews', {
+    purchaseId: booking.id,
+    stars: 5,
+  });
+
+  assert.equal((await getJson(`/mentors/${mentor.id}`)).rating, null);
 });

@@ -16,6 +16,7 @@ export const reviewResponseSchema = authoredTextSchema.extend({
   purchaseType: z.enum(['order', 'booking']),
   listingTitle: z.string().nullable(),
   stars: z.int(),
+  isFree: z.boolean(),
   reply: authoredTextSchema.nullable(),
 });
 

@@ -23,13 +23,14 @@ async function lockOwnPurchase(trx, { buyerId, purchaseId }) {
   }
 }
 
-/** Returns the subject columns of a new review, or throws unless the purchase can be reviewed. */
-async function fetchReviewSubjects(trx, { buyerId, purchaseId }) {
-  const subjects = await selectReviewablePurchases(trx, buyerId)
+/** Returns the columns that a new review takes from its purchase, or throws unless the purchase can be reviewed. */
+async function fetchPurchaseColumns(trx, { buyerId, purchaseId }) {
+  const purchaseColumns = await selectReviewablePurchases(trx, buyerId)
     .where('purchases.id', purchaseId)
     .first({
       recipientId: 'purchases.payeeId',
       mentorId: 'bookings.mentorId',
+      isFree: trx.raw('purchases.payout_coins = 0'),
       listingIds: trx.raw("coalesce(orders.listing_ids, '{}')"),
       // NULL for an order of Declutter items, which belong to no business.
       businessId: trx('listings')
@@ -38,13 +39,13 @@ async function fetchReviewSubjects(trx, { buyerId, purchaseId }) {
         .whereNotNull('listings.businessId')
         .limit(1),
     });
-  if (!subjects) {
+  if (!purchaseColumns) {
     throw new BusinessRuleError(
       'PURCHASE_NOT_REVIEWABLE',
       `Purchase ${purchaseId} is not a delivered order or a completed session of an existing member`,
     );
   }
-  return subjects;
+  return purchaseColumns;
 }
 
 // A block suppresses the notification but not the review. Otherwise a seller could block to avoid a low rating.
@@ -82,11 +83,11 @@ export async function createReview(context, { authorId, values }) {
         `Purchase ${purchaseId} already has a review`,
       );
     }
-    const subjects = await fetchReviewSubjects(trx, purchaseParams);
+    const purchaseColumns = await fetchPurchaseColumns(trx, purchaseParams);
     const [review] = await trx('reviews')
       .insert({
         ...values,
-        ...subjects,
+        ...purchaseColumns,
         authorId,
         createdAt: context.clock.getCurrentTime(),
       })
