@@ -98,17 +98,33 @@ for (const language of LANGUAGES) {
   }
 }
 
-test('orders the questions differently in each attempt', async () => {
-  const attempts = [
-    await startAttemptForNewUser(),
-    await startAttemptForNewUser(),
-  ];
+/** Returns the questions of a member's first attempt and of their retake. */
+async function listQuestionsOfTwoAttempts() {
+  const { user, attempt } = await startAttemptForNewUser();
+  app.context.clock.setTime(attempt.nextAttemptAt);
+  const retake = await user.client.post('/assessments/design/attempts');
+  return [attempt.questions, retake.json().questions];
+}
 
-  const [firstPrompts, secondPrompts] = attempts.map(({ attempt }) =>
-    attempt.questions.map(({ prompt }) => prompt),
+test('orders the questions of a retake differently', async () => {
+  const [questions, retakeQuestions] = await listQuestionsOfTwoAttempts();
+
+  assert.notDeepEqual(
+    questions.map(({ prompt }) => prompt),
+    retakeQuestions.map(({ prompt }) => prompt),
+  );
+});
+
+test('orders the options of a retake differently', async () => {
+  const attempts = await listQuestionsOfTwoAttempts();
+
+  const [optionsByPrompt, retakeOptionsByPrompt] = attempts.map(questions =>
+    Object.fromEntries(
+      questions.map(({ prompt, options }) => [prompt, options]),
+    ),
   );
 
-  assert.notDeepEqual(firstPrompts, secondPrompts);
+  assert.notDeepEqual(optionsByPrompt, retakeOptionsByPrompt);
 });
 
 test('sends the answer key in no reply', async () => {
