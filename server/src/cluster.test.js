@@ -1,11 +1,17 @@
 // `app` runs in this process and `peer` in another, on the same database.
 import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import {
   startPeerServer,
   terminatePeerConnections,
 } from '@dandali/dev/testing/cluster/peerServer.js';
 import { startGatewayServer } from '@dandali/dev/testing/cluster/remoteGateway.js';
+import {
+  buildUploadForm,
+  createPdf,
+  uploadTestDocument,
+} from '@dandali/dev/testing/fixtures/media.js';
 import {
   createJoinableBooking,
   createTestBooking,
@@ -24,6 +30,7 @@ import {
   createTestPost,
 } from '@dandali/dev/testing/fixtures/posts.js';
 import { createTestRoom } from '@dandali/dev/testing/fixtures/rooms.js';
+import { runPeriodicTasks } from '@dandali/dev/testing/fixtures/server.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import { lockTable, waitUntilBlocked } from '@dandali/dev/testing/locks.js';
 import {
@@ -248,4 +255,40 @@ test('exchanges messages again after losing its database connections twice', asy
   await senderSocket.emitWithAck('message:send', { threadId, body: 'Sannu' });
 
   assert.equal((await delivery).body, 'Sannu');
+});
+
+async function listStoredDocuments() {
+  const filePaths = await readdir(app.context.config.MEDIA_DIRECTORY, {
+    recursive: true,
+  });
+  return filePaths.filter(filePath => filePath.endsWith('.pdf'));
+}
+
+/** Kills a new peer after it has written a document, and before it has inserted the media row. */
+async function killPeerDuringUpload(user) {
+  const uploadPeer = await startPeerServer(app, {
+    gatewayUrl: gatewayServer.url,
+  });
+  const trx = await lockTable(db, 'media');
+  const upload = fetch(`${uploadPeer.listeningOrigin}/media`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${user.accessToken}` },
+    body: buildUploadForm(await createPdf()),
+  });
+  await waitUntilBlocked(db);
+  await Promise.allSettled([upload, uploadPeer.killProcess()]);
+  await trx.commit();
+}
+
+test('deletes only the files of the upload whose process was killed', async () => {
+  const user = await createTestUser(app);
+  const { id } = await uploadTestDocument(app, user);
+  await killPeerDuringUpload(user);
+  clock.advanceTime(2 * DAY_MS);
+
+  await runPeriodicTasks(app);
+
+  assert.deepEqual(await listStoredDocuments(), [
+    `${id.slice(0, 2)}/${id}/document.pdf`,
+  ]);
 });

@@ -1,5 +1,6 @@
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
+import { deleteInterruptedUploads } from './pendingUploads.js';
 import { registerMediaRoutes } from './routes.js';
 import { MAX_FILE_BYTES } from './uploads.js';
 
@@ -14,4 +15,5 @@ export default async function registerMediaModule(app) {
   });
   await app.register(fastifyStatic, { serve: false });
   registerMediaRoutes(app);
+  app.periodicTasks.push(deleteInterruptedUploads);
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import {
@@ -17,7 +16,11 @@ import { DAY_MS, getCutoffTime } from '../../lib/time.js';
 import { inspectAudio } from './audio.js';
 import { writeImageVariants } from './images.js';
 import {
-  deleteMediaDirectory,
+  completePendingUpload,
+  createPendingUpload,
+  deletePendingUpload,
+} from './pendingUploads.js';
+import {
   DOCUMENT_FILE_NAME,
   getAudioFileName,
   getMediaDirectory,
@@ -142,24 +145,20 @@ async function storeFile(directory, { fileName, ...upload }) {
 
 /** Streams an upload to disk, detects its kind from its signature, and records it for `userId`. */
 export async function saveUpload(context, { userId, ...upload }) {
-  const { config, db, clock } = context;
   await assertUploadQuota(context, userId);
-  const id = randomUUID();
-  const directory = getMediaDirectory(config, id);
-  await mkdir(directory, { recursive: true });
+  const id = await createPendingUpload(context);
+  const directory = getMediaDirectory(context.config, id);
   try {
+    await mkdir(directory, { recursive: true });
     const file = await storeFile(directory, upload);
-    const [media] = await db('media')
-      .insert({
-        id,
-        ownerId: userId,
-        createdAt: clock.getCurrentTime(),
-        ...file,
-      })
-      .returning('*');
+    const media = await completePendingUpload(context, {
+      id,
+      ownerId: userId,
+      ...file,
+    });
     return { ...media, url: getMediaUrl(media.kind, id) };
   } catch (error) {
-    await deleteMediaDirectory(config, id);
+    await deletePendingUpload(context, id);
     throw error;
   }
 }
