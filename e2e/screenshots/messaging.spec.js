@@ -3,6 +3,7 @@ import {
   sendNumberedMessages,
   sendTestMessage,
 } from '@dandali/dev/testing/fixtures/messaging.js';
+import { createTestPost } from '@dandali/dev/testing/fixtures/posts.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   fillField,
@@ -61,6 +62,15 @@ test('room history and placeholders', async ({ app, members, openApp }) => {
   await getText(page, marie.name).hover();
   await page.mouse.wheel(0, -700);
   await captureScreen(page, 'rooms/history');
+});
+
+test('room post before joining', async ({ app, members, openApp }) => {
+  const roomId = await getRoomId(members.amara, 'Relocation');
+  const { post } = await createTestPost(app, { author: members.amara, roomId });
+  const page = await openApp(await createTestUser(app));
+  await openScreen(page, 'Post', { postId: post.id });
+  await getText(page, 'This post is in Relocation').waitFor();
+  await captureScreen(page, 'rooms/post-before-joining');
 });
 
 test('room editor', async ({ members, openApp }) => {

@@ -33,7 +33,9 @@ export async function uploadMedia(client, { file, kind, onProgress, signal }) {
 
 /** Returns the absolute URI of an uploaded image. `variant` is thumbnail, avatar, tile, card, feed or full. */
 export function buildImageUri({ apiUrl }, url, variant) {
-  return `${apiUrl}${url}?variant=${variant}`;
+  // The URL of a moderated image has a signature in its query string.
+  const separator = url.includes('?') ? '&' : '?';
+  return `${apiUrl}${url}${separator}variant=${variant}`;
 }
 
 export function useImageUri(url, variant) {

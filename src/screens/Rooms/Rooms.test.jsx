@@ -16,6 +16,7 @@ import { failNextRequest } from '../../test/network';
 import { renderApp, renderAppForNewUser } from '../../test/renderApp';
 import { setUpTestServer } from '../../test/testServer';
 import { ROOM_ROUTES } from '../../utils/routes/rooms';
+import { SQUARE_ROUTES } from '../../utils/routes/square';
 
 const server = setUpTestServer();
 
@@ -47,6 +48,20 @@ describe('a room', () => {
     await sendMessage('Hello everyone');
 
     await expectDeliveredBodies(server, room.id, ['Hello everyone']);
+  });
+
+  test('shows a shared post once the member has joined', async () => {
+    const { room, members } = await server.callFixture('createTestRoom');
+    const { post } = await server.callFixture('createTestPost', {
+      author: members[0],
+      roomId: room.id,
+    });
+    await renderAppForNewUser(server);
+    await openScreen(SQUARE_ROUTES.post, { postId: post.id });
+
+    await pressButton('Join room');
+
+    expect(await screen.findByText(post.body)).toBeOnTheScreen();
   });
 
   test('renders one row for a new message', async () => {

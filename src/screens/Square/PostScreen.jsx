@@ -13,6 +13,8 @@ import {
   PagedList,
   Row,
   RowListSkeleton,
+  Screen,
+  ScrollContent,
   Text,
   useSheet,
 } from '../../components';
@@ -20,6 +22,7 @@ import { KeyboardAvoidingScreen } from '../../components/layout/KeyboardAvoiding
 import { CommentBar } from './CommentBar';
 import { CommentEditorSheet } from './CommentEditorSheet';
 import { CommentRow } from './CommentRow';
+import { JoinRoomPrompt } from './JoinRoomPrompt';
 import { PostCard } from './PostCard';
 import { PostListSkeleton } from './PostList';
 
@@ -84,6 +87,19 @@ function PostThread({ postId, shouldFocusInput }) {
       viewPosition: 0.5,
       animated: true,
     });
+  }
+
+  if (query.error?.code === 'ROOM_MEMBERSHIP_REQUIRED') {
+    return (
+      <Screen header={<Header title={t('posts.types.post')} />}>
+        <ScrollContent>
+          <JoinRoomPrompt
+            roomId={query.error.details.roomId}
+            onJoined={query.refetch}
+          />
+        </ScrollContent>
+      </Screen>
+    );
   }
 
   return (

@@ -8,6 +8,7 @@ import {
 import {
   createTestModerator,
   createTestReports,
+  decideTestCase,
 } from '@dandali/dev/testing/fixtures/safety.js';
 import {
   createExpiredAccessToken,
@@ -90,4 +91,24 @@ test('serves the audio of a hidden podcast to staff', async () => {
   const moderator = await createTestModerator(app);
 
   assert.equal((await moderator.client.get(podcast.mediaUrl)).statusCode, 200);
+});
+
+test('stops serving the audio of a removed podcast', async () => {
+  const { podcast } = await createHiddenPodcast();
+
+  await decideTestCase(app, {
+    targetType: 'content',
+    targetId: podcast.id,
+    outcome: 'removed',
+  });
+
+  assertApiError(await app.inject(podcast.mediaUrl), 404, 'NOT_FOUND');
+});
+
+test('stops serving the audio of a deleted podcast', async () => {
+  const { podcast, author } = await createTestPodcast(app);
+
+  await author.client.delete(`/contents/${podcast.id}`);
+
+  assertApiError(await app.inject(podcast.mediaUrl), 404, 'NOT_FOUND');
 });

@@ -2,10 +2,15 @@ import { MAX_UPLOAD_BYTES } from '@dandali/common/media.js';
 import { z } from 'zod';
 import { ValidationError } from '../../lib/errors.js';
 import { idParamsSchema } from '../../lib/schemas.js';
+import { assertImageAccess, imageSignatureSchema } from './imageAccess.js';
 import { getImageFileName, IMAGE_VARIANTS } from './images.js';
 import { assertDocumentAccess } from './service.js';
 import { DOCUMENT_FILE_NAME, getMediaDirectory } from './storage.js';
 import { saveUpload } from './uploads.js';
+
+// The bytes of an image never change, but a shared cache would keep serving one whose item has been removed.
+const IMAGE_CACHE_CONTROL =
+  'public, max-age=31536000, s-maxage=3600, immutable';
 
 const kindSchema = z.enum(Object.keys(MAX_UPLOAD_BYTES));
 
@@ -72,15 +77,23 @@ export function registerMediaRoutes(app) {
         params: idParamsSchema,
         querystring: z.object({
           variant: z.enum(Object.keys(IMAGE_VARIANTS)).default('full'),
+          signature: imageSignatureSchema.optional(),
         }),
       },
     },
-    (request, reply) =>
-      reply.sendFile(
-        getImageFileName(request.query.variant),
-        getMediaDirectory(context.config, request.params.id),
-        { maxAge: '365d', immutable: true },
-      ),
+    async ({ params, query }, reply) => {
+      await assertImageAccess(context, {
+        mediaId: params.id,
+        signature: query.signature,
+      });
+      return reply
+        .header('cache-control', IMAGE_CACHE_CONTROL)
+        .sendFile(
+          getImageFileName(query.variant),
+          getMediaDirectory(context.config, params.id),
+          { cacheControl: false },
+        );
+    },
   );
 
   app.get(

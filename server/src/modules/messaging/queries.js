@@ -4,6 +4,8 @@ import { joinAuthor } from '../users/authors.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 
 const EXCERPT_LENGTH = 100;
+// The app shows any larger number as 99+ too.
+const MAX_UNREAD_COUNT = 100;
 
 // The row lock on threads orders concurrent senders, and a failed insert rolls the increment back.
 const NEXT_SEQUENCE_SQL = `
@@ -18,6 +20,11 @@ const INSERT_MESSAGE_SQL = `
   INSERT INTO messages (thread_id, sequence, author_id, body, post_id, idempotency_key, created_at)
   SELECT :threadId, last_sequence, :authorId, :body, :postId, :idempotencyKey, :createdAt FROM thread
   RETURNING *`;
+// A message with an empty body stands for a room post, which may have been hidden, removed or deleted.
+const HAS_CONTENT_CONDITION = `(
+  messages.body <> ''
+  OR (SELECT moderation_status IN ('visible', 'approved') FROM posts WHERE posts.id = messages.post_id)
+)`;
 const BLOCKED_USER_IDS_SQL = `ARRAY(
   SELECT blocked_id FROM blocks WHERE blocker_id = :userId
   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = :userId
@@ -98,19 +105,37 @@ export function findRecipient(db, { threadId, userId }) {
     });
 }
 
+/** A correlated subquery: the messages that `viewerId` can read in the thread of the enclosing `threadMembers` row. */
+function queryReadableMessages(db, viewerId) {
+  return db
+    .queryBuilder()
+    .from('messages')
+    .whereRaw('messages.thread_id = thread_members.thread_id')
+    .whereRaw(HAS_CONTENT_CONDITION)
+    .modify(applyMessageVisibility, viewerId);
+}
+
+/** A correlated subquery: the unread count of the enclosing `threadMembers` row, which belongs to `viewerId`. */
+export function selectUnreadCount(db, viewerId) {
+  const unreadMessages = queryReadableMessages(db, viewerId)
+    .select('messages.sequence')
+    .whereRaw('messages.sequence > thread_members.last_read_sequence')
+    .orderBy('messages.sequence', 'desc')
+    .limit(MAX_UNREAD_COUNT, { skipBinding: true });
+  return db.raw('(SELECT count(*) FROM ? AS unread_messages)', [
+    unreadMessages,
+  ]);
+}
+
 /**
  * Selects the input of `serializeThreadSummary` for the thread that `threadColumn` references.
  * It joins `threads`, and the viewer's row of `threadMembers`; a non-member gets no last message.
  */
 export function joinThreadSummary(query, { threadColumn, viewerId }) {
   const { client } = query;
-  const lastMessage = client
-    .queryBuilder()
-    .from('messages')
+  const lastMessage = queryReadableMessages(client, viewerId)
     .select('messages.body', 'messages.createdAt')
     .modify(joinAuthor, 'messages.authorId')
-    .whereRaw('messages.thread_id = thread_members.thread_id')
-    .modify(applyMessageVisibility, viewerId)
     .orderBy('messages.sequence', 'desc')
     .limit(1, { skipBinding: true });
   query
@@ -122,9 +147,7 @@ export function joinThreadSummary(query, { threadColumn, viewerId }) {
     )
     .joinRaw('LEFT JOIN LATERAL ? AS last_message ON true', [lastMessage])
     .select('threadMembers.isMuted', {
-      unreadCount: client.raw(
-        'threads.last_sequence - thread_members.last_read_sequence',
-      ),
+      unreadCount: selectUnreadCount(client, viewerId),
       lastMessageAuthor: 'lastMessage.author',
       lastMessageCreatedAt: 'lastMessage.createdAt',
       lastMessageExcerpt: client.raw('left(last_message.body, ?)', [

@@ -10,6 +10,7 @@ import {
   findTargetRow,
   getReportTarget,
   serializeReportedContent,
+  serializeSignedContent,
 } from '../visibility/targets.js';
 import { fetchMemberStatus } from './members.js';
 
@@ -75,7 +76,7 @@ export async function getCase(context, { staffId, ...targetKey }) {
   return {
     ...targetKey,
     author,
-    content: row ? serializeReportedContent(target, row) : null,
+    content: row ? serializeSignedContent(context, target, row) : null,
     audio: await fetchAudio(db, row?.[target.audioColumn]),
     contentHash: computeContentHash(target, row),
     reportCount: reports[0]?.totalCount ?? 0,

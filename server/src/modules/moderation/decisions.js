@@ -78,7 +78,7 @@ export async function decideCase(context, decision) {
   const authorId = await authorizeCaseAccess(context.db, decision);
 
   await context.db.transaction(async trx => {
-    await target.lockRelatedRows?.(trx, { authorId });
+    await target.lockRelatedRows?.(trx, { targetId });
     const row = await findTargetRow(trx, target, targetId).forNoKeyUpdate();
     const reports = await trx('reports')
       .where({ targetType, targetId, status: 'open' })

@@ -2,6 +2,7 @@ import { BusinessRuleError, NotFoundError } from '../../lib/errors.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { revokeSessions } from '../auth/sessions.js';
 import { sendNotification } from '../notifications/service.js';
+import { updateCommentSuspension } from '../posts/comments.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import { lockUser } from '../users/queries.js';
 import {
@@ -98,6 +99,10 @@ export function suspendMember(context, decision) {
       .where({ id: userId })
       .update({ suspendedAt: context.clock.getCurrentTime() });
     await revokeSessions(context, trx, { userId });
+    await updateCommentSuspension(trx, {
+      authorId: userId,
+      isAuthorSuspended: true,
+    });
     await openHeldPayoutCases(context, trx, decision);
     await logMemberAction(context, trx, 'member_suspended', decision);
   });
@@ -112,6 +117,10 @@ export function reinstateMember(context, decision) {
       return;
     }
     await trx('users').where({ id: userId }).update({ suspendedAt: null });
+    await updateCommentSuspension(trx, {
+      authorId: userId,
+      isAuthorSuspended: false,
+    });
     await logMemberAction(context, trx, 'member_reinstated', decision);
     await sendNotification(context, trx, {
       userId,

@@ -10,18 +10,26 @@ import {
   createTestDirectThread,
   sendTestMessage,
 } from '@dandali/dev/testing/fixtures/messaging.js';
-import { createTestPost } from '@dandali/dev/testing/fixtures/posts.js';
+import { createTestPitch } from '@dandali/dev/testing/fixtures/pitches.js';
+import {
+  createTestComment,
+  createTestPost,
+} from '@dandali/dev/testing/fixtures/posts.js';
+import { createTestReview } from '@dandali/dev/testing/fixtures/reviews.js';
 import {
   createTestModerator,
   createTestReports,
   decideTestCase,
   suspendTestMember,
 } from '@dandali/dev/testing/fixtures/safety.js';
+import { callApi } from '@dandali/dev/testing/fixtures/server.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
+import { lockTable, waitUntilBlocked } from '@dandali/dev/testing/locks.js';
 import {
   assertApiError,
   createSharedTestApp,
 } from '@dandali/dev/testing/serverTest.js';
+import { closeAccount } from '../account/deletion/closure.js';
 
 const app = await createSharedTestApp();
 const moderator = await createTestModerator(app);
@@ -108,7 +116,10 @@ test('shows the images of a reported post', async () => {
 
   const { content } = await reportAndGetCase('post', post.id);
 
-  assert.deepEqual(content.images, [url]);
+  assert.deepEqual(
+    content.images.map(signedUrl => signedUrl.split('?')[0]),
+    [url],
+  );
 });
 
 test('shows a reported article with its links', async () => {
@@ -292,4 +303,77 @@ test('logs a decision with its actor, member and reason', async () => {
     [entry.action, entry.actor.name, entry.member.name, entry.reason],
     ['content_removed', 'Naledi Dlamini', 'Fuseina Issah', 'Spam.'],
   );
+});
+
+test('closes the case of a pitch update that its author deletes', async () => {
+  const { pitch, founder } = await createTestPitch(app);
+  const url = `/pitches/${pitch.id}/updates`;
+  const update = await callApi(app, founder, 'POST', url, { body: 'Pay me.' });
+  const reportCase = await reportAndGetCase('pitchUpdate', update.id);
+
+  await founder.client.delete(`/pitch-updates/${update.id}`);
+
+  assert.equal((await requestCase(reportCase)).json().reportCount, 0);
+});
+
+/** Starts two requests in turn, pauses each at its first write to `reports` or at a row lock, and then resumes both. */
+async function interleaveRequests(sendFirstRequest, sendSecondRequest) {
+  const { db } = app.context;
+  const tableLock = await lockTable(db, 'reports');
+  const firstRequest = sendFirstRequest();
+  await waitUntilBlocked(db, 1);
+  const secondRequest = sendSecondRequest();
+  await waitUntilBlocked(db, 2);
+  await tableLock.commit();
+  const responses = await Promise.all([firstRequest, secondRequest]);
+  return responses.map(response => response.statusCode);
+}
+
+test('removes a comment while its post is being deleted', async () => {
+  const { post, author } = await createTestPost(app);
+  const { comment } = await createTestComment(app, post);
+  const reportCase = await reportAndGetCase('comment', comment.id);
+
+  const statusCodes = await interleaveRequests(
+    () => sendDecision(reportCase, 'removed'),
+    () => author.client.delete(`/posts/${post.id}`),
+  );
+
+  assert.deepEqual(statusCodes, [204, 204]);
+});
+
+test('hides a comment while its post is being deleted', async () => {
+  const { post, author } = await createTestPost(app);
+  const { comment } = await createTestComment(app, post);
+  const target = { targetType: 'comment', targetId: comment.id };
+  await createTestReports(app, { ...target, reporterCount: 2 });
+
+  const statusCodes = await interleaveRequests(
+    () => moderator.client.post('/reports', { ...target, reason: 'spam' }),
+    () => author.client.delete(`/posts/${post.id}`),
+  );
+
+  assert.deepEqual(statusCodes, [201, 204]);
+});
+
+test('an account closure locks no report while a decision holds its target', async () => {
+  const { db } = app.context;
+  const { review, buyer } = await createTestReview(app);
+  await reportAndGetCase('review', review.id);
+  const decisionTrx = await db.transaction();
+  await decisionTrx('reviews').where({ id: review.id }).forNoKeyUpdate();
+
+  const closure = closeAccount(app.context, {
+    userId: buyer.id,
+    shouldErasePosts: true,
+  });
+  await waitUntilBlocked(db);
+
+  const unlockedReports = await decisionTrx('reports')
+    .where({ targetId: review.id })
+    .forNoKeyUpdate()
+    .skipLocked();
+  await decisionTrx.commit();
+  await closure;
+  assert.equal(unlockedReports.length, 1);
 });

@@ -2,15 +2,19 @@ import { fetchPage } from '../../lib/pagination.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import {
   getReportTarget,
-  serializeReportedContent,
+  serializeSignedContent,
 } from '../visibility/targets.js';
 import { selectCaseReports, selectOpenCases } from './queries.js';
 import { getModerationSummary } from './summary.js';
 
 const EXCERPT_LENGTH = 200;
 
-function serializePreview(target, row) {
-  const { text, images, ...content } = serializeReportedContent(target, row);
+function serializePreview(context, target, row) {
+  const { text, images, ...content } = serializeSignedContent(
+    context,
+    target,
+    row,
+  );
   return {
     ...content,
     excerpt: Array.from(text).slice(0, EXCERPT_LENGTH).join(''),
@@ -30,7 +34,10 @@ async function fetchPreviews(context, cases) {
     );
     for (const { id, targetId } of typeCases) {
       const targetRow = rows.find(row => row[target.idColumn] === targetId);
-      previews.set(id, targetRow ? serializePreview(target, targetRow) : null);
+      previews.set(
+        id,
+        targetRow ? serializePreview(context, target, targetRow) : null,
+      );
     }
   }
   return previews;

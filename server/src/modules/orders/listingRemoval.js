@@ -10,11 +10,9 @@ const OPEN_PURCHASE_STATUSES = ['unpaid', 'paid'];
  * The orders of a listing can hold any other listing of its seller. Locking all of them first, in the id order
  * that `lockOrder` uses, keeps a removal from deadlocking with a payment or cancellation of such an order.
  */
-export async function lockSellerListings(trx, { authorId }) {
-  await lockListings(
-    trx,
-    trx('listings').select('id').where({ sellerId: authorId }),
-  );
+export async function lockSellerListings(trx, { targetId }) {
+  const sellerId = trx('listings').select('sellerId').where({ id: targetId });
+  await lockListings(trx, trx('listings').select('id').where({ sellerId }));
 }
 
 /** Once staff have removed `listing`, voids each of its orders for which the seller has not been paid. */

@@ -5,7 +5,7 @@ import {
   bookingSummarySchema,
   serializeBooking,
 } from '../bookings/serializers.js';
-import { selectBlockedUserIds } from '../messaging/queries.js';
+import { selectUnreadCount } from '../messaging/queries.js';
 import { findUnreviewedPurchase } from '../reviews/purchases.js';
 import { authorSchema } from '../users/authors.js';
 import { getRoleSummaries, roleSummariesSchema } from './roleSummaries.js';
@@ -30,32 +30,24 @@ const meOverviewSchema = z.object({
   roles: roleSummariesSchema,
 });
 
-/** Sums the unread messages in the threads of `userId`, except those with a blocked member. */
-function selectUnreadCount(db, userId) {
-  const blockedMember = db({ other: 'threadMembers' })
-    .where('other.threadId', db.ref('own.threadId'))
-    .whereRaw('other.user_id = ANY(?)', [selectBlockedUserIds(db, userId)]);
-  return db({ own: 'threadMembers' })
-    .join('threads', 'threads.id', 'own.threadId')
-    .where('own.userId', userId)
-    .whereRaw('threads.last_sequence > own.last_read_sequence')
+function selectUnreadTotal(db, userId) {
+  return db('threadMembers')
+    .join('threads', 'threads.id', 'threadMembers.threadId')
+    .where('threadMembers.userId', userId)
+    .whereRaw('threads.last_sequence > thread_members.last_read_sequence')
     .select(
-      db.raw(
-        // In FILTER, the check for a block runs only for the threads that are unread.
-        'coalesce(sum(threads.last_sequence - own.last_read_sequence) FILTER (WHERE NOT EXISTS ?), 0)',
-        [blockedMember],
-      ),
+      db.raw('coalesce(sum(?), 0)::int', [selectUnreadCount(db, userId)]),
     );
 }
 
 const fetchAttentionCounts = compileQuery((db, { userId }) =>
   db.select({
-    unreadMessageCount: selectUnreadCount(db, userId).where(
+    unreadMessageCount: selectUnreadTotal(db, userId).where(
       'threads.kind',
       'direct',
     ),
-    unreadEnquiryReplyCount: selectUnreadCount(db, userId).whereIn(
-      'own.threadId',
+    unreadEnquiryReplyCount: selectUnreadTotal(db, userId).whereIn(
+      'threads.id',
       db('enquiries').select('threadId').where({ fromUserId: userId }),
     ),
     unpaidBookingCount: db('bookings')

@@ -10,6 +10,7 @@ import {
   rewardActivity,
   selectActivityReward,
 } from './activityRewards.js';
+import { lockPostOfComment, lockPosts } from './locks.js';
 import { selectParentPost, selectVisibleComments } from './queries.js';
 import { serializeComment } from './serializers.js';
 import { getPost } from './service.js';
@@ -17,7 +18,7 @@ import { getPost } from './service.js';
 const INSERT_COMMENT_SQL = `
   INSERT INTO comments (post_id, author_id, body, idempotency_key, created_at)
   SELECT id, :authorId, :body, :idempotencyKey, :createdAt FROM post
-  ON CONFLICT (author_id, idempotency_key) DO NOTHING
+  ON CONFLICT (author_id, post_id, idempotency_key) DO NOTHING
   RETURNING *`;
 
 const INSERT_NOTIFICATION_SQL = `
@@ -125,13 +126,21 @@ export async function updateComment(
 }
 
 export async function deleteComment({ db }, { authorId, commentId }) {
-  const { postId } = await fetchOwnComment(db, authorId, {
+  await fetchOwnComment(db, authorId, {
     'comments.id': commentId,
   });
   await db.transaction(async trx => {
-    // deletePost locks the post and then its comments. The same order here avoids a deadlock.
-    await trx('posts').where({ id: postId }).forKeyShare().first('id');
+    await lockPostOfComment(trx, commentId);
     await trx('comments').where({ id: commentId }).delete();
     await dismissOpenReports(trx, 'comment', [commentId]);
   });
+}
+
+/** Takes the comments of a suspended member out of the counts of their posts, or puts them back. */
+export async function updateCommentSuspension(
+  trx,
+  { authorId, isAuthorSuspended },
+) {
+  await lockPosts(trx, trx('comments').select('postId').where({ authorId }));
+  await trx('comments').where({ authorId }).update({ isAuthorSuspended });
 }

@@ -4,7 +4,11 @@ import {
   createTestComment,
   createTestPost,
 } from '@dandali/dev/testing/fixtures/posts.js';
-import { createTestReports } from '@dandali/dev/testing/fixtures/safety.js';
+import {
+  createTestModerator,
+  createTestReports,
+  suspendTestMember,
+} from '@dandali/dev/testing/fixtures/safety.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
@@ -174,6 +178,61 @@ test('a hidden comment is neither listed nor counted', async () => {
 
   const page = (await user.client.get(`/posts/${post.id}/comments`)).json();
   assert.deepEqual([page.items, page.post.commentCount], [[], 0]);
+});
+
+test("a blocked member's comment is not counted for the blocker", async () => {
+  const { post } = await createTestPost(app);
+  await createTestComment(app, post);
+  const { commenter } = await createTestComment(app, post);
+
+  await user.client.put(`/me/blocks/${commenter.id}`);
+
+  const { items } = (await user.client.get('/posts')).json();
+  assert.equal(items.find(item => item.id === post.id).commentCount, 1);
+  assert.equal(await getCommentCount(post), 1);
+});
+
+test('a block between other members does not change the count', async () => {
+  const { post, author } = await createTestPost(app);
+  const { commenter } = await createTestComment(app, post);
+
+  await author.client.put(`/me/blocks/${commenter.id}`);
+
+  assert.equal(await getCommentCount(post), 1);
+});
+
+test("a suspended member's comment is not counted", async () => {
+  const { post } = await createTestPost(app);
+  const { commenter } = await createTestComment(app, post);
+
+  await suspendTestMember(app, commenter);
+
+  assert.equal(await getCommentCount(post), 0);
+});
+
+test("a reinstated member's comment is counted again", async () => {
+  const { post } = await createTestPost(app);
+  const { commenter } = await createTestComment(app, post);
+  const moderator = await createTestModerator(app);
+  await suspendTestMember(app, commenter, { moderator });
+
+  await moderator.client.post(`/staff/members/${commenter.id}/reinstate`, {
+    note: 'The appeal was upheld.',
+  });
+
+  assert.equal(await getCommentCount(post), 1);
+});
+
+test('a comment that is hidden, blocked and suspended is subtracted once', async () => {
+  const { post } = await createTestPost(app);
+  await createTestComment(app, post);
+  const { comment, commenter } = await createTestComment(app, post);
+
+  await createTestReports(app, { targetType: 'comment', targetId: comment.id });
+  await user.client.put(`/me/blocks/${commenter.id}`);
+  await suspendTestMember(app, commenter);
+
+  assert.equal(await getCommentCount(post), 1);
 });
 
 test('a comment after the daily reward takes one SQL statement', async () => {

@@ -1,5 +1,5 @@
 import { sendDeduplicatedNotification } from '../notifications/service.js';
-import { fetchPost, queryVisiblePosts, selectParentPost } from './queries.js';
+import { fetchPost, queryReadablePosts, selectParentPost } from './queries.js';
 
 const INSERT_LIKE_SQL = `
   INSERT INTO post_likes (post_id, user_id) SELECT id, :viewerId FROM post
@@ -8,7 +8,7 @@ const INSERT_LIKE_SQL = `
 
 async function getLikeCount(db, { viewerId, postId }) {
   const post = await fetchPost(
-    queryVisiblePosts(db, viewerId).select('likeCount'),
+    queryReadablePosts(db, viewerId).select('likeCount'),
     postId,
   );
   return post.likeCount;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { compileQuery } from '../../lib/compiledQueries.js';
 import { LATEST_FIRST } from '../../lib/pagination.js';
 import { getImageUrl } from '../media/urls.js';
-import { queryVisiblePosts } from './queries.js';
+import { queryVisiblePosts, selectCommentCount } from './queries.js';
 import { postResponseSchema } from './serializers.js';
 
 const RECENT_POST_COUNT = 3;
@@ -28,7 +28,9 @@ export const profilePostsShape = {
 function selectLatestPosts(db, { viewerId, userId }, count) {
   return queryVisiblePosts(db, viewerId)
     .select('id', 'type', 'body', 'imageIds')
-    .select('likeCount', 'commentCount', 'createdAt')
+    .select('likeCount', 'createdAt', {
+      commentCount: selectCommentCount(db, viewerId),
+    })
     .where({ authorId: userId, roomId: null })
     .orderBy(LATEST_FIRST)
     .limit(count, { skipBinding: true });

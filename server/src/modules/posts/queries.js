@@ -1,6 +1,33 @@
 import { NotFoundError } from '../../lib/errors.js';
+import { selectBlockedUserIds } from '../messaging/queries.js';
 import { joinAuthor } from '../users/authors.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
+
+const ROOM_ACCESS_CONDITION = `(
+  posts.room_id IS NULL OR posts.author_id = :viewerId
+  OR EXISTS (SELECT FROM thread_members WHERE thread_id = posts.room_id AND user_id = :viewerId)
+)`;
+
+// A trigger keeps comment_count for a viewer without blocks, for whom the subquery does not run.
+const COMMENT_COUNT_SQL = `
+  CASE WHEN posts.comment_count = 0 OR cardinality(:blockedUserIds) = 0 THEN posts.comment_count
+  ELSE posts.comment_count - (
+    SELECT count(*)::int FROM comments
+    WHERE comments.author_id = ANY(:blockedUserIds) AND comments.post_id = posts.id
+      AND comments.moderation_status IN ('visible', 'approved') AND NOT comments.is_author_suspended
+  ) END`;
+
+/** An SQL boolean: the post is in the Square, is by `viewerId`, or is in a room that they have joined. */
+export function buildRoomAccessCondition(db, viewerId) {
+  return db.raw(ROOM_ACCESS_CONDITION, { viewerId });
+}
+
+/** An SQL integer: the number of the post's comments that `viewerId` can read. */
+export function selectCommentCount(db, viewerId) {
+  return db.raw(COMMENT_COUNT_SQL, {
+    blockedUserIds: selectBlockedUserIds(db, viewerId),
+  });
+}
 
 /** The posts that `viewerId` may see, with no columns selected yet. */
 export function queryVisiblePosts(db, viewerId) {
@@ -11,6 +38,13 @@ export function queryVisiblePosts(db, viewerId) {
   });
 }
 
+/** Like `queryVisiblePosts`, without the posts of rooms that `viewerId` has not joined. */
+export function queryReadablePosts(db, viewerId) {
+  return queryVisiblePosts(db, viewerId).where(
+    buildRoomAccessCondition(db, viewerId),
+  );
+}
+
 /** Selects the input of `serializePost`. */
 export function selectVisiblePosts(db, viewerId) {
   return queryVisiblePosts(db, viewerId)
@@ -19,7 +53,10 @@ export function selectVisiblePosts(db, viewerId) {
         .on('postLikes.postId', 'posts.id')
         .andOnVal('postLikes.userId', viewerId),
     )
-    .select('posts.*', { isLiked: db.raw('post_likes.post_id IS NOT NULL') })
+    .select('posts.*', {
+      isLiked: db.raw('post_likes.post_id IS NOT NULL'),
+      visibleCommentCount: selectCommentCount(db, viewerId),
+    })
     .modify(joinAuthor, 'posts.authorId');
 }
 
@@ -28,7 +65,7 @@ export function selectVisiblePosts(db, viewerId) {
  * of the post run in turn, without a foreign key violation or a deadlock.
  */
 export function selectParentPost(db, { viewerId, postId }) {
-  return queryVisiblePosts(db, viewerId)
+  return queryReadablePosts(db, viewerId)
     .select('posts.id', 'posts.authorId', 'posts.type')
     .where('posts.id', postId)
     .forKeyShare();

@@ -50,7 +50,7 @@ export function serializePost(row, viewerId) {
     images: row.imageIds.map(getImageUrl),
     imageAspectRatio: row.imageAspectRatio,
     likeCount: row.likeCount,
-    commentCount: row.commentCount,
+    commentCount: row.visibleCommentCount,
     isLiked: row.isLiked,
     isEdited: row.editedAt !== null,
     moderationStatus: row.moderationStatus,

@@ -1,6 +1,6 @@
 import { postSchema } from '@dandali/common/posts.js';
 import { insertIdempotently } from '../../lib/database.js';
-import { BusinessRuleError } from '../../lib/errors.js';
+import { BusinessRuleError, ForbiddenError } from '../../lib/errors.js';
 import { compilePageQuery } from '../../lib/pagination.js';
 import { validateInput } from '../../lib/validation.js';
 import { getImageUrl, parseMediaId } from '../media/urls.js';
@@ -8,7 +8,12 @@ import { buildEditedModerationStatus } from '../visibility/filter.js';
 import { dismissOpenReports } from '../visibility/reports.js';
 import { rewardActivity } from './activityRewards.js';
 import { announcePost } from './feedEvents.js';
-import { fetchPost, queryVisiblePosts, selectVisiblePosts } from './queries.js';
+import {
+  buildRoomAccessCondition,
+  fetchPost,
+  queryVisiblePosts,
+  selectVisiblePosts,
+} from './queries.js';
 import { serializePost } from './serializers.js';
 
 function selectFeed(db, { viewerId, type, authorId }) {
@@ -44,10 +49,20 @@ export async function listPosts(
 }
 
 export async function getPost({ db }, { viewerId, postId }) {
-  return serializePost(
-    await fetchPost(selectVisiblePosts(db, viewerId), postId),
-    viewerId,
+  const post = await fetchPost(
+    selectVisiblePosts(db, viewerId).select({
+      hasRoomAccess: buildRoomAccessCondition(db, viewerId),
+    }),
+    postId,
   );
+  if (!post.hasRoomAccess) {
+    throw new ForbiddenError(
+      'ROOM_MEMBERSHIP_REQUIRED',
+      `User ${viewerId} is not a member of room ${post.roomId}`,
+      { roomId: post.roomId },
+    );
+  }
+  return serializePost(post, viewerId);
 }
 
 async function buildImageColumns(trx, { ownerId, urls }) {

@@ -4,9 +4,9 @@ import { rename } from 'node:fs/promises';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import sharp from 'sharp';
-import { NotFoundError } from '../../lib/errors.js';
 import { idParamsSchema } from '../../lib/schemas.js';
 import { PAGE_ROUTE_OPTIONS, VIEW_DIRECTORY } from '../../plugins/pages.js';
+import { assertImageAccess } from '../media/imageAccess.js';
 import { getImageFileName } from '../media/images.js';
 import { getMediaDirectory } from '../media/storage.js';
 import { parseMediaId } from '../media/urls.js';
@@ -22,9 +22,6 @@ export function getPreviewImagePath(imageUrl) {
 // Uploads are stored as WebP, which the crawlers of some chat apps do not read.
 async function writePreviewImage(mediaDirectory) {
   const sourcePath = path.join(mediaDirectory, getImageFileName('feed'));
-  if (!existsSync(sourcePath)) {
-    throw new NotFoundError(`Image ${path.basename(mediaDirectory)} not found`);
-  }
   // The rename is atomic, so a concurrent request never reads a partial file.
   const temporaryPath = path.join(mediaDirectory, randomUUID());
   await sharp(sourcePath)
@@ -45,6 +42,7 @@ export async function registerPreviewImageRoutes(app) {
     '/previews/:id.jpg',
     { ...PAGE_ROUTE_OPTIONS, schema: { hide: true, params: idParamsSchema } },
     async (request, reply) => {
+      await assertImageAccess(app.context, { mediaId: request.params.id });
       const mediaDirectory = getMediaDirectory(
         app.context.config,
         request.params.id,

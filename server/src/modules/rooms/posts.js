@@ -1,7 +1,7 @@
 import { ForbiddenError } from '../../lib/errors.js';
 import { getImageUrl } from '../media/urls.js';
 import { appendPostMessage } from '../messaging/sending.js';
-import { queryVisiblePosts } from '../posts/queries.js';
+import { queryVisiblePosts, selectCommentCount } from '../posts/queries.js';
 
 // More than the four lines that the card shows.
 const EXCERPT_LENGTH = 280;
@@ -9,7 +9,8 @@ const EXCERPT_LENGTH = 280;
 export async function listPostPreviews(db, { viewerId, postIds }) {
   const rows = await queryVisiblePosts(db, viewerId)
     .whereIn('posts.id', postIds)
-    .select('id', 'imageIds', 'likeCount', 'commentCount', {
+    .select('id', 'imageIds', 'likeCount', {
+      commentCount: selectCommentCount(db, viewerId),
       excerpt: db.raw('left(body, ?)', [EXCERPT_LENGTH]),
     });
   return rows.map(({ imageIds, ...post }) => ({

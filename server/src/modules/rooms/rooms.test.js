@@ -4,8 +4,13 @@ import {
   createTestDirectThread,
   sendTestMessage,
 } from '@dandali/dev/testing/fixtures/messaging.js';
+import { createTestComment } from '@dandali/dev/testing/fixtures/posts.js';
 import { createTestRoom } from '@dandali/dev/testing/fixtures/rooms.js';
-import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
+import {
+  createTestModerator,
+  decideTestCase,
+  suspendTestMember,
+} from '@dandali/dev/testing/fixtures/safety.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
@@ -17,6 +22,7 @@ import {
 
 const app = await createSharedTestApp();
 const moderator = await createTestModerator(app);
+const nonMember = await createTestUser(app);
 const ROOM_VALUES = {
   name: 'Beekeeping',
   topic: 'Hives and honey.',
@@ -38,6 +44,22 @@ function createRoomPost(user, roomId) {
 async function getFirstMessage(user, room) {
   return (await user.client.get(`/threads/${room.id}/messages`)).json()
     .items[0];
+}
+
+/** Returns a room with one message that `reader` has not read. */
+async function createUnreadMessage() {
+  const { room, members } = await createTestRoom(app);
+  const [author, reader] = members;
+  const message = await sendTestMessage(app, author, room.id);
+  return { room, author, reader, message };
+}
+
+/** Returns a room with one post that `reader` has not read. */
+async function createUnreadPost() {
+  const { room, members } = await createTestRoom(app);
+  const [author, reader] = members;
+  const post = (await createRoomPost(author, room.id)).json();
+  return { room, author, reader, post };
 }
 
 test('a new database has the default rooms', async () => {
@@ -101,6 +123,47 @@ test('counts only messages after joining as unread', async () => {
 
   const { unreadCount, lastMessage } = await getRoom(user, room);
   assert.deepEqual([unreadCount, lastMessage.excerpt], [1, 'After']);
+});
+
+test("does not count a blocked member's message as unread", async () => {
+  const { room, author, reader } = await createUnreadMessage();
+
+  await reader.client.put(`/me/blocks/${author.id}`);
+
+  assert.equal((await getRoom(reader, room)).unreadCount, 0);
+});
+
+test("does not count a suspended member's message as unread", async () => {
+  const { room, author, reader } = await createUnreadMessage();
+
+  await suspendTestMember(app, author, { moderator });
+
+  assert.equal((await getRoom(reader, room)).unreadCount, 0);
+});
+
+test('does not count a removed message as unread', async () => {
+  const { room, reader, message } = await createUnreadMessage();
+  const target = { targetType: 'message', targetId: message.id };
+  await reader.client.post('/reports', { ...target, reason: 'spam' });
+
+  await decideTestCase(app, { ...target, moderator, outcome: 'removed' });
+
+  assert.equal((await getRoom(reader, room)).unreadCount, 0);
+});
+
+test('counts a room post as unread', async () => {
+  const { room, reader } = await createUnreadPost();
+
+  assert.equal((await getRoom(reader, room)).unreadCount, 1);
+});
+
+test('leaves a deleted room post out of the room summary', async () => {
+  const { room, author, reader, post } = await createUnreadPost();
+
+  await author.client.delete(`/posts/${post.id}`);
+
+  const { unreadCount, lastMessage } = await getRoom(reader, room);
+  assert.deepEqual([unreadCount, lastMessage], [0, null]);
 });
 
 test('withholds the last message from a non-member', async () => {
@@ -230,4 +293,57 @@ test('rejects a room post in a direct thread', async () => {
     403,
     'ROOM_MEMBERSHIP_REQUIRED',
   );
+});
+
+for (const path of ['', '/comments']) {
+  test(`refers a non-member to the room on GET /posts/:id${path}`, async () => {
+    const { room, post } = await createUnreadPost();
+
+    const response = await nonMember.client.get(`/posts/${post.id}${path}`);
+
+    assertApiError(response, 403, 'ROOM_MEMBERSHIP_REQUIRED');
+    assert.deepEqual(response.json().details, { roomId: room.id });
+  });
+}
+
+test('rejects a comment on a room post from a non-member', async () => {
+  const { post } = await createUnreadPost();
+
+  const response = await nonMember.client.post(`/posts/${post.id}/comments`, {
+    body: 'Well done',
+  });
+
+  assertApiError(response, 404, 'NOT_FOUND');
+});
+
+test('rejects a like of a room post from a non-member', async () => {
+  const { post } = await createUnreadPost();
+
+  const response = await nonMember.client.put(`/posts/${post.id}/like`);
+
+  assertApiError(response, 404, 'NOT_FOUND');
+});
+
+for (const targetType of ['post', 'comment']) {
+  test(`rejects a report on a room ${targetType} from a non-member`, async () => {
+    const { post, reader: commenter } = await createUnreadPost();
+    const { comment } = await createTestComment(app, post, { commenter });
+    const targets = { post, comment };
+
+    const response = await nonMember.client.post('/reports', {
+      targetType,
+      targetId: targets[targetType].id,
+      reason: 'spam',
+    });
+
+    assertApiError(response, 404, 'NOT_FOUND');
+  });
+}
+
+test('shows a room post to its author after they leave', async () => {
+  const { room, author, post } = await createUnreadPost();
+
+  await author.client.delete(`/rooms/${room.id}/membership`);
+
+  assert.equal((await author.client.get(`/posts/${post.id}`)).statusCode, 200);
 });

@@ -12,7 +12,7 @@ import { applyVisibilityFilter } from './filter.js';
 import {
   findTargetRow,
   getReportTarget,
-  serializeReportedContent,
+  serializeSignedContent,
   updateModerationStatus,
 } from './targets.js';
 
@@ -44,6 +44,7 @@ async function assertReportQuota({ clock }, trx, reporterId) {
 // The row lock makes concurrent reporters count each other's reports.
 async function lockVisibleRow(trx, { target, targetId, viewerId }) {
   const { table, authorColumn, canView = () => true } = target;
+  await target.lockRelatedRows?.(trx, { targetId });
   const row = await findTargetRow(trx, target, targetId)
     .modify(applyVisibilityFilter, { viewerId, table, authorColumn })
     .forNoKeyUpdate();
@@ -131,7 +132,7 @@ export async function getOwnContent(context, { userId, targetType, targetId }) {
       `Content ${targetType} ${targetId} not found for userId ${userId}`,
     );
   }
-  const content = serializeReportedContent(target, row);
+  const content = serializeSignedContent(context, target, row);
   const decision = await findLatestStaffAction(db, { targetType, targetId });
   if (!decision || row.moderationStatus === 'hidden') {
     return { ...content, note: null };
@@ -145,7 +146,10 @@ export async function getOwnContent(context, { userId, targetType, targetId }) {
   };
 }
 
-/** Closes the reports on items that their author deletes. `targetIds` is a list or a subquery. */
+/**
+ * Closes the reports on items that their author deletes. `targetIds` is a list or a subquery.
+ * `trx` must hold the locks of the items, because a staff decision locks the item before its reports.
+ */
 export async function dismissOpenReports(trx, targetType, targetIds) {
   await trx('reports')
     .where({ targetType, status: 'open' })

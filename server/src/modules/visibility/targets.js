@@ -2,6 +2,7 @@
 import { idSchema } from '@dandali/common/schemas.js';
 import { z } from 'zod';
 import { ValidationError } from '../../lib/errors.js';
+import { signImageUrl } from '../media/imageAccess.js';
 import { getImageUrl } from '../media/urls.js';
 import { moderationStatusSchema } from './filter.js';
 
@@ -62,5 +63,14 @@ export function serializeReportedContent(target, row) {
       .filter(({ text }) => text !== ''),
     images: listColumnValues(row, target.imageColumn).map(getImageUrl),
     moderationStatus: row.moderationStatus,
+  };
+}
+
+/** Like `serializeReportedContent`, for staff or the author, who can still see the images after a removal. */
+export function serializeSignedContent(context, target, row) {
+  const content = serializeReportedContent(target, row);
+  return {
+    ...content,
+    images: content.images.map(url => signImageUrl(context, url)),
   };
 }

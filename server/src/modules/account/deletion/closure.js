@@ -1,5 +1,6 @@
 import { getUtcDate } from '@dandali/common/deadlines.js';
 import { DAY_MS, getCutoffTime } from '../../../lib/time.js';
+import { lockPosts } from '../../posts/locks.js';
 import { leaveRoom } from '../../rooms/service.js';
 import { dismissOpenReports } from '../../visibility/reports.js';
 import { selectOwnIds } from '../ownership.js';
@@ -12,7 +13,11 @@ import {
   cancelUnpaidBackings,
 } from './cancellations.js';
 import { selectOpenJobs, selectOpenProgrammes } from './queries.js';
-import { deleteReportableRows, eraseMessages } from './reportableRows.js';
+import {
+  deleteReportableRows,
+  eraseMessages,
+  lockAndDismissReports,
+} from './reportableRows.js';
 
 /** Clearing `email` and `phone` also lets the person sign up again. */
 export async function anonymizeProfile(db, userId) {
@@ -84,29 +89,40 @@ function deleteApplications(context, userId) {
   });
 }
 
+async function deletePostsAndComments(context, trx, userId) {
+  const postIds = selectOwnIds(trx, 'posts', { authorId: userId });
+  await lockPosts(
+    trx,
+    trx('comments').select('postId').where({ authorId: userId }).union(postIds),
+  );
+  // The deletion of a post cascades to other members' comments.
+  await lockAndDismissReports(
+    trx,
+    'comment',
+    trx('comments').select('id').whereIn('postId', postIds),
+  );
+  for (const targetType of ['post', 'comment']) {
+    await deleteReportableRows(context, trx, { userId, targetType });
+  }
+}
+
+async function deleteReviews(trx, userId) {
+  const reviewIds = selectOwnIds(trx, 'reviews', { authorId: userId });
+  await lockAndDismissReports(trx, 'review', reviewIds);
+  // The deletion of a review cascades to its reply.
+  await lockAndDismissReports(
+    trx,
+    'reviewReply',
+    trx('reviewReplies').select('id').whereIn('reviewId', reviewIds),
+  );
+  await trx('reviews').where({ authorId: userId }).delete();
+}
+
 function deletePublishedContent(context, userId) {
   return context.db.transaction(async trx => {
-    // The deletions cascade to other members' replies and comments.
-    await dismissOpenReports(
-      trx,
-      'reviewReply',
-      trx('reviewReplies')
-        .select('id')
-        .whereIn(
-          'reviewId',
-          selectOwnIds(trx, 'reviews', { authorId: userId }),
-        ),
-    );
-    await dismissOpenReports(
-      trx,
-      'comment',
-      trx('comments')
-        .select('id')
-        .whereIn('postId', selectOwnIds(trx, 'posts', { authorId: userId })),
-    );
-    for (const targetType of ['post', 'comment', 'content', 'review']) {
-      await deleteReportableRows(context, trx, { userId, targetType });
-    }
+    await deletePostsAndComments(context, trx, userId);
+    await deleteReviews(trx, userId);
+    await deleteReportableRows(context, trx, { userId, targetType: 'content' });
     await eraseMessages(
       trx,
       selectOwnIds(trx, 'messages', { authorId: userId }),

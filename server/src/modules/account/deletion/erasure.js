@@ -1,7 +1,7 @@
 import { OPEN_WITHDRAWAL_STATUSES } from '@dandali/common/withdrawals.js';
 import { getTranslator } from '../../../lib/translation.js';
+import { lockPosts } from '../../posts/locks.js';
 import { findUser } from '../../users/queries.js';
-import { dismissOpenReports } from '../../visibility/reports.js';
 import {
   selectOwnIds,
   selectPaymentIds,
@@ -12,6 +12,7 @@ import { selectOpenWithdrawals } from './queries.js';
 import {
   deleteReportableRows,
   eraseMessages,
+  lockAndDismissReports,
   updateReportableRows,
 } from './reportableRows.js';
 
@@ -22,7 +23,6 @@ const PRIVATE_TABLES = [
   'cartItems',
   'mediaGrants',
   'notifications',
-  'postLikes',
   'savedJobs',
   'userDevices',
 ];
@@ -81,11 +81,11 @@ async function eraseOffers(context, trx, { userId, placeholder }) {
 
 async function deleteReceivedReviews(context, trx, { userId }) {
   const reviewIds = selectOwnIds(trx, 'reviews', { recipientId: userId });
+  await lockAndDismissReports(trx, 'review', reviewIds);
   await deleteReportableRows(context, trx, {
     userId,
     targetType: 'reviewReply',
   });
-  await dismissOpenReports(trx, 'review', reviewIds);
   await trx('reviews').whereIn('id', reviewIds).delete();
 }
 
@@ -95,7 +95,7 @@ async function eraseEventsAndUpdates(context, trx, { userId }) {
     authorId: userId,
     kind: 'event',
   });
-  await dismissOpenReports(trx, 'content', eventIds);
+  await lockAndDismissReports(trx, 'content', eventIds);
   await trx('contents').whereIn('id', eventIds).delete();
   await deleteReportableRows(context, trx, {
     userId,
@@ -112,7 +112,7 @@ async function erasePrivateTexts(context, trx, { userId }) {
     ),
   );
   const bookingIds = selectOwnIds(trx, 'bookings', { menteeId: userId });
-  await dismissOpenReports(trx, 'booking', bookingIds);
+  await lockAndDismissReports(trx, 'booking', bookingIds);
   await trx('bookings').whereIn('id', bookingIds).update({ note: '' });
   await trx('applications')
     .whereIn('jobId', selectOwnIds(trx, 'jobs', { employerId: userId }))
@@ -196,6 +196,11 @@ async function eraseStaffReasons(context, trx, { userId }) {
     .update({ reason: '' });
 }
 
+async function deleteLikes(context, trx, { userId }) {
+  await lockPosts(trx, trx('postLikes').select('postId').where({ userId }));
+  await trx('postLikes').where({ userId }).delete();
+}
+
 async function eraseAccountRows(context, trx, { userId }) {
   for (const table of PRIVATE_TABLES) {
     await trx(table).where({ userId }).delete();
@@ -224,6 +229,7 @@ const ERASURE_STEPS = [
   erasePaymentDetails,
   deleteDerivedNotifications,
   eraseStaffReasons,
+  deleteLikes,
   eraseAccountRows,
 ];
 

@@ -2,6 +2,13 @@
 import { dismissOpenReports } from '../../visibility/reports.js';
 import { getReportTarget } from '../../visibility/targets.js';
 
+/** Locks the rows whose ids the query `targetIds` selects, and then dismisses their reports. */
+export async function lockAndDismissReports(trx, targetType, targetIds) {
+  // Orders and payments lock listings in id order too.
+  await targetIds.clone().orderByRaw('1').forNoKeyUpdate();
+  await dismissOpenReports(trx, targetType, targetIds);
+}
+
 function selectAuthoredRows(context, trx, { userId, targetType }) {
   const { table, idColumn, authorColumn } = getReportTarget(
     context,
@@ -17,7 +24,7 @@ export async function deleteReportableRows(
   { userId, targetType },
 ) {
   const query = selectAuthoredRows(context, trx, { userId, targetType });
-  await dismissOpenReports(trx, targetType, query.clone());
+  await lockAndDismissReports(trx, targetType, query.clone());
   await query.delete();
 }
 
@@ -28,13 +35,13 @@ export async function updateReportableRows(
   { userId, targetType, values },
 ) {
   const query = selectAuthoredRows(context, trx, { userId, targetType });
-  await dismissOpenReports(trx, targetType, query.clone());
+  await lockAndDismissReports(trx, targetType, query.clone());
   await query.update(values);
 }
 
 /** The rows stay as placeholders, so that the sequence numbers of a thread have no gaps. */
 export async function eraseMessages(trx, messageIds) {
-  await dismissOpenReports(trx, 'message', messageIds);
+  await lockAndDismissReports(trx, 'message', messageIds);
   await trx('messages')
     .whereIn('id', messageIds)
     .update({ body: '', moderationStatus: 'removed' });
