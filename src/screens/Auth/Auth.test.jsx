@@ -5,6 +5,7 @@ import {
   pressButton,
   pressControl,
 } from '../../test/actions';
+import { createFakeDevice } from '../../test/fakeDevice';
 import { failNextRequest } from '../../test/network';
 import {
   readStorageText,
@@ -74,6 +75,27 @@ test('explains a wrong code', async () => {
   expect(
     await screen.findByText(/That code is wrong or has expired/),
   ).toBeOnTheScreen();
+});
+
+test("a fresh installation on the referrer's phone earns no referral reward", async () => {
+  const device = createFakeDevice();
+  const referrer = await server.callFixture('createTestUser', {
+    deviceId: await device.getDeviceId(),
+  });
+  await renderApp(server, { device });
+
+  await requestEmailCode('second@example.com', referrer.referralCode);
+  await fillField('Six-digit code', await readCode('second@example.com'));
+  await completeProfile(new Date(1998, 5, 15));
+  await screen.findByLabelText('Wallet, 0 coins');
+
+  const wallet = await server.callFixture(
+    'callApi',
+    referrer,
+    'GET',
+    '/wallet',
+  );
+  expect(wallet.balance).toBe(0);
 });
 
 test('shows an unknown referral code at its field', async () => {
