@@ -102,11 +102,22 @@ export async function lockBacking(trx, backingId) {
   return { ...backing, pitch };
 }
 
+async function canAcceptBacking({ clock }, trx, { pitch, backerId }) {
+  // settledAt guards against a process whose clock is behind that of the process that settled the pitch.
+  if (pitch.settledAt || !isPitchOpen(pitch, clock.getCurrentTime())) {
+    return false;
+  }
+  // A suspension opens a case only for payouts that exist, so staff could never refund a later one.
+  const visiblePitch = await selectVisiblePitches(trx, backerId)
+    .where('pitches.id', pitch.id)
+    .first();
+  return visiblePitch !== undefined;
+}
+
 /** Adds a paid backing to its pitch. Returns false, for a refund, if the pitch no longer accepts it. */
 export async function confirmBacking(context, trx, { pitch, ...backing }) {
   const { id, pitchId, backerId, amountMinor } = backing;
-  // settledAt guards against a process whose clock is behind that of the process that settled the pitch.
-  if (pitch.settledAt || !isPitchOpen(pitch, context.clock.getCurrentTime())) {
+  if (!(await canAcceptBacking(context, trx, { pitch, backerId }))) {
     await trx('backings').where({ id }).update({ status: 'refunded' });
     return false;
   }

@@ -14,6 +14,7 @@ import {
   createTestPitch,
   createUnpaidTestBacking,
 } from '@dandali/dev/testing/fixtures/pitches.js';
+import { suspendTestMember } from '@dandali/dev/testing/fixtures/safety.js';
 import { runPeriodicTasks } from '@dandali/dev/testing/fixtures/server.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
@@ -249,4 +250,15 @@ test('notifies the founder of each backing, and once of the goal', async () => {
     'pitch_goal_reached',
     'backing_received',
   ]);
+});
+
+test('refunds a backing that is paid after the founder is suspended', async () => {
+  const { pitch, founder } = await createTestPitch(app);
+  const { backing, backer } = await createUnpaidTestBacking(app, pitch);
+  await suspendTestMember(app, founder);
+
+  await payByCard(app, backer, backing.id);
+
+  const response = await backer.client.get(`/purchases/${backing.id}`);
+  assert.equal(response.json().status, 'refunded');
 });
