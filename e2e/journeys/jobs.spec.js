@@ -14,6 +14,7 @@ import {
   fillField,
   getControl,
   getText,
+  openScreen,
   pickDate,
   pickFiles,
   pressButton,
@@ -78,6 +79,24 @@ test('an applicant with a CV is notified when the employer shortlists them', asy
   await expect(
     page.getByRole('status').filter({ hasText: "You're shortlisted" }),
   ).toBeVisible();
+});
+
+test('a rejected form scrolls to a picker that holds the first error', async ({
+  app,
+  openApp,
+}) => {
+  const page = await openApp(
+    await createTestUser(app, { roles: ['provider'] }),
+  );
+  await openScreen(page, 'ProgrammeEditor');
+  await fillField(page, 'Who can apply', 'Anyone who has finished school.');
+  await fillField(page, 'Programme name', 'Solar Scholarship');
+  const deadlineButton = getControl(page, 'button', 'Deadline');
+  await expect(deadlineButton).not.toBeInViewport();
+
+  await pressButton(page, 'Publish programme');
+
+  await expect(deadlineButton).toBeInViewport();
 });
 
 test('a chosen photo becomes the profile photo', async ({ app, openApp }) => {

@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../controls/Chip';
 import { Row } from '../layout/Flex';
 import { FieldFrame } from './FieldFrame';
@@ -8,8 +7,13 @@ import { FieldFrame } from './FieldFrame';
 export function ChoiceField({ name, label, hint, options }) {
   const { field, fieldState } = useController({ name });
   return (
-    <FieldFrame label={label} error={fieldState.error} hint={hint}>
-      <Row role="radiogroup" aria-label={label} canWrap style={styles.options}>
+    <FieldFrame
+      ref={field.ref}
+      label={label}
+      error={fieldState.error}
+      hint={hint}
+    >
+      <Row role="radiogroup" aria-label={label} rowGap={0} canWrap>
         {options.map(option => {
           const isSelected = option.value === field.value;
           return (
@@ -27,5 +31,3 @@ export function ChoiceField({ name, label, hint, options }) {
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({ options: { rowGap: 0 } });

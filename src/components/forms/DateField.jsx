@@ -23,7 +23,12 @@ export function DateField({
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
   return (
-    <FieldFrame label={label} error={fieldState.error} hint={hint}>
+    <FieldFrame
+      ref={field.ref}
+      label={label}
+      error={fieldState.error}
+      hint={hint}
+    >
       <DatePickerButton
         label={label}
         icon="calendar-outline"

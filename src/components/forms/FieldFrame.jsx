@@ -1,9 +1,11 @@
+import { useContext, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
 import { Text } from '../content/Text';
 import { Column, Row } from '../layout/Flex';
+import { ScrollToFieldContext } from './FieldScrollView';
 
 /** Returns the style of the bordered box of an input or picker. */
 export function useInputBoxStyle({ hasError, isFocused }) {
@@ -17,8 +19,12 @@ export function useInputBoxStyle({ hasError, isFocused }) {
   ];
 }
 
-/** The label above a control and the error, hint or counter below it. */
+/**
+ * The label above a control and the error, hint or counter below it. A field without a text input passes its
+ * react-hook-form `ref`, so that the form scrolls to it when it holds the first error.
+ */
 export function FieldFrame({
+  ref,
   label,
   isOptional,
   error,
@@ -27,13 +33,19 @@ export function FieldFrame({
   children,
 }) {
   const { t } = useTranslation();
+  const frameRef = useRef(null);
+  const scrollToField = useContext(ScrollToFieldContext);
+  useImperativeHandle(ref, () => ({
+    focus: () => scrollToField?.(frameRef.current),
+  }));
+
   // react-hook-form reports the errors of array items as a sparse array.
   const errorMessage = Array.isArray(error)
     ? error.find(Boolean)?.message
     : error?.message;
   const message = errorMessage ?? hint;
   return (
-    <Column gap={6}>
+    <Column ref={frameRef} gap={6}>
       {label ? (
         <Row justify="space-between">
           <Text variant="label">{label}</Text>

@@ -1,17 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CARD_GAP, PAGE_MARGIN } from '../../assets/theme';
 import { ActionBar } from '../layout/ActionBar';
 import { Row } from '../layout/Flex';
 import { Header } from '../layout/Header';
 import { Screen, ScrollContent } from '../layout/Screen';
 import { hasContent, QueryFallback } from '../states/QueryFallback';
 import { FormSkeleton } from '../states/Skeleton';
+import { FieldScrollView } from './FieldScrollView';
 import { Form, FormError, SubmitButton } from './Form';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -52,13 +48,11 @@ export function FormScreen({
   return (
     <Form form={form}>
       <Screen header={header} footer={actionBar}>
-        <KeyboardAwareScrollView
+        <FieldScrollView
           bottomOffset={actionBarHeight - insets.bottom + FOCUSED_INPUT_MARGIN}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </FieldScrollView>
       </Screen>
     </Form>
   );
@@ -86,12 +80,3 @@ export function EditorLoader({ query, title, renderEditor }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    gap: CARD_GAP,
-    paddingTop: 4,
-    paddingBottom: 24,
-    paddingHorizontal: PAGE_MARGIN,
-  },
-});

@@ -1,5 +1,6 @@
 import { Sheet } from '../overlays/Sheet';
 import { OfflineBanner } from '../states/OfflineBanner';
+import { ScrollToFieldContext } from './FieldScrollView';
 import { Form, FormError, SubmitButton } from './Form';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -22,7 +23,8 @@ export function FormSheet({
   return (
     <Form form={form}>
       <Sheet footer={footer} {...sheetProps}>
-        {children}
+        {/* An error in the sheet must not scroll a FormScreen behind it. */}
+        <ScrollToFieldContext value={null}>{children}</ScrollToFieldContext>
       </Sheet>
     </Form>
   );

@@ -71,7 +71,7 @@ export function TagsField({ name, label, hint, placeholder, isOptional }) {
         />
       </Row>
       {addedTags.length > 0 ? (
-        <Row canWrap style={styles.tags}>
+        <Row rowGap={0} canWrap>
           {addedTags.map(tag => (
             <Chip
               key={tag}
@@ -89,5 +89,4 @@ export function TagsField({ name, label, hint, placeholder, isOptional }) {
 
 const styles = StyleSheet.create({
   input: { flex: 1 },
-  tags: { rowGap: 0 },
 });

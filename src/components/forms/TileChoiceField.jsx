@@ -33,7 +33,12 @@ function Tile({ icon, label, isSelected, onPress }) {
 export function TileChoiceField({ name, label, hint, options }) {
   const { field, fieldState } = useController({ name });
   return (
-    <FieldFrame label={label} error={fieldState.error} hint={hint}>
+    <FieldFrame
+      ref={field.ref}
+      label={label}
+      error={fieldState.error}
+      hint={hint}
+    >
       <Row role="radiogroup" aria-label={label} align="stretch" canWrap>
         {options.map(option => (
           <Tile

@@ -9,7 +9,12 @@ export function TimeField({ name, label, hint }) {
   const { field, fieldState } = useController({ name });
   const value = dayjs(`${formatIsoDate()} ${field.value}`).toDate();
   return (
-    <FieldFrame label={label} error={fieldState.error} hint={hint}>
+    <FieldFrame
+      ref={field.ref}
+      label={label}
+      error={fieldState.error}
+      hint={hint}
+    >
       <DatePickerButton
         label={label}
         icon="clock-outline"

@@ -1,9 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
-export function Column({ gap = 0, flex, align, justify, style, ...props }) {
+export function Column({
+  gap = 0,
+  rowGap,
+  flex,
+  align,
+  justify,
+  style,
+  ...props
+}) {
   return (
     <View
-      style={[{ gap, flex, alignItems: align, justifyContent: justify }, style]}
+      style={[
+        { gap, rowGap, flex, alignItems: align, justifyContent: justify },
+        style,
+      ]}
       {...props}
     />
   );

@@ -16,6 +16,15 @@ import { Sheet } from '../overlays/Sheet';
 import { showToast } from '../overlays/toast';
 import { OfflineBanner } from '../states/OfflineBanner';
 
+const REASON_ICONS = {
+  scam: 'cash-remove',
+  spam: 'bullhorn-outline',
+  harassment: 'account-alert-outline',
+  inappropriate: 'eye-off-outline',
+  impersonation: 'account-question-outline',
+  other: 'dots-horizontal',
+};
+
 export function ReportSheet({ sheet, targetType, targetId }) {
   const { t } = useTranslation();
   const createReport = useCreateReport();
@@ -60,6 +69,8 @@ export function ReportSheet({ sheet, targetType, targetId }) {
         {REPORT_REASONS.map(reason => (
           <RadioRow
             key={reason}
+            icon={REASON_ICONS[reason]}
+            tone={reason === reasonField.value ? 'primary' : 'neutral'}
             title={t(`safety.reasons.${reason}.title`)}
             subtitle={t(`safety.reasons.${reason}.hint`)}
             isSelected={reason === reasonField.value}

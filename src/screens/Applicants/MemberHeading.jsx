@@ -6,7 +6,7 @@ export function MemberHeading({ member, children }) {
     <Row gap={12}>
       <Avatar name={member.name} url={member.avatarUrl} size={46} />
       <Column flex={1}>
-        <Text variant="heading" numberOfLines={1}>
+        <Text variant="heading" numberOfLines={2}>
           {member.name}
         </Text>
         <Text variant="secondary" numberOfLines={1}>

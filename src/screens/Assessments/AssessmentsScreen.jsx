@@ -56,6 +56,7 @@ function AssessmentRow({ assessment }) {
           : t(`assessments.tracks.${track}.summary`)
       }
       trailing={<ProgressTag assessment={assessment} />}
+      hasChevron={!lastAttempt}
       onPress={() => navigation.navigate(ASSESSMENT_ROUTES.intro, { track })}
     />
   );
@@ -77,7 +78,7 @@ export function AssessmentsScreen() {
               </Text>
               <Text color="onHero">{t('assessments.heroMessage')}</Text>
             </Column>
-            <Icon name="medal" size={60} color="coin" />
+            <Icon name="medal" size={48} color="coin" />
           </Row>
         </Hero>
         <ListGroup>

@@ -29,7 +29,7 @@ export function JobSummary({ job, children }) {
         <Tag label={t(`jobs.types.${job.type}`)} />
         {children}
       </TagList>
-      <Row justify="space-between" canWrap>
+      <Row justify="space-between" rowGap={2} canWrap>
         <Text variant={job.salaryText ? 'bodyStrong' : 'secondary'}>
           {job.salaryText || t('jobs.payNotListed')}
         </Text>

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import {
   Card,
-  Column,
   Header,
+  Row,
   Screen,
   ScrollContent,
+  Tag,
   Text,
 } from '../../components';
 import { IntroductionHero } from '../../components/content/IntroductionHero';
@@ -26,16 +27,17 @@ export function LegalScreen({ route }) {
           icon={LEGAL_DOCUMENT_ICONS[documentName]}
           message={introduction}
         />
-        <Card gap={20} padding={16}>
-          {sections.map(({ heading, body }) => (
-            <Column key={heading} gap={4}>
+        {sections.map(({ heading, body }, index) => (
+          <Card key={heading} gap={8}>
+            <Row gap={10}>
+              <Tag tone="primary" label={index + 1} />
               <Text variant="heading" role="heading">
                 {heading}
               </Text>
-              <Text selectable>{body}</Text>
-            </Column>
-          ))}
-        </Card>
+            </Row>
+            <Text selectable>{body}</Text>
+          </Card>
+        ))}
       </ScrollContent>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../assets/theme';
-import { Column, Hero, Icon, Text, Touchable } from '../../components';
+import { Column, Hero, Text, Touchable } from '../../components';
 import { useTheme } from '../../providers/ThemeProvider';
 import { formatNumber } from '../../utils/format';
 import { formatRating } from '../../utils/ratings';
@@ -49,10 +49,7 @@ export function IdentityCard({ account, trackRecord = {} }) {
           navigation.navigate(ACCOUNT_ROUTES.profile, { userId: account.id })
         }
       >
-        <HeroIdentity
-          member={account}
-          trailing={<Icon name="chevron-right" color="onHero" />}
-        />
+        <HeroIdentity member={account} />
       </Touchable>
       <Touchable
         onPress={() => navigation.navigate(REVIEW_ROUTES.trackRecord)}

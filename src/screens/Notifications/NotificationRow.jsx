@@ -31,7 +31,7 @@ export function NotificationRow({ notification, onPress }) {
         {isRead ? null : <UnreadDot />}
       </View>
       <Column flex={1} gap={2}>
-        <Row justify="space-between" canWrap style={styles.heading}>
+        <Row justify="space-between" rowGap={0} canWrap>
           <Text variant={isRead ? 'label' : 'bodyStrong'}>{title}</Text>
           <Text
             variant={isRead ? 'caption' : 'tag'}
@@ -54,7 +54,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     paddingHorizontal: 14,
   },
-  heading: { rowGap: 0 },
   unreadDot: {
     position: 'absolute',
     top: -2,

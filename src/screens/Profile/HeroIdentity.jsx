@@ -1,10 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../assets/theme';
-import { Avatar, Column, describeMember, Row, Text } from '../../components';
+import {
+  Avatar,
+  Column,
+  describeMember,
+  Icon,
+  Row,
+  Text,
+} from '../../components';
 import { useTheme } from '../../providers/ThemeProvider';
 
-/** A member's photo, name and headline, for use inside a Hero. */
-export function HeroIdentity({ member, trailing }) {
+/** A member's photo and name, for use inside a Touchable on a Hero. */
+export function HeroIdentity({ member, subtitle = describeMember(member) }) {
   const { colors } = useTheme();
   return (
     <Row gap={14}>
@@ -15,9 +22,9 @@ export function HeroIdentity({ member, trailing }) {
         <Text variant="header" color="onHero">
           {member.name}
         </Text>
-        <Text color="onHero">{describeMember(member)}</Text>
+        <Text color="onHero">{subtitle}</Text>
       </Column>
-      {trailing}
+      <Icon name="chevron-right" color="onHero" />
     </Row>
   );
 }

@@ -38,6 +38,14 @@ test('saves skills that were typed but not added', async () => {
   expect((await saveProfile(user)).skills).toEqual(['Excel', 'Sales']);
 });
 
+test("suggests the first empty field on the member's own profile", async () => {
+  const { user } = await renderAppForNewUser(server);
+
+  await openScreen(ACCOUNT_ROUTES.profile, { userId: user.id });
+
+  expect(await screen.findByText(/Next, add a photo/)).toBeOnTheScreen();
+});
+
 test('offers the settings when the camera is denied', async () => {
   const { device } = await openProfileEditor();
   device.permissions.requestPermission.mockResolvedValue(false);

@@ -28,7 +28,7 @@ export function ProfileIdentity({ profile, children }) {
         </Text>
         {headline ? <Text>{headline}</Text> : null}
       </Column>
-      <Row canWrap style={styles.facts}>
+      <Row gap={14} rowGap={4} canWrap>
         {country ? (
           <Fact icon="map-marker-outline" text={getCountryName(country)} />
         ) : null}
@@ -43,6 +43,5 @@ export function ProfileIdentity({ profile, children }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { rowGap: 4, columnGap: 14 },
   fact: { maxWidth: '100%' },
 });

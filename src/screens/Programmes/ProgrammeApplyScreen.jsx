@@ -52,6 +52,7 @@ function UploadField({ name, label, isOptional }) {
   const { field, fieldState } = useController({ name });
   return (
     <DocumentField
+      ref={field.ref}
       label={label}
       attachLabel={t('programmes.apply.attach', { name: label })}
       isOptional={isOptional}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Column, DocumentRow, ListGroup, Text } from '../../components';
+import { DocumentRow, ListGroup } from '../../components';
 import { TextCard } from '../Applicants/TextCard';
 
 /** What the applicant sent: the statement and the documents. */
@@ -11,16 +11,17 @@ export function ProgrammeSubmission({ application }) {
         title={t('programmes.statement')}
         text={application.statement}
       />
-      {application.docs.map(({ label, ...file }) => (
-        <Column key={label + file.url} gap={6}>
-          <Text variant="secondaryStrong" color="textSecondary">
-            {label || t('programmes.supportingDocument')}
-          </Text>
-          <ListGroup>
-            <DocumentRow {...file} />
-          </ListGroup>
-        </Column>
-      ))}
+      {application.docs.length > 0 ? (
+        <ListGroup>
+          {application.docs.map(({ label, ...file }) => (
+            <DocumentRow
+              key={label + file.url}
+              label={label || t('programmes.supportingDocument')}
+              {...file}
+            />
+          ))}
+        </ListGroup>
+      ) : null}
     </>
   );
 }

@@ -35,7 +35,7 @@ export function ProgrammeSummary({ programme, children }) {
         <Tag label={t(`programmes.kinds.${programme.kind}`)} />
         {children}
       </TagList>
-      <Row justify="space-between" canWrap>
+      <Row justify="space-between" rowGap={2} canWrap>
         <Text variant={award ? 'bodyStrong' : 'secondary'}>
           {award || t('programmes.awardNotListed')}
         </Text>

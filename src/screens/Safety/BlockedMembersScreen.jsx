@@ -6,14 +6,15 @@ import {
   GroupedItem,
   Header,
   MemberRow,
+  Notice,
   PagedList,
   RowListSkeleton,
   Screen,
   showErrorToast,
   showToast,
-  Text,
   useConfirm,
 } from '../../components';
+import { getCountryName } from '../../utils/countries';
 
 function BlockedMemberRow({ member }) {
   const { t } = useTranslation();
@@ -49,14 +50,24 @@ function BlockedMemberRow({ member }) {
     />
   );
   // A blocked member's profile is not visible, so the row does not open it.
-  return <MemberRow member={member} onPress={undefined} trailing={button} />;
+  return (
+    <MemberRow
+      member={member}
+      subtitle={getCountryName(member.country)}
+      onPress={undefined}
+      trailing={button}
+    />
+  );
 }
 
 export function BlockedMembersScreen() {
   const { t } = useTranslation();
   const query = useBlockedMembers();
   const explanation = (
-    <Text color="textSecondary">{t('safety.blockedMembers.explanation')}</Text>
+    <Notice
+      icon="shield-account-outline"
+      message={t('safety.blockedMembers.explanation')}
+    />
   );
   return (
     <Screen

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useContentReview } from '../../api/safety';
 import {
   Card,
+  CardListSkeleton,
   DetailScreen,
   Header,
   IconCircle,
@@ -80,6 +81,7 @@ export function ContentReviewScreen({ navigation, route }) {
     <DetailScreen
       query={query}
       header={<Header title={t('safety.review.title')} />}
+      skeleton={<CardListSkeleton />}
       renderContent={renderContent}
     />
   );

@@ -5,9 +5,9 @@ import appManifest from '../../../app.json';
 import { useAccount } from '../../api/account';
 import { Logo } from '../../assets/Logo';
 import {
-  Avatar,
   Column,
   Header,
+  Hero,
   ListGroup,
   ListRow,
   QueryFallback,
@@ -17,6 +17,7 @@ import {
   Skeleton,
   SkeletonBlock,
   Text,
+  Touchable,
 } from '../../components';
 import { usePreferences } from '../../providers/PreferencesProvider';
 import { MEMBER_ROLES } from '../../utils/roles';
@@ -29,6 +30,7 @@ import { joinDetails } from '../../utils/format';
 import { TalentPoolRow } from '../Assessments/TalentPoolSwitch';
 import { LanguageRow } from '../Language/LanguageRow';
 import { LEGAL_DOCUMENT_ICONS } from '../Legal/documents';
+import { HeroIdentity } from '../Profile/HeroIdentity';
 import { AppearanceRow } from './AppearanceRow';
 import { CurrencyRow } from './CurrencyRow';
 import { SignOutEverywhereRow, SignOutRow } from './SignOutRows';
@@ -40,29 +42,38 @@ function NavigationRow({ route, params, ...props }) {
   );
 }
 
+function ProfileHero({ account }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate(ACCOUNT_ROUTES.profileEditor)}
+    >
+      <Hero>
+        <HeroIdentity member={account} subtitle={t('profile.edit')} />
+      </Hero>
+    </Touchable>
+  );
+}
+
 function AccountGroup({ account }) {
   const { t } = useTranslation();
   const roleTitles = MEMBER_ROLES.filter(role =>
     account.roles.includes(role.name),
   ).map(role => t(`settings.roles.names.${role.name}`));
   return (
-    <ListGroup>
-      <NavigationRow
-        leading={
-          <Avatar name={account.name} url={account.avatarUrl} size={56} />
-        }
-        title={account.name}
-        subtitle={t('settings.editProfile')}
-        route={ACCOUNT_ROUTES.profileEditor}
-      />
-      <NavigationRow
-        icon="badge-account-horizontal-outline"
-        title={t('settings.roles.title')}
-        subtitle={joinDetails(...roleTitles) || t('settings.roles.none')}
-        route={SETTINGS_ROUTES.roles}
-      />
-      <CurrencyRow />
-    </ListGroup>
+    <>
+      <ProfileHero account={account} />
+      <ListGroup>
+        <NavigationRow
+          icon="badge-account-horizontal-outline"
+          title={t('settings.roles.title')}
+          subtitle={joinDetails(...roleTitles) || t('settings.roles.none')}
+          route={SETTINGS_ROUTES.roles}
+        />
+        <CurrencyRow />
+      </ListGroup>
+    </>
   );
 }
 
@@ -145,7 +156,8 @@ export function SettingsScreen() {
   const account = query.data;
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock height={212} />
+      <SkeletonBlock height={96} />
+      <SkeletonBlock height={131} />
     </Skeleton>
   );
   return (

@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import { SQUARE_ROUTES } from '../../utils/routes/square';
 
-const AVATAR_SIZE = 34;
+const AVATAR_SIZE = 32;
 
 /** Opens the composer, preset to the post `type` that the feed shows. */
 export function ComposerPrompt({ type }) {
@@ -35,9 +35,7 @@ export function ComposerPrompt({ type }) {
         ) : (
           <IconCircle name="account-outline" size={AVATAR_SIZE} />
         )}
-        <Text color="textSecondary" numberOfLines={1}>
-          {t('square.prompt')}
-        </Text>
+        <Text color="textSecondary">{t('square.prompt')}</Text>
       </Touchable>
       <IconButton
         icon="image-outline"
@@ -65,8 +63,8 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 8,
     paddingVertical: 8,
-    paddingLeft: 12,
+    paddingLeft: 8,
   },
 });

@@ -1,7 +1,6 @@
 import {
   createPostSchema,
   hasPostContent,
-  POST_BODY_LENGTH,
   POST_TYPES,
 } from '@dandali/common/posts.js';
 import { useController, useWatch } from 'react-hook-form';
@@ -10,18 +9,20 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import {
   ActionBar,
+  Card,
   Form,
   FormError,
   Header,
+  Notice,
   ScrollContent,
   SegmentedControl,
   SubmitButton,
-  TextField,
 } from '../../components';
 import { DraftNotice } from '../../components/forms/DraftNotice';
 import { KeyboardAvoidingScreen } from '../../components/layout/KeyboardAvoidingScreen';
 import { PhotoStrip } from './PhotoStrip';
 import { PhotoToolbar } from './PhotoToolbar';
+import { PostBodyField } from './PostBodyField';
 
 export const postFormSchema = createPostSchema(
   z.object({ fileName: z.string(), url: z.string() }).partial(),
@@ -87,22 +88,24 @@ export function PostForm({
             value={typeField.value}
             onChange={typeField.onChange}
           />
-          <TextField
-            name="body"
-            aria-label={t('composer.bodyLabel')}
-            placeholder={t(`composer.placeholders.${typeField.value}`)}
-            length={POST_BODY_LENGTH}
-            multiline
-            autoFocus={!shouldPickPhotos}
-            style={styles.input}
-          />
-          <PhotoStrip
-            photos={photos}
-            onRemove={removedPhoto =>
-              imagesField.onChange(
-                photos.filter(photo => photo !== removedPhoto),
-              )
-            }
+          <Card>
+            <PostBodyField
+              type={typeField.value}
+              autoFocus={!shouldPickPhotos}
+            />
+            <PhotoStrip
+              photos={photos}
+              onRemove={removedPhoto =>
+                imagesField.onChange(
+                  photos.filter(photo => photo !== removedPhoto),
+                )
+              }
+            />
+          </Card>
+          <Notice
+            tone="neutral"
+            icon="lightbulb-on-outline"
+            message={t(`composer.tips.${typeField.value}`)}
           />
         </ScrollContent>
       </KeyboardAvoidingScreen>
@@ -112,5 +115,4 @@ export function PostForm({
 
 const styles = StyleSheet.create({
   postButton: { marginVertical: 6, marginRight: 10, paddingHorizontal: 20 },
-  input: { flex: 1, minHeight: 180, fontSize: 16, lineHeight: 23 },
 });
