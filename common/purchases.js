@@ -11,6 +11,8 @@ export const PURCHASE_TRANSITIONS = {
   refunded: [],
 };
 
+export const OPEN_PURCHASE_STATUSES = ['unpaid', 'paid'];
+
 export const disputeSchema = z.object({
   reason: createTextSchema(DISPUTE_TEXT_LENGTH),
 });

@@ -28,6 +28,11 @@ export function countCharacters(text) {
   return Array.from(normalizeText(text)).length;
 }
 
+/** Returns the first `maxLength` code points of `text`, so that no surrogate pair is split. */
+export function sliceCharacters(text, maxLength) {
+  return Array.from(text).slice(0, maxLength).join('');
+}
+
 /** Normalizes a typed or pasted code, number or address: ASCII digits, no directional marks, no padding. */
 export function normalizeIdentifier(text) {
   return text

@@ -17,7 +17,7 @@ function getUploadTimeoutMs(file) {
 /** Uploads `file`, a result of a picker adapter. `onProgress` receives a fraction from 0 to 1. */
 export async function uploadMedia(client, { file, kind, onProgress, signal }) {
   if (file.size > LARGE_FILE_BYTES) {
-    // Refreshes an expired access token first. Otherwise the member would pay to send the file twice.
+    // Refreshes an expired access token first. Otherwise the retry after a 401 would send the file twice.
     await client.head('/me', { signal });
   }
   const form = new FormData();

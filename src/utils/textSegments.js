@@ -1,3 +1,4 @@
+import { sliceCharacters } from '@dandali/common/text.js';
 import { find } from 'linkifyjs';
 
 const FOLDED_CHARACTER_COUNT = 220;
@@ -9,9 +10,7 @@ const SAFE_LINK_PATTERN = /^(https?:\/\/|mailto:)/i;
 /** Returns the index at which to fold `text`, or its length if it is short enough to show whole. */
 export function getFoldIndex(text) {
   const firstLines = text.split('\n', FOLDED_LINE_COUNT).join('\n');
-  const excerpt = Array.from(firstLines)
-    .slice(0, FOLDED_CHARACTER_COUNT)
-    .join('');
+  const excerpt = sliceCharacters(firstLines, FOLDED_CHARACTER_COUNT);
   const remainder = text.slice(excerpt.length);
   if (remainder.length < MIN_HIDDEN_LENGTH && !remainder.includes('\n')) {
     return text.length;

@@ -69,6 +69,11 @@ export function runAfterCommit(trx, callback) {
     .catch(error => process.emitWarning(error));
 }
 
+/** Serializes the transactions that pass the same `key`. PostgreSQL releases the lock when `trx` ends. */
+export function acquireAdvisoryLock(trx, key) {
+  return trx.raw('SELECT pg_advisory_xact_lock(hashtextextended(?, 0))', [key]);
+}
+
 /** Replaces knex's pluck, which yields undefined for a camelCase column under knex-stringcase. */
 export async function fetchColumnValues(query, column) {
   const rows = await query.select({ value: column });

@@ -8,10 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLoadEarlierMessages } from '../../api/chat/useChat';
 import { useUserId } from '../../api/context';
 import { PAGE_MARGIN, RADIUS } from '../../assets/theme';
-import { useDeviceAdapters, useIsOnline } from '../../providers/DeviceProvider';
+import { useIsOnline } from '../../providers/DeviceProvider';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
-import { showToast } from '../overlays/toast';
+import { useCopyText } from '../overlays/useCopyText';
 import { ContentMenuSheet, useContentMenu } from '../safety/ContentMenu';
 import { MessageRow } from './MessageRow';
 
@@ -39,15 +39,14 @@ function getMessageKey(message) {
 /** Returns `menu` for ContentMenuSheet, and a stable `openMenu(message)`. */
 function useMessageMenu() {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
+  const copyText = useCopyText();
   const userId = useUserId();
   const menu = useContentMenu();
   const { open } = menu;
   const openMenu = useCallback(
     ({ id, body, post, author = { id: userId } }) => {
       function handleCopy() {
-        sharing.copyText(body);
-        showToast(t('chat.copied'));
+        copyText(body, t('chat.copied'));
       }
       if (post) {
         open({ targetType: 'post', targetId: post.id, author });
@@ -66,7 +65,7 @@ function useMessageMenu() {
         ],
       });
     },
-    [open, sharing, t, userId],
+    [copyText, open, t, userId],
   );
   return { menu, openMenu };
 }

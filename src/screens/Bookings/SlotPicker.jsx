@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { PAGE_MARGIN, RADIUS, TOUCH_TARGET } from '../../assets/theme';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, TOUCH_TARGET } from '../../assets/theme';
 import {
+  Carousel,
   Row,
   Section,
   SegmentedControl,
@@ -89,13 +90,7 @@ export function SlotPicker({ slots, value, onChange }) {
         />
       ) : null}
       <Section title={capitalizeDate(dayjs(startAt).format('MMMM'))}>
-        <ScrollView
-          key={durationMin}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.dateStrip}
-          contentContainerStyle={styles.dateStripContent}
-        >
+        <Carousel key={durationMin} gap={8}>
           {[...slotsByDate].map(([date, [firstSlot]]) => (
             <DateTile
               key={date}
@@ -105,7 +100,7 @@ export function SlotPicker({ slots, value, onChange }) {
               onPress={() => onChange(firstSlot)}
             />
           ))}
-        </ScrollView>
+        </Carousel>
         <Row gap={0} canWrap style={styles.timeGrid}>
           {slotsByDate.get(selectedDate).map(slot => (
             <View key={slot.startAt} style={styles.timeCell}>
@@ -137,8 +132,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   dateTile: { minWidth: 62, padding: 9 },
-  dateStrip: { marginHorizontal: -PAGE_MARGIN },
-  dateStripContent: { gap: 8, paddingHorizontal: PAGE_MARGIN },
   timeGrid: { margin: -4 },
   timeCell: { width: '33.33%', padding: 4 },
 });

@@ -25,7 +25,7 @@ import {
 } from '../../components';
 import { BusinessSummary } from './BusinessCard';
 import { listCategoryOptions } from './businessLabels';
-import { SellerGate } from './SellerGate';
+import { BusinessGate } from './BusinessGate';
 
 const LOGO_SIZE = 72;
 
@@ -175,8 +175,8 @@ function OwnBusinessEditor() {
 
 export function BusinessEditorScreen() {
   return (
-    <SellerGate>
+    <BusinessGate>
       <OwnBusinessEditor />
-    </SellerGate>
+    </BusinessGate>
   );
 }

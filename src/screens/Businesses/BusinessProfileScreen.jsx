@@ -16,7 +16,7 @@ import { hasContent } from '../../components/states/QueryFallback';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
 import { BusinessDetails } from './BusinessDetails';
 import { EnquireButton } from './EnquireButton';
-import { SellerGate } from './SellerGate';
+import { BusinessGate } from './BusinessGate';
 
 function BusinessHeaderActions({ business }) {
   const { t } = useTranslation();
@@ -103,8 +103,8 @@ function OwnBusinessProfile() {
 
 export function MyBusinessScreen() {
   return (
-    <SellerGate>
+    <BusinessGate>
       <OwnBusinessProfile />
-    </SellerGate>
+    </BusinessGate>
   );
 }

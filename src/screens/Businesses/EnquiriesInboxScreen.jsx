@@ -6,7 +6,7 @@ import { useReceivedEnquiries } from '../../api/enquiries';
 import { Button, ChipTabs, EmptyState, Header, Screen } from '../../components';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
 import { EnquiryList } from './EnquiryList';
-import { SellerGate } from './SellerGate';
+import { BusinessGate } from './BusinessGate';
 
 function Inbox() {
   const { t } = useTranslation();
@@ -57,8 +57,8 @@ function Inbox() {
 
 export function EnquiriesInboxScreen() {
   return (
-    <SellerGate>
+    <BusinessGate>
       <Inbox />
-    </SellerGate>
+    </BusinessGate>
   );
 }

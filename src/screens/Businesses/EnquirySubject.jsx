@@ -8,11 +8,10 @@ import {
   IconButton,
   IconCircle,
   Row,
-  showToast,
   Text,
   Touchable,
+  useCopyText,
 } from '../../components';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { SHOP_ROUTES } from '../../utils/routes/shop';
 import { ListingThumbnail } from '../Shop/ListingImage';
 
@@ -24,15 +23,14 @@ const CONTACT_METHODS = {
 
 function ContactButton({ contactPreference, contactDetail }) {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
+  const copyText = useCopyText();
   const { icon, urlScheme } = CONTACT_METHODS[contactPreference];
 
   async function handlePress() {
     try {
       await Linking.openURL(`${urlScheme}:${contactDetail}`);
     } catch {
-      sharing.copyText(contactDetail);
-      showToast(t('enquiries.contact.copied'));
+      copyText(contactDetail, t('enquiries.contact.copied'));
     }
   }
 

@@ -164,7 +164,7 @@ export class CallSession {
     } else if (connectionState === 'disconnected') {
       this.startConnectionTimeout();
     } else if (connectionState === 'failed' && this.state.remoteStream) {
-      // A connection that has carried media is replaced without asking.
+      // A connection that has carried media is replaced automatically.
       this.joinCall();
     } else if (connectionState === 'failed') {
       this.endConnection('failed');

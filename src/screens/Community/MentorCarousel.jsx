@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet } from 'react-native';
-import { CARD_GAP, PAGE_MARGIN } from '../../assets/theme';
-import { Avatar, Card, Column, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Avatar, Card, Carousel, Column, Text } from '../../components';
 import { MENTOR_ROUTES } from '../../utils/routes/mentors';
 import { MentorPrice } from '../Mentors/MentorCard';
 
@@ -35,22 +34,15 @@ function MentorTile({ mentor }) {
 
 export function MentorCarousel({ mentors }) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.carousel}
-      contentContainerStyle={styles.content}
-    >
+    <Carousel>
       {mentors.map(mentor => (
         <MentorTile key={mentor.id} mentor={mentor} />
       ))}
-    </ScrollView>
+    </Carousel>
   );
 }
 
 const styles = StyleSheet.create({
-  carousel: { marginHorizontal: -PAGE_MARGIN },
-  content: { gap: CARD_GAP, paddingHorizontal: PAGE_MARGIN },
   tile: { width: 144, alignItems: 'center' },
   labels: { alignSelf: 'stretch' },
   price: { flexGrow: 1 },

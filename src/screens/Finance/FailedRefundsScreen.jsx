@@ -18,9 +18,9 @@ import {
   showErrorToast,
   showToast,
   Text,
+  useCopyText,
 } from '../../components';
 import { Panel } from '../../components/content/Panel';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { joinDetails } from '../../utils/format';
 import { formatMoney } from '../../utils/money';
 import { CaseHeading } from './CaseHeading';
@@ -29,12 +29,11 @@ import { useItemSheet } from './useItemSheet';
 
 function FailedRefundCard({ refund, onRecord }) {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
+  const copyText = useCopyText();
   const retryRefund = useRetryRefund();
 
   function handleCopy() {
-    sharing.copyText(refund.id);
-    showToast(t('finance.copied'));
+    copyText(refund.id, t('finance.copied'));
   }
 
   function handleRetry() {

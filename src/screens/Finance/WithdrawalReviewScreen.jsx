@@ -13,15 +13,14 @@ import {
   ProgressBar,
   Row,
   Section,
-  showToast,
   Text,
+  useCopyText,
 } from '../../components';
 import { AmountHero } from '../../components/money/AmountHero';
 import { DetailRow } from '../../components/money/DetailRow';
 import { useCoinValueFormatter } from '../../components/money/useCoinValueFormatter';
 import { WithdrawalStatusTag } from '../../components/money/WithdrawalStatusTag';
 import { HeroSkeleton } from '../../components/states/Skeleton';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { formatNumber } from '../../utils/format';
 import { formatCoins } from '../../utils/money';
 import { WithdrawalDecisionBar } from './WithdrawalDecisionBar';
@@ -29,12 +28,11 @@ import { WithdrawalFlags } from './WithdrawalFlags';
 
 function TransferCard({ withdrawal }) {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
+  const copyText = useCopyText();
   const { status, bankName, accountNumber, accountName } = withdrawal;
 
   function handleCopy() {
-    sharing.copyText(accountNumber);
-    showToast(t('finance.copied'));
+    copyText(accountNumber, t('finance.copied'));
   }
 
   return (

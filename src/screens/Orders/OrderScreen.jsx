@@ -16,16 +16,15 @@ import {
   MemberRow,
   Row,
   Section,
-  showToast,
   StepTracker,
   Text,
+  useCopyText,
 } from '../../components';
 import { MessageButton } from '../../components/chat/MessageButton';
 import { LinkedText } from '../../components/content/LinkedText';
 import { DisputeButton } from '../../components/money/DisputeButton';
 import { PurchaseSummary } from '../../components/money/PurchaseSummary';
 import { ContentMenu } from '../../components/safety/ContentMenu';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { SHOP_ROUTES } from '../../utils/routes/shop';
 import { PurchaseReview } from '../Reviews/PurchaseReview';
 import { FULFILMENT_ICONS } from '../Shop/listingLabels';
@@ -104,11 +103,13 @@ function OrderProgress({ order }) {
 
 function CopyAddressButton({ address }) {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
+  const copyText = useCopyText();
 
   function handlePress() {
-    sharing.copyText(`${address.name}\n${formatAddress(address)}`);
-    showToast(t('orders.addressCopied'));
+    copyText(
+      `${address.name}\n${formatAddress(address)}`,
+      t('orders.addressCopied'),
+    );
   }
 
   return (

@@ -1,9 +1,10 @@
 import { isShopKind } from '@dandali/common/listings.js';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { CARD_GAP, PAGE_MARGIN, RADIUS } from '../../assets/theme';
+import { StyleSheet } from 'react-native';
+import { RADIUS } from '../../assets/theme';
 import {
   Card,
+  Carousel,
   Column,
   Icon,
   ListGroup,
@@ -124,12 +125,7 @@ function RelatedListings({ listing }) {
           : t('shop.detail.moreFromBusiness')
       }
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.stripContent}
-      >
+      <Carousel>
         {listing.relatedListings.map(relatedListing => (
           <ListingCard
             key={relatedListing.id}
@@ -137,7 +133,7 @@ function RelatedListings({ listing }) {
             style={styles.relatedCard}
           />
         ))}
-      </ScrollView>
+      </Carousel>
     </Section>
   );
 }
@@ -197,7 +193,5 @@ export function ListingDetails({ listing }) {
 const styles = StyleSheet.create({
   placeholder: { height: 120, borderRadius: RADIUS.hero },
   price: { rowGap: 0 },
-  strip: { marginHorizontal: -PAGE_MARGIN },
-  stripContent: { gap: CARD_GAP, paddingHorizontal: PAGE_MARGIN },
   relatedCard: { width: 160 },
 });

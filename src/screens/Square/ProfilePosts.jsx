@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { CARD_GAP, PAGE_MARGIN } from '../../assets/theme';
-import { Card, Column, RemoteImage, Section, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Carousel,
+  Column,
+  RemoteImage,
+  Section,
+  Text,
+} from '../../components';
 import { SeeAllButton } from '../../components/controls/SeeAllButton';
 import { SQUARE_ROUTES } from '../../utils/routes/square';
 import { PostPreview } from './PostPreview';
@@ -56,16 +62,11 @@ export function ProfilePosts({ profile }) {
           title={t('posts.profile.portfolio')}
           action={renderSeeAllButton(t('posts.profile.portfolio'), 'work')}
         >
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={styles.tileList}
-            contentContainerStyle={styles.tileListContent}
-          >
+          <Carousel>
             {workPosts.map(post => (
               <PortfolioTile key={post.id} post={post} />
             ))}
-          </ScrollView>
+          </Carousel>
         </Section>
       ) : null}
       {recentPosts.length > 0 ? (
@@ -83,8 +84,6 @@ export function ProfilePosts({ profile }) {
 }
 
 const styles = StyleSheet.create({
-  tileList: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN },
-  tileListContent: { gap: CARD_GAP, paddingHorizontal: PAGE_MARGIN },
   tile: { width: 156 },
   cover: { height: 117 },
   caption: { padding: 10 },

@@ -57,13 +57,13 @@ function NewPostsButton({ query, type, listRef }) {
   });
 
   // An empty feed has no reading position to keep, and its prompt for a first post is now wrong.
-  const shouldLoadAtOnce = hasNewPosts && query.firstPage.items.length === 0;
+  const shouldRefetch = hasNewPosts && query.firstPage.items.length === 0;
   const refetchFeed = useEffectEvent(query.refetch);
   useEffect(() => {
-    if (shouldLoadAtOnce) {
+    if (shouldRefetch) {
       refetchFeed();
     }
-  }, [shouldLoadAtOnce]);
+  }, [shouldRefetch]);
 
   async function handlePress() {
     scrollToTop(listRef);

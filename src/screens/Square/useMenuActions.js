@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useUserId } from '../../api/context';
-import { showErrorToast, showToast, useConfirm } from '../../components';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
+import {
+  showErrorToast,
+  showToast,
+  useConfirm,
+  useCopyText,
+} from '../../components';
 
 /**
  * Returns the menu actions of `item`, a post or a comment: Copy, and for its author Edit and Delete.
@@ -9,13 +13,12 @@ import { useDeviceAdapters } from '../../providers/DeviceProvider';
  */
 export function useMenuActions({ item, localeSection, onEdit, deleteItem }) {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
+  const copyText = useCopyText();
   const requestConfirmation = useConfirm();
   const isAuthor = useUserId() === item.authorId;
 
   function handleCopy() {
-    sharing.copyText(item.body);
-    showToast(t('posts.textCopied'));
+    copyText(item.body, t('posts.textCopied'));
   }
 
   async function handleDelete() {

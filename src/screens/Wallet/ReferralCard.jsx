@@ -7,22 +7,20 @@ import {
   Icon,
   IconCircle,
   Row,
-  showToast,
   Text,
   Touchable,
+  useCopyText,
 } from '../../components';
 import { ShareButton } from '../../components/controls/ShareButton';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { useTheme } from '../../providers/ThemeProvider';
 
 export function ReferralCard({ referralCode, rewardCoins }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { sharing } = useDeviceAdapters();
+  const copyText = useCopyText();
 
   function handleCopy() {
-    sharing.copyText(referralCode);
-    showToast(t('wallet.referral.copied'));
+    copyText(referralCode, t('wallet.referral.copied'));
   }
 
   return (

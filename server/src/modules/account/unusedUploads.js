@@ -35,7 +35,7 @@ async function deleteUnreferencedUploads(config, trx, lockingQuery) {
     .whereRaw(`NOT EXISTS (${MEDIA_REFERENCES_SQL})`)
     .delete()
     .returning('id');
-  // Files go before the commit: after a crash the rows remain and are retried, so no file is orphaned.
+  // Files are deleted before the commit: after a crash the rows remain and are retried, so no file is orphaned.
   for (const { id } of deletedRows) {
     await deleteMediaDirectory(config, id);
   }

@@ -1,4 +1,5 @@
 import { ACTIVE_BOOKING_STATUSES } from '@dandali/common/bookings.js';
+import { OPEN_PURCHASE_STATUSES } from '@dandali/common/purchases.js';
 import { BusinessRuleError, ConflictError } from '../../lib/errors.js';
 import { cancelPurchase } from '../payments/purchases.js';
 import { getBookingDeadlines } from './deadlines.js';
@@ -79,7 +80,7 @@ export async function refundMentorBookings(context, trx, mentorId) {
     .join('purchases', 'purchases.id', 'bookings.id')
     .select('bookings.*')
     .where({ mentorId })
-    .whereIn('purchases.status', ['unpaid', 'paid'])
+    .whereIn('purchases.status', OPEN_PURCHASE_STATUSES)
     .forNoKeyUpdate('bookings');
   for (const booking of bookings) {
     if (ACTIVE_BOOKING_STATUSES.includes(booking.status)) {

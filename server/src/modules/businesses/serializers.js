@@ -1,5 +1,5 @@
 import { BUSINESS_CATEGORIES } from '@dandali/common/businesses.js';
-import { normalizeLine } from '@dandali/common/text.js';
+import { normalizeLine, sliceCharacters } from '@dandali/common/text.js';
 import { z } from 'zod';
 import { getImageUrl } from '../media/urls.js';
 import { ratingSchema } from '../reviews/ratings.js';
@@ -34,8 +34,6 @@ export function serializeBusiness(row) {
   return {
     ...row,
     logoUrl: getImageUrl(row.logoId),
-    excerpt: Array.from(normalizeLine(row.description))
-      .slice(0, EXCERPT_LENGTH)
-      .join(''),
+    excerpt: sliceCharacters(normalizeLine(row.description), EXCERPT_LENGTH),
   };
 }

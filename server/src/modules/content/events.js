@@ -8,6 +8,7 @@ import { ValidationError } from '../../lib/errors.js';
 import { addMilliseconds, MINUTE_MS } from '../../lib/time.js';
 import { sendNotifications } from '../notifications/service.js';
 import { emitRemindersChanged } from '../reminders/service.js';
+import { selectBlockedUserIds } from '../visibility/blocks.js';
 import { selectRsvpContentIds, selectVisibleContents } from './queries.js';
 
 export function buildEventColumns({
@@ -41,14 +42,7 @@ export function hasEventEnded(clock, event) {
 function listRecipientIds(trx, { id, authorId }) {
   const query = trx('rsvps')
     .where({ contentId: id })
-    .whereNotIn(
-      'userId',
-      trx('blocks').select('blockerId').where({ blockedId: authorId }),
-    )
-    .whereNotIn(
-      'userId',
-      trx('blocks').select('blockedId').where({ blockerId: authorId }),
-    );
+    .whereRaw('user_id <> ALL(?)', [selectBlockedUserIds(trx, authorId)]);
   return fetchColumnValues(query, 'userId');
 }
 

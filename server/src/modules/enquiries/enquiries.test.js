@@ -67,12 +67,17 @@ test('a message by the sender reopens a closed enquiry', async () => {
   assert.equal((await getEnquiry(owner, enquiry)).status, 'open');
 });
 
-test('notifies the owner of an enquiry and the sender of its reply', async () => {
+test('notifies the owner of an enquiry', async () => {
+  const { owner } = await createTestEnquiry(app);
+
+  assert.deepEqual(await listInboxTypes(app, owner), ['enquiry_received']);
+});
+
+test('notifies the sender of a reply', async () => {
   const { enquiry, owner, sender } = await createTestEnquiry(app);
 
   await sendTestMessage(app, owner, enquiry.threadId);
 
-  assert.deepEqual(await listInboxTypes(app, owner), ['enquiry_received']);
   assert.deepEqual(await listInboxTypes(app, sender), ['enquiry_answered']);
 });
 
@@ -231,7 +236,7 @@ test('rejects closing by a third member', async () => {
   assertApiError(response, 404, 'NOT_FOUND');
 });
 
-test('filters the inbox by status and counts every status', async () => {
+test('filters the inbox by status', async () => {
   const { enquiry, business, owner } = await createTestEnquiry(app);
   await postEnquiry(visitor, business);
   await owner.client.post(`/enquiries/${enquiry.id}/close`);
@@ -239,6 +244,15 @@ test('filters the inbox by status and counts every status', async () => {
   const response = await owner.client.get(`${INBOX_PATH}?status=closed`);
 
   assert.deepEqual(getItemIds(response), [enquiry.id]);
+});
+
+test('counts every status while the inbox is filtered', async () => {
+  const { enquiry, business, owner } = await createTestEnquiry(app);
+  await postEnquiry(visitor, business);
+  await owner.client.post(`/enquiries/${enquiry.id}/close`);
+
+  const response = await owner.client.get(`${INBOX_PATH}?status=closed`);
+
   assert.deepEqual(response.json().counts, { open: 1, answered: 0, closed: 1 });
 });
 

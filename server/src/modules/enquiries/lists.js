@@ -1,10 +1,8 @@
 import { countRowsByColumn } from '../../lib/database.js';
 import { fetchPage } from '../../lib/pagination.js';
-import {
-  joinThreadSummary,
-  selectBlockedUserIds,
-} from '../messaging/queries.js';
+import { joinThreadSummary } from '../messaging/queries.js';
 import { serializeThreadSummary } from '../messaging/serializers.js';
+import { selectBlockedUserIds } from '../visibility/blocks.js';
 import { selectEnquiries } from './queries.js';
 import { serializeEnquiry } from './serializers.js';
 

@@ -1,8 +1,11 @@
 import { BusinessRuleError, ValidationError } from '../../lib/errors.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
-import { assertNotBlocked } from '../visibility/blocks.js';
-import { joinThreadSummary, selectBlockedUserIds } from './queries.js';
+import {
+  assertNotBlocked,
+  selectBlockedUserIds,
+} from '../visibility/blocks.js';
+import { joinThreadSummary } from './queries.js';
 import { serializeThreadSummary } from './serializers.js';
 import { addThreadMember } from './threads.js';
 

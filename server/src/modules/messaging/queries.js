@@ -1,6 +1,7 @@
 import { compileQuery } from '../../lib/compiledQueries.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { joinAuthor } from '../users/authors.js';
+import { selectBlockedUserIds } from '../visibility/blocks.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 
 const EXCERPT_LENGTH = 100;
@@ -25,16 +26,6 @@ const HAS_CONTENT_CONDITION = `(
   messages.body <> ''
   OR (SELECT moderation_status IN ('visible', 'approved') FROM posts WHERE posts.id = messages.post_id)
 )`;
-const BLOCKED_USER_IDS_SQL = `ARRAY(
-  SELECT blocked_id FROM blocks WHERE blocker_id = :userId
-  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = :userId
-)`;
-
-/** An SQL array of the members who have a block with `userId`, in either direction. */
-export function selectBlockedUserIds(db, userId) {
-  return db.raw(BLOCKED_USER_IDS_SQL, { userId });
-}
-
 export function applyMessageVisibility(query, viewerId) {
   query.modify(applyVisibilityFilter, {
     viewerId,

@@ -10,6 +10,7 @@ import {
   createTestDirectThread,
   sendTestMessage,
 } from '@dandali/dev/testing/fixtures/messaging.js';
+import { listNotificationsOfType } from '@dandali/dev/testing/fixtures/notifications.js';
 import { createTestPitch } from '@dandali/dev/testing/fixtures/pitches.js';
 import {
   createTestComment,
@@ -66,11 +67,6 @@ function sendDecision(
   });
 }
 
-async function listNotifications(user, type) {
-  const { items } = (await user.client.get('/notifications')).json();
-  return items.filter(item => item.type === type);
-}
-
 test('groups reports by target, longest waiting first', async () => {
   await createReportedPost({ body: 'First', reporterCount: 2 });
   await createReportedPost({ body: 'Second', reporterCount: 3 });
@@ -104,7 +100,7 @@ test('notifies staff of the first report on a target only', async () => {
   await createReportedPost();
 
   assert.equal(
-    (await listNotifications(newModerator, 'report_queued')).length,
+    (await listNotificationsOfType(app, newModerator, 'report_queued')).length,
     1,
   );
 });
@@ -151,14 +147,20 @@ test('does not show staff a private message that nobody reported', async () => {
   assertApiError(response, 404, 'NOT_FOUND');
 });
 
-test('withholds a case from the moderator who wrote its content', async () => {
+test('omits a case from the queue of the moderator who wrote its content', async () => {
   const author = await createTestModerator(app);
-  const { target } = await createReportedPost({ author });
+  await createReportedPost({ author });
 
   assert.deepEqual(
     (await author.client.get('/staff/reports')).json().items,
     [],
   );
+});
+
+test('rejects reading a case by the moderator who wrote its content', async () => {
+  const author = await createTestModerator(app);
+  const { target } = await createReportedPost({ author });
+
   assertApiError(
     await requestCase(target, author),
     403,
@@ -185,7 +187,11 @@ for (const [outcome, type] of [
 
     await decideTestCase(app, { ...target, outcome, note: 'We checked.' });
 
-    const [{ params, actor }] = await listNotifications(author, type);
+    const [{ params, actor }] = await listNotificationsOfType(
+      app,
+      author,
+      type,
+    );
     assert.deepEqual([params.note, actor], ['We checked.', null]);
   });
 }
@@ -209,7 +215,10 @@ test('does not reveal a dismissed report to the author of an item that was never
 
   await decideTestCase(app, { ...target, outcome: 'dismissed' });
 
-  assert.deepEqual(await listNotifications(author, 'content_restored'), []);
+  assert.deepEqual(
+    await listNotificationsOfType(app, author, 'content_restored'),
+    [],
+  );
 });
 
 test('notifies the reporter of a removal', async () => {
@@ -220,7 +229,10 @@ test('notifies the reporter of a removal', async () => {
 
   await decideTestCase(app, { ...target, outcome: 'removed' });
 
-  assert.equal((await listNotifications(reporter, 'report_upheld')).length, 1);
+  assert.equal(
+    (await listNotificationsOfType(app, reporter, 'report_upheld')).length,
+    1,
+  );
 });
 
 test('notifies the attendees of a removed event', async () => {
@@ -229,7 +241,11 @@ test('notifies the attendees of a removed event', async () => {
 
   await sendDecision(await reportAndGetCase('content', event.id), 'removed');
 
-  const [notification] = await listNotifications(attendee, 'event_removed');
+  const [notification] = await listNotificationsOfType(
+    app,
+    attendee,
+    'event_removed',
+  );
   assert.equal(notification.params.title, 'Portfolio night');
 });
 
@@ -252,7 +268,10 @@ test('applies a repeated decision once', async () => {
   const response = await sendDecision(reportCase, 'removed');
 
   assert.equal(response.statusCode, 204);
-  assert.equal((await listNotifications(author, 'content_removed')).length, 1);
+  assert.equal(
+    (await listNotificationsOfType(app, author, 'content_removed')).length,
+    1,
+  );
 });
 
 test('accepts one of two concurrent opposite decisions', async () => {

@@ -1,3 +1,4 @@
+import { sliceCharacters } from '@dandali/common/text.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import {
@@ -17,7 +18,7 @@ function serializePreview(context, target, row) {
   );
   return {
     ...content,
-    excerpt: Array.from(text).slice(0, EXCERPT_LENGTH).join(''),
+    excerpt: sliceCharacters(text, EXCERPT_LENGTH),
     imageUrl: images[0] ?? null,
   };
 }

@@ -1,10 +1,9 @@
+import { OPEN_PURCHASE_STATUSES } from '@dandali/common/purchases.js';
 import { fetchColumnValues } from '../../lib/database.js';
 import { lockListings } from '../listings/stock.js';
 import { lockPurchase } from '../payments/queries.js';
 import { voidOrder } from './lifecycle.js';
 import { lockOrder } from './queries.js';
-
-const OPEN_PURCHASE_STATUSES = ['unpaid', 'paid'];
 
 /**
  * The orders of a listing can hold any other listing of its seller. Locking all of them first, in the id order

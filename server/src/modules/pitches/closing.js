@@ -1,5 +1,6 @@
 import { getUtcDate } from '@dandali/common/deadlines.js';
 import { isPitchOpen, PITCH_TRANSITIONS } from '@dandali/common/pitches.js';
+import { OPEN_PURCHASE_STATUSES } from '@dandali/common/purchases.js';
 import { canTransition } from '@dandali/common/transitions.js';
 import { fetchColumnValues } from '../../lib/database.js';
 import { BusinessRuleError } from '../../lib/errors.js';
@@ -42,7 +43,7 @@ export async function closePitch(context, trx, pitch) {
   const openBackings = await trx('backings')
     .join('purchases', 'purchases.id', 'backings.id')
     .where('backings.pitchId', pitch.id)
-    .whereIn('purchases.status', ['unpaid', 'paid'])
+    .whereIn('purchases.status', OPEN_PURCHASE_STATUSES)
     .select('backings.*')
     .forNoKeyUpdate();
   for (const backing of openBackings) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listInboxTypes } from '@dandali/dev/testing/fixtures/notifications.js';
 import {
   buildPitch,
   createTestBacking,
@@ -177,9 +178,9 @@ test('rejects deleting a published pitch', async () => {
   assertApiError(response, 422, 'PITCH_ALREADY_PUBLISHED');
 });
 
-test('orders the nearGoal view by progress and omits funded pitches', async () => {
+test('orders the nearGoal view by progress', async () => {
   const pitchIds = [];
-  for (const amountMinor of [90000, 100000, 20000]) {
+  for (const amountMinor of [90000, 20000]) {
     const { pitch } = await createTestPitch(app, { title: 'Beehives' });
     await createTestBacking(app, pitch, { amountMinor });
     pitchIds.push(pitch.id);
@@ -187,10 +188,17 @@ test('orders the nearGoal view by progress and omits funded pitches', async () =
 
   const listedIds = await listPitchIds({ view: 'nearGoal', q: 'beehives' });
 
-  assert.deepEqual(listedIds, [pitchIds[0], pitchIds[2]]);
+  assert.deepEqual(listedIds, pitchIds);
 });
 
-test('orders the endingSoon view by deadline and omits ended pitches', async () => {
+test('omits a funded pitch from the nearGoal view', async () => {
+  const { pitch } = await createTestPitch(app, { title: 'Granary' });
+  await createTestBacking(app, pitch, { amountMinor: pitch.goalMinor });
+
+  assert.deepEqual(await listPitchIds({ view: 'nearGoal', q: 'granary' }), []);
+});
+
+test('lists the open pitches by deadline in the endingSoon view', async () => {
   clock.setTime('2027-03-01T12:00:00Z');
   const pitchIds = [];
   for (const deadline of ['2027-03-20', '2027-03-09', '2027-03-10']) {
@@ -278,9 +286,5 @@ test('notifies a member with two backings of an update once', async () => {
   await runPeriodicTasks(app);
   await runPeriodicTasks(app);
 
-  const { items } = (await backer.client.get('/notifications')).json();
-  assert.deepEqual(
-    items.map(item => item.type),
-    ['pitch_update_posted'],
-  );
+  assert.deepEqual(await listInboxTypes(app, backer), ['pitch_update_posted']);
 });

@@ -3,9 +3,9 @@ import { BusinessRuleError, NotFoundError } from '../../lib/errors.js';
 import { assertSameRequest } from '../../lib/idempotency.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { processEachIdInTransaction } from '../../lib/tasks.js';
-import { selectBlockedUserIds } from '../messaging/queries.js';
-import { sendNotification } from '../notifications/service.js';
+import { sendNotifications } from '../notifications/service.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
+import { selectBlockedUserIds } from '../visibility/blocks.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 import { dismissOpenReports } from '../visibility/reports.js';
 import {
@@ -95,14 +95,12 @@ async function announceUpdatesOfPitch(context, trx, pitchId) {
       .whereRaw('backer_id <> ALL(?)', [selectBlockedUserIds(trx, founderId)]),
     'backerId',
   );
-  for (const userId of backerIds) {
-    await sendNotification(context, trx, {
-      userId,
-      actorId: founderId,
-      type: 'pitch_update_posted',
-      params: { pitchId, pitchTitle: title },
-    });
-  }
+  await sendNotifications(context, trx, {
+    userIds: backerIds,
+    actorId: founderId,
+    type: 'pitch_update_posted',
+    params: { pitchId, pitchTitle: title },
+  });
 }
 
 /** Notifies backers in a periodic task, so that the time to post an update does not grow with their number. */

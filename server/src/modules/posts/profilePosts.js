@@ -1,3 +1,4 @@
+import { sliceCharacters } from '@dandali/common/text.js';
 import { z } from 'zod';
 import { compileQuery } from '../../lib/compiledQueries.js';
 import { LATEST_FIRST } from '../../lib/pagination.js';
@@ -48,7 +49,7 @@ const fetchLatestPosts = compileQuery((db, params) => {
 
 function serializePreview({ body, imageIds, ...row }) {
   return {
-    body: Array.from(body).slice(0, EXCERPT_CHARACTER_COUNT).join(''),
+    body: sliceCharacters(body, EXCERPT_CHARACTER_COUNT),
     images: imageIds.map(getImageUrl),
     ...row,
   };

@@ -1,6 +1,6 @@
 import { NotFoundError } from '../../lib/errors.js';
-import { selectBlockedUserIds } from '../messaging/queries.js';
 import { joinAuthor } from '../users/authors.js';
+import { selectBlockedUserIds } from '../visibility/blocks.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 
 const ROOM_ACCESS_CONDITION = `(

@@ -2,7 +2,7 @@ import { postSchema } from '@dandali/common/posts.js';
 import { insertIdempotently } from '../../lib/database.js';
 import { BusinessRuleError, ForbiddenError } from '../../lib/errors.js';
 import { compilePageQuery } from '../../lib/pagination.js';
-import { validateInput } from '../../lib/validation.js';
+import { parseInput } from '../../lib/validation.js';
 import { getImageUrl, parseMediaId } from '../media/urls.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import { dismissOpenReports } from '../visibility/reports.js';
@@ -129,14 +129,11 @@ function lockOwnPost(trx, { authorId, postId }) {
 export async function updatePost(context, { authorId, postId, changes }) {
   await context.db.transaction(async trx => {
     const post = await lockOwnPost(trx, { authorId, postId });
-    const { value: values, error } = validateInput(postSchema, {
+    const values = parseInput(postSchema, {
       ...post,
       images: post.imageIds.map(getImageUrl),
       ...changes,
     });
-    if (error) {
-      throw error;
-    }
     const imageColumns = await buildImageColumns(trx, {
       ownerId: authorId,
       urls: values.images,

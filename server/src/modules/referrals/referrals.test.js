@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { getWalletBalance } from '@dandali/dev/testing/fixtures/payments.js';
 import { callApi } from '@dandali/dev/testing/fixtures/server.js';
 import {
   createTestUser,
@@ -33,16 +34,12 @@ async function signUpReferee(referrer, overrides) {
   return session;
 }
 
-async function getBalance(user) {
-  return (await user.client.get('/wallet')).json().balance;
-}
-
 test('credits 100 coins when the referee completes their profile', async () => {
   const referrer = await createTestUser(app);
 
   await signUpReferee(referrer);
 
-  assert.equal(await getBalance(referrer), 100);
+  assert.equal(await getWalletBalance(app, referrer), 100);
 });
 
 test('credits nothing before the profile is complete', async () => {
@@ -50,7 +47,7 @@ test('credits nothing before the profile is complete', async () => {
 
   await verifyReferee(referrer);
 
-  assert.equal(await getBalance(referrer), 0);
+  assert.equal(await getWalletBalance(app, referrer), 0);
 });
 
 test('ignores letter case and surrounding spaces in a referral code', async () => {
@@ -60,7 +57,7 @@ test('ignores letter case and surrounding spaces in a referral code', async () =
     referralCode: ` ${referrer.referralCode.toLowerCase()} `,
   });
 
-  assert.equal(await getBalance(referrer), 100);
+  assert.equal(await getWalletBalance(app, referrer), 100);
 });
 
 test('credits once when the profile is completed concurrently', async () => {
@@ -71,7 +68,7 @@ test('credits once when the profile is completed concurrently', async () => {
     [1, 2, 3].map(() => callApi(app, session, 'PATCH', '/me', TEST_PROFILE)),
   );
 
-  assert.equal(await getBalance(referrer), 100);
+  assert.equal(await getWalletBalance(app, referrer), 100);
 });
 
 test('credits nothing without a deviceId', async () => {
@@ -79,7 +76,7 @@ test('credits nothing without a deviceId', async () => {
 
   await signUpReferee(referrer, { deviceId: undefined });
 
-  assert.equal(await getBalance(referrer), 0);
+  assert.equal(await getWalletBalance(app, referrer), 0);
 });
 
 test('credits nothing on a device that the referrer has used', async () => {
@@ -88,7 +85,7 @@ test('credits nothing on a device that the referrer has used', async () => {
 
   await signUpReferee(referrer, { deviceId });
 
-  assert.equal(await getBalance(referrer), 0);
+  assert.equal(await getWalletBalance(app, referrer), 0);
 });
 
 test('credits once per device', async () => {
@@ -98,7 +95,7 @@ test('credits once per device', async () => {
 
   await signUpReferee(referrer, { deviceId });
 
-  assert.equal(await getBalance(referrer), 100);
+  assert.equal(await getWalletBalance(app, referrer), 100);
 });
 
 test('credits once for an address and its tagged variants', async () => {
@@ -107,7 +104,7 @@ test('credits once for an address and its tagged variants', async () => {
 
   await signUpReferee(referrer, { email: 'referee+second@example.com' });
 
-  assert.equal(await getBalance(referrer), 100);
+  assert.equal(await getWalletBalance(app, referrer), 100);
 });
 
 test("credits nothing for a tagged variant of the referrer's address", async () => {
@@ -115,7 +112,7 @@ test("credits nothing for a tagged variant of the referrer's address", async () 
 
   await signUpReferee(referrer, { email: 'referrer+second@example.com' });
 
-  assert.equal(await getBalance(referrer), 0);
+  assert.equal(await getWalletBalance(app, referrer), 0);
 });
 
 for (const [name, identity] of Object.entries({
@@ -130,7 +127,7 @@ for (const [name, identity] of Object.entries({
 
     await signUpReferee(referrer, identity);
 
-    assert.equal(await getBalance(referrer), 100);
+    assert.equal(await getWalletBalance(app, referrer), 100);
   });
 }
 
@@ -140,5 +137,5 @@ test('credits nothing when an existing member signs in with a code', async () =>
 
   await signUpReferee(referrer, { email });
 
-  assert.equal(await getBalance(referrer), 0);
+  assert.equal(await getWalletBalance(app, referrer), 0);
 });

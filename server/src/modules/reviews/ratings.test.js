@@ -99,18 +99,28 @@ test('rates a business by all of its products but not by Declutter sales', async
   });
 });
 
-test('rates a mentor by sessions, and the member by sessions and sales', async () => {
+/** Returns a mentor with a five-star session and a two-star sale. */
+async function createRatedMentor() {
   const { booking, mentor, mentee } = await createCompletedTestBooking(app);
   await mentor.client.put('/me/roles/seller');
-
   await mentee.client.post('/reviews', { purchaseId: booking.id, stars: 5 });
   await createTestReview(app, { seller: mentor, stars: 2 });
+  return mentor;
+}
+
+test('rates a mentor by sessions only', async () => {
+  const mentor = await createRatedMentor();
+
+  const rating = await getListedRating('/mentors', mentor.id);
+
+  assert.deepEqual(rating, { average: 5, count: 1 });
+});
+
+test('rates a member by sessions and sales', async () => {
+  const mentor = await createRatedMentor();
 
   const { trackRecord } = await getJson(`/users/${mentor.id}`);
-  assert.deepEqual(await getListedRating('/mentors', mentor.id), {
-    average: 5,
-    count: 1,
-  });
+
   assert.deepEqual(trackRecord.rating, { average: 3.5, count: 2 });
 });
 

@@ -7,6 +7,16 @@ import { fetchPage } from '../../lib/pagination.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import { findUser } from '../users/queries.js';
 
+const BLOCKED_USER_IDS_SQL = `ARRAY(
+  SELECT blocked_id FROM blocks WHERE blocker_id = :userId
+  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = :userId
+)`;
+
+/** An SQL array of the members who have a block with `userId`, in either direction. */
+export function selectBlockedUserIds(db, userId) {
+  return db.raw(BLOCKED_USER_IDS_SQL, { userId });
+}
+
 /** Rejects new contact between two members if either has blocked the other. */
 export async function assertNotBlocked(db, userId, otherUserId) {
   const block = await db('blocks')

@@ -1,4 +1,4 @@
-import { countRows } from '../../lib/database.js';
+import { acquireAdvisoryLock, countRows } from '../../lib/database.js';
 import {
   BusinessRuleError,
   NotFoundError,
@@ -21,9 +21,7 @@ const MAX_DAILY_REPORT_COUNT = 20;
 
 // An advisory lock: locking users rows would deadlock two members who report each other's profiles.
 function lockReporter(trx, reporterId) {
-  return trx.raw('SELECT pg_advisory_xact_lock(hashtextextended(?, 0))', [
-    `reporter:${reporterId}`,
-  ]);
+  return acquireAdvisoryLock(trx, `reporter:${reporterId}`);
 }
 
 async function assertReportQuota({ clock }, trx, reporterId) {

@@ -5,11 +5,10 @@ import {
   ListGroup,
   ListRow,
   MemberRow,
-  showToast,
   Text,
+  useCopyText,
 } from '../../../components';
 import { DateTile } from '../../../components/content/DateTile';
-import { useDeviceAdapters } from '../../../providers/DeviceProvider';
 import { formatWeekdayDate } from '../../../utils/dates';
 import { ContentCover } from '../ContentCover';
 import { DescriptionCard } from '../DescriptionCard';
@@ -18,11 +17,10 @@ import { formatEventHours } from './eventTimes';
 
 function CopyButton({ label, text }) {
   const { t } = useTranslation();
-  const { sharing } = useDeviceAdapters();
+  const copyText = useCopyText();
 
   function handleCopy() {
-    sharing.copyText(text);
-    showToast(t('events.copied'));
+    copyText(text, t('events.copied'));
   }
 
   return <IconButton icon="content-copy" label={label} onPress={handleCopy} />;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RoleGate } from '../../components';
 
-export function SellerGate({ children }) {
+export function BusinessGate({ children }) {
   const { t } = useTranslation();
   return (
     <RoleGate
