@@ -10,10 +10,12 @@ export { describeMember, MemberRow } from './content/MemberRow';
 export { Notice } from './content/Notice';
 export { ProgressBar } from './content/ProgressBar';
 export { RemoteImage } from './content/RemoteImage';
+export { RouteRow } from './content/RouteRow';
 export { Section } from './content/Section';
 export { StepTracker } from './content/StepTracker';
 export { Tag, TagList } from './content/Tag';
 export { Text } from './content/Text';
+export { TextCard } from './content/TextCard';
 export { Button } from './controls/Button';
 export {
   Chip,
@@ -33,9 +35,10 @@ export { CoverField } from './forms/CoverField';
 export { TimeField } from './forms/TimeField';
 export { DateField } from './forms/DateField';
 export { DocumentField } from './forms/DocumentField';
+export { EditorLoader } from './forms/EditorLoader';
 export { FieldFrame } from './forms/FieldFrame';
 export { Form, FormError, SubmitButton } from './forms/Form';
-export { EditorLoader, FormScreen } from './forms/FormScreen';
+export { FormScreen } from './forms/FormScreen';
 export { FormPreview } from './forms/FormPreview';
 export { FormSection } from './forms/FormSection';
 export { FormSheet } from './forms/FormSheet';

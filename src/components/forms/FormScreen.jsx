@@ -4,9 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '../layout/ActionBar';
 import { Row } from '../layout/Flex';
 import { Header } from '../layout/Header';
-import { Screen, ScrollContent } from '../layout/Screen';
-import { hasContent, QueryFallback } from '../states/QueryFallback';
-import { FormSkeleton } from '../states/Skeleton';
+import { Screen } from '../layout/Screen';
 import { FieldScrollView } from './FieldScrollView';
 import { Form, FormError, SubmitButton } from './Form';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -55,28 +53,5 @@ export function FormScreen({
         </FieldScrollView>
       </Screen>
     </Form>
-  );
-}
-
-/** Calls `renderEditor` once `query` has finished fetching, so that an edit never starts from outdated cached values. */
-export function EditorLoader({ query, title, renderEditor }) {
-  const [initialData, setInitialData] = useState(null);
-  if (initialData) {
-    return renderEditor(initialData);
-  }
-  if (
-    hasContent(query) &&
-    !query.isFetching &&
-    !query.isPaused &&
-    !query.error
-  ) {
-    setInitialData(query.data);
-  }
-  return (
-    <Screen header={<Header title={title} />}>
-      <ScrollContent>
-        <QueryFallback query={query} skeleton={<FormSkeleton />} />
-      </ScrollContent>
-    </Screen>
   );
 }

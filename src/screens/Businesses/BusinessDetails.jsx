@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../assets/theme';
 import {
-  Card,
   Column,
   CompanyLogo,
   Hero,
@@ -15,8 +14,8 @@ import {
   Row,
   Section,
   Text,
+  TextCard,
 } from '../../components';
-import { LinkedText } from '../../components/content/LinkedText';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { useTheme } from '../../providers/ThemeProvider';
 import { formatMonth } from '../../utils/dates';
@@ -130,14 +129,11 @@ export function BusinessDetails({ business, isOwn }) {
       )}
       <BusinessHero business={business} />
       {isOwn ? <OwnerShortcuts /> : null}
-      {description ? (
-        <Card gap={6}>
-          <Text variant="heading" role="heading">
-            {t('businesses.profile.about')}
-          </Text>
-          <LinkedText text={description} isFoldable />
-        </Card>
-      ) : null}
+      <TextCard
+        title={t('businesses.profile.about')}
+        text={description}
+        isFoldable
+      />
       {sections.map(section => (
         <ListingSection
           key={section.kind}

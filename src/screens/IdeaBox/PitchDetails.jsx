@@ -4,15 +4,14 @@ import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../assets/theme';
 import {
   Button,
-  Card,
   ListGroup,
   MemberRow,
   Notice,
   RemoteImage,
   Section,
   Text,
+  TextCard,
 } from '../../components';
-import { LinkedText } from '../../components/content/LinkedText';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { formatMoney } from '../../utils/money';
 import { PITCH_ROUTES } from '../../utils/routes/pitches';
@@ -63,12 +62,7 @@ export function PitchDetails({ pitch }) {
         />
       ) : null}
       <FundingNotice pitch={pitch} />
-      <Card gap={6}>
-        <Text variant="heading" role="heading">
-          {t('pitches.about')}
-        </Text>
-        <LinkedText text={pitch.summary} />
-      </Card>
+      <TextCard title={t('pitches.about')} text={pitch.summary} />
       <Section title={t('pitches.founder')}>
         <ListGroup>
           <MemberRow member={pitch.founder} />

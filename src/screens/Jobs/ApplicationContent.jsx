@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DocumentRow, ListGroup } from '../../components';
-import { TextCard } from '../Applicants/TextCard';
+import { DocumentRow, ListGroup, TextCard } from '../../components';
 
 /** What the applicant sent: the cover note and the CV. */
 export function ApplicationContent({ application }) {
@@ -8,6 +7,7 @@ export function ApplicationContent({ application }) {
   return (
     <>
       <TextCard
+        selectable
         title={t('applications.coverNote')}
         text={application.coverNote}
       />

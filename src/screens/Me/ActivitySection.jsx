@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup, Section } from '../../components';
+import { ListGroup, RouteRow, Section } from '../../components';
 import { ASSESSMENT_ROUTES } from '../../utils/routes/assessments';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
 import { PITCH_ROUTES } from '../../utils/routes/pitches';
 import { REVIEW_ROUTES } from '../../utils/routes/reviews';
 import { SQUARE_ROUTES } from '../../utils/routes/square';
 import { WALLET_ROUTES } from '../../utils/routes/wallet';
-import { RouteRow } from './RouteRow';
 
 export function ActivitySection({ unreadEnquiryReplyCount }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup, Section } from '../../components';
+import { ListGroup, RouteRow, Section } from '../../components';
 import { MEMBER_ROLES } from '../../utils/roles';
-import { RouteRow } from './RouteRow';
 
 /** Links to the screen of each role that is not among `enabledRoles`. That screen offers to enable it. */
 export function RoleOffers({ enabledRoles }) {

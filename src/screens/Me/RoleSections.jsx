@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useUserId } from '../../api/context';
-import { ListGroup, Section } from '../../components';
+import { ListGroup, RouteRow, Section } from '../../components';
 import { formatElapsedTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
@@ -11,7 +11,6 @@ import { MODERATION_ROUTES } from '../../utils/routes/moderation';
 import { PITCH_ROUTES } from '../../utils/routes/pitches';
 import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
 import { ORDER_ROUTES, SHOP_ROUTES } from '../../utils/routes/shop';
-import { RouteRow } from './RouteRow';
 
 /** A moderation status that hides the page takes precedence over the member's own setting, `ownStatusKey`. */
 function getPageStatusKey(moderationStatus, ownStatusKey) {

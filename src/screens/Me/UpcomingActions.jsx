@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '../../components';
+import { ListGroup, RouteRow } from '../../components';
 import { BOOKING_ROUTES } from '../../utils/routes/mentors';
 import { REVIEW_ROUTES } from '../../utils/routes/reviews';
 import { formatSessionStart } from '../../utils/sessionTimes';
-import { RouteRow } from './RouteRow';
 
 export function UpcomingActions({ overview }) {
   const { t } = useTranslation();

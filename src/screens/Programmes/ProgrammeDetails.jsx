@@ -13,11 +13,11 @@ import {
   Tag,
   TagList,
   Text,
+  TextCard,
 } from '../../components';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { formatClosingTime } from '../../utils/deadlines';
 import { joinDetails } from '../../utils/format';
-import { TextCard } from '../Applicants/TextCard';
 import { describeDeadline, isClosingSoon } from './deadlineLabels';
 import { UnverifiedWarning } from './UnverifiedWarning';
 import { VerificationTag } from './VerificationTag';
@@ -88,11 +88,16 @@ export function ProgrammeDetails({
         />
       </ListGroup>
       <TextCard
+        selectable
         title={t('programmes.eligibility')}
         text={programme.eligibility}
       />
       {programme.description ? (
-        <TextCard title={t('programmes.about')} text={programme.description} />
+        <TextCard
+          selectable
+          title={t('programmes.about')}
+          text={programme.description}
+        />
       ) : null}
       <Card gap={8}>
         <Text variant="heading" role="heading">

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DocumentRow, ListGroup } from '../../components';
-import { TextCard } from '../Applicants/TextCard';
+import { DocumentRow, ListGroup, TextCard } from '../../components';
 
 /** What the applicant sent: the statement and the documents. */
 export function ProgrammeSubmission({ application }) {
@@ -8,6 +7,7 @@ export function ProgrammeSubmission({ application }) {
   return (
     <>
       <TextCard
+        selectable
         title={t('programmes.statement')}
         text={application.statement}
       />

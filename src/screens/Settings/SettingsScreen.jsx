@@ -9,8 +9,8 @@ import {
   Header,
   Hero,
   ListGroup,
-  ListRow,
   QueryFallback,
+  RouteRow,
   Screen,
   ScrollContent,
   Section,
@@ -35,13 +35,6 @@ import { AppearanceRow } from './AppearanceRow';
 import { CurrencyRow } from './CurrencyRow';
 import { SignOutEverywhereRow, SignOutRow } from './SignOutRows';
 
-function NavigationRow({ route, params, ...props }) {
-  const navigation = useNavigation();
-  return (
-    <ListRow onPress={() => navigation.navigate(route, params)} {...props} />
-  );
-}
-
 function ProfileHero({ account }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -65,7 +58,7 @@ function AccountGroup({ account }) {
     <>
       <ProfileHero account={account} />
       <ListGroup>
-        <NavigationRow
+        <RouteRow
           icon="badge-account-horizontal-outline"
           title={t('settings.roles.title')}
           subtitle={joinDetails(...roleTitles) || t('settings.roles.none')}
@@ -83,13 +76,13 @@ function PreferencesSection() {
   return (
     <Section title={t('settings.preferences')}>
       <ListGroup>
-        <NavigationRow
+        <RouteRow
           icon="bell-outline"
           title={t('notifications.title')}
           subtitle={t('settings.notificationsHint')}
           route={SETTINGS_ROUTES.notifications}
         />
-        <NavigationRow
+        <RouteRow
           icon="leaf"
           title={t('dataSaver.title')}
           subtitle={isDataSaverOn ? t('settings.on') : t('settings.off')}
@@ -110,12 +103,12 @@ function PrivacySection({ account }) {
         {account ? (
           <TalentPoolRow account={account} icon="account-eye-outline" />
         ) : null}
-        <NavigationRow
+        <RouteRow
           icon="account-cancel-outline"
           title={t('settings.blockedMembers')}
           route={SAFETY_ROUTES.blockedMembers}
         />
-        <NavigationRow
+        <RouteRow
           icon="tray-arrow-down"
           title={t('settings.exportData')}
           route={PRIVACY_ROUTES.dataExport}
@@ -130,13 +123,13 @@ function AboutSection() {
   return (
     <Section title={t('settings.about')}>
       <ListGroup>
-        <NavigationRow
+        <RouteRow
           icon="help-circle-outline"
           title={t('help.title')}
           route={SETTINGS_ROUTES.help}
         />
         {Object.entries(LEGAL_DOCUMENT_ICONS).map(([documentName, icon]) => (
-          <NavigationRow
+          <RouteRow
             key={documentName}
             icon={icon}
             title={t(`legal.${documentName}.title`)}
@@ -175,7 +168,7 @@ export function SettingsScreen() {
           <ListGroup>
             <SignOutRow subtitle={account?.email ?? account?.phone} />
             <SignOutEverywhereRow />
-            <NavigationRow
+            <RouteRow
               icon="delete-outline"
               tone="error"
               title={t('settings.deleteAccount')}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../assets/theme';
 import {
-  Card,
   Carousel,
   Column,
   Icon,
@@ -16,8 +15,8 @@ import {
   Tag,
   TagList,
   Text,
+  TextCard,
 } from '../../components';
-import { LinkedText } from '../../components/content/LinkedText';
 import { RatingLine } from '../../components/content/Rating';
 import { PriceEstimate } from '../../components/money/PriceEstimate';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
@@ -162,12 +161,11 @@ export function ListingDetails({ listing }) {
         />
       )}
       <ListingHeading listing={listing} />
-      <Card gap={6}>
-        <Text variant="heading" role="heading">
-          {t('shop.description')}
-        </Text>
-        <LinkedText text={listing.description} isFoldable />
-      </Card>
+      <TextCard
+        title={t('shop.description')}
+        text={listing.description}
+        isFoldable
+      />
       {isShopItem ? <PurchaseTerms listing={listing} /> : null}
       <LatestReviews
         reviews={listing.latestReviews}

@@ -6,12 +6,12 @@ import {
   ListRow,
   MemberRow,
   Text,
+  TextCard,
   useCopyText,
 } from '../../../components';
 import { DateTile } from '../../../components/content/DateTile';
 import { formatWeekdayDate } from '../../../utils/dates';
 import { ContentCover } from '../ContentCover';
-import { DescriptionCard } from '../DescriptionCard';
 import { EventTags } from './EventTags';
 import { formatEventHours } from './eventTimes';
 
@@ -82,7 +82,7 @@ export function EventDetails({ event }) {
         ) : null}
         <MemberRow member={event.author} subtitle={t('events.host')} />
       </ListGroup>
-      <DescriptionCard title={t('events.about')} text={event.body} />
+      <TextCard title={t('events.about')} text={event.body} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
   MemberRow,
   Notice,
   Text,
+  TextCard,
 } from '../../../components';
 import { EpisodeArtwork } from '../../../components/player/EpisodeArtwork';
 import { usePlayerState } from '../../../providers/PlayerProvider';
@@ -15,7 +16,6 @@ import { joinDetails } from '../../../utils/format';
 import { CONTENT_ROUTES } from '../../../utils/routes/content';
 import { ContentDetailScreen } from '../ContentDetailScreen';
 import { ContentHeaderActions } from '../ContentHeaderActions';
-import { DescriptionCard } from '../DescriptionCard';
 import { PlaybackControls } from './PlaybackControls';
 import { describeAudio } from './PodcastCard';
 import { SeekBar } from './SeekBar';
@@ -56,7 +56,7 @@ function EpisodeDetails({ episode }) {
       <Card padding={0}>
         <MemberRow member={episode.author} />
       </Card>
-      <DescriptionCard title={t('podcasts.about')} text={episode.body} />
+      <TextCard title={t('podcasts.about')} text={episode.body} />
     </>
   );
 }

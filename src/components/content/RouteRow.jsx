@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Tag } from '../../components';
+import { ListRow } from './ListRow';
+import { Tag } from './Tag';
 
 /** A ListRow that opens `route`. A positive `count` shows as a tag, with the text of the key `countKey`. */
 export function RouteRow({ route, params, count, countKey, ...props }) {
