@@ -108,7 +108,7 @@ test('podcast editor', async ({ members, openApp }) => {
   await captureScreen(page, 'content/podcast-editor');
   await pickAudio(page, 'Voice note.ogg', await readAudioSample('opus.ogg'));
   await getText(page, 'Opus').waitFor();
-  await captureScreen(page, 'content/podcast-editor-refused');
+  await captureScreen(page, 'content/podcast-editor-rejected');
 
   await page.route('**/media?kind=audio', () => {}, { times: 1 });
   await pickAudio(page, 'Episode 1.mp3', await readAudioSample());

@@ -7,16 +7,14 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import {
+  captureQueryStates,
+  captureScreen,
+  captureSheet,
+} from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'wallet' });
-
-async function captureSheet(page, buttonName, name) {
-  await pressButton(page, buttonName);
-  await captureScreen(page, name);
-  await pressButton(page, 'Close');
-}
 
 test('wallet', async ({ app, members, openApp }) => {
   await createTestOrder(app, {

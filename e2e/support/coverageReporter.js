@@ -43,7 +43,7 @@ function listMissingStates(records) {
   );
 }
 
-/** Sheets that share a name are told apart by their titles. */
+/** Sheets that share a name are distinguished by their titles. */
 function listMissingSheets(records) {
   return DECLARED_SHEET_NAMES.filter(sheetName => {
     const titles = records

@@ -12,7 +12,7 @@ import {
   ORGANISATION_NAME,
 } from './sampleData.js';
 
-async function createStockedBusiness(app) {
+async function createBusinessWithListing(app) {
   const owner = await createSampleMember(app);
   const business = await createSampleBusiness(app, owner);
   await createSampleListing(app, owner);
@@ -109,14 +109,16 @@ export const SHOP_CASES = {
   BusinessProfile: {
     apiPath: '/businesses/:id',
     expectedText: LISTING_TITLE,
-    setUp: async app => ({ businessId: (await createStockedBusiness(app)).id }),
+    setUp: async app => ({
+      businessId: (await createBusinessWithListing(app)).id,
+    }),
   },
   BusinessListings: {
     apiPath: '/listings',
     expectedText: LISTING_TITLE,
     emptyText: 'Nothing is listed yet',
     async setUp(app) {
-      const { id, name } = await createStockedBusiness(app);
+      const { id, name } = await createBusinessWithListing(app);
       return { businessId: id, businessName: name, kind: 'product' };
     },
     async setUpEmpty(app) {

@@ -202,7 +202,7 @@ test('returns the business as a draft when the seller role is enabled again', as
 });
 
 for (const status of ['paid', 'shipped']) {
-  test(`refuses to disable the seller role while an order is ${status}`, async () => {
+  test(`rejects disabling the seller role while an order is ${status}`, async () => {
     const { seller } = await createTestOrder(app, { status });
 
     assertApiError(
@@ -213,7 +213,7 @@ for (const status of ['paid', 'shipped']) {
   });
 }
 
-test('refuses to disable the founder role while a pitch is live', async () => {
+test('rejects disabling the founder role while a pitch is live', async () => {
   const { founder } = await createTestPitch(app);
 
   assertApiError(

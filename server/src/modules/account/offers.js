@@ -1,4 +1,4 @@
-// Each function takes one kind of a member's offers off the market, and deletes nothing.
+// Each function closes one kind of a member's offers, and deletes nothing.
 import { getUtcDate } from '@dandali/common/deadlines.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
 import { selectOpenJobs, selectOpenProgrammes } from './deletion/queries.js';

@@ -52,7 +52,7 @@ async function assertNoUnsettledPitches(context, userId) {
   }
 }
 
-async function closeShop(context, userId) {
+async function closeSellerOffers(context, userId) {
   await assertNoOpenSales(context, userId);
   await context
     .db('listings')
@@ -63,7 +63,7 @@ async function closeShop(context, userId) {
 
 /** Each function closes the offers of its role, or throws while other members' money depends on them. */
 const ROLE_FINALIZERS = {
-  seller: closeShop,
+  seller: closeSellerOffers,
   mentor: pauseMentorProfile,
   employer: closeJobs,
   founder: assertNoUnsettledPitches,

@@ -121,7 +121,7 @@ for (const targetType of ['post', 'listing', 'content']) {
   });
 }
 
-test('stops serving an image that an edit takes off its post', async () => {
+test('stops serving an image that an edit removes from its post', async () => {
   const { author, image, targetId } = await createItemWithImage('post');
 
   await author.client.patch(`/posts/${targetId}`, { images: [] });
