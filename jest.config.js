@@ -2,6 +2,22 @@
 const TRANSFORMED_PACKAGE_PATTERN =
   '(@[^/]+/)?[^/]*react-native|@react-navigation|@native-html|@shopify|nanoid|stringify-entities|character-entities';
 
+// Build output holds no Flow, so SWC can transform it, in a fraction of Babel's time.
+const LIBRARY_BUILD_PATTERN =
+  'node_modules/(@[^/]+/)?[^/]+/(lib|dist|build)/.+\\.js$';
+const LIBRARY_TRANSFORMER = [
+  '@swc/jest',
+  {
+    jsc: {
+      parser: { syntax: 'ecmascript', jsx: true },
+      transform: { react: { runtime: 'automatic' } },
+    },
+    // Evaluates each import on first use, as Metro's inline requires do.
+    module: { lazy: { patterns: ['.*'] } },
+    inputSourceMap: false,
+  },
+];
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -14,6 +30,7 @@ function createProject(platform) {
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.{js,jsx}'],
     transform: {
+      [LIBRARY_BUILD_PATTERN]: LIBRARY_TRANSFORMER,
       '\\.(jsx|mjs)$': 'babel-jest',
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
@@ -31,6 +48,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['android', 'ios'].map(createProject),
+  globalSetup: '<rootDir>/src/test/startServerProcess.js',
   testTimeout: 180000,
-  maxWorkers: '75%',
+  maxWorkers: '100%',
 };

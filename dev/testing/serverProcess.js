@@ -1,6 +1,7 @@
-// The child process behind the app tests, because Jest cannot import the ES-module server.
-// Over IPC it calls any function that fixtures/*.js exports, with the app as first argument.
+// A child process that hosts test apps for callers that cannot import the ES-module server, such as Jest.
+// remoteApp.js is its client.
 import { readdir } from 'node:fs/promises';
+import Fastify from 'fastify';
 import { createTestApp } from './testApp.js';
 
 const fixtureDirectory = new URL('fixtures/', import.meta.url);
@@ -11,17 +12,28 @@ const fixtures = Object.assign(
     fileNames.map(fileName => import(new URL(fileName, fixtureDirectory))),
   )),
 );
-const app = await createTestApp();
+const appsById = new Map();
+const host = Fastify();
 
-process.on('message', async ({ callId, fixtureName, args }) => {
-  try {
-    process.send({ callId, result: await fixtures[fixtureName](app, ...args) });
-  } catch (error) {
-    process.send({
-      callId,
-      errorMessage: `Fixture ${fixtureName} failed: ${error.message}`,
-    });
-  }
+host.post('/apps', async request => {
+  const app = await createTestApp();
+  appsById.set(request.id, app);
+  return { appId: request.id, url: app.listeningOrigin };
 });
-process.on('disconnect', () => app.destroy());
-process.send({ url: app.listeningOrigin });
+
+host.post('/apps/:appId/fixtures/:fixtureName', async ({ params, body }) => {
+  const app = appsById.get(params.appId);
+  return { result: await fixtures[params.fixtureName](app, ...body.args) };
+});
+
+host.post('/apps/:appId/destroy', async ({ params }) => {
+  await appsById.get(params.appId).destroy();
+  appsById.delete(params.appId);
+  return {};
+});
+
+process.on('disconnect', async () => {
+  await Promise.all([...appsById.values()].map(app => app.destroy()));
+  await host.close();
+});
+process.send({ hostUrl: await host.listen({ host: '127.0.0.1', port: 0 }) });

@@ -4,28 +4,24 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { readAudioSample } from '@dandali/dev/testing/fixtures/content.js';
 import { buildUploadForm } from '@dandali/dev/testing/fixtures/media.js';
+import { createRemoteApp } from '@dandali/dev/testing/remoteApp.js';
 
 const MEGABYTE = 1024 * 1024;
 const SERVER_PROCESS_URL = new URL(
   import.meta.resolve('@dandali/dev/testing/serverProcess.js'),
 );
 
-async function callFixture(server, fixtureName) {
-  server.send({ fixtureName, args: [] });
-  const [{ result }] = await once(server, 'message');
-  return result;
-}
-
 // The server has its own process, so that the client's copy of the file is not counted.
 test("a 100 MB upload raises the server's memory by less than 50 MB", async testContext => {
-  const server = fork(SERVER_PROCESS_URL, { execArgv: [] });
-  testContext.after(() => server.disconnect());
-  const [{ url }] = await once(server, 'message');
-  const { accessToken } = await callFixture(server, 'createTestUser');
+  const child = fork(SERVER_PROCESS_URL, { execArgv: [] });
+  testContext.after(() => child.disconnect());
+  const [{ hostUrl }] = await once(child, 'message');
+  const { url, callFixture } = await createRemoteApp(hostUrl);
+  const { accessToken } = await callFixture('createTestUser');
   const body = buildUploadForm(
     Buffer.alloc(100 * MEGABYTE, await readAudioSample()),
   );
-  await callFixture(server, 'startMemorySampling');
+  await callFixture('startMemorySampling');
 
   const response = await fetch(`${url}/media`, {
     method: 'POST',
@@ -33,8 +29,7 @@ test("a 100 MB upload raises the server's memory by less than 50 MB", async test
     body,
   });
 
-  const growthMegabytes =
-    (await callFixture(server, 'stopMemorySampling')) / MEGABYTE;
+  const growthMegabytes = (await callFixture('stopMemorySampling')) / MEGABYTE;
   testContext.diagnostic(`Peak RSS growth: ${growthMegabytes.toFixed(1)} MB`);
   assert.equal(response.status, 201);
   assert.ok(growthMegabytes < 50);
