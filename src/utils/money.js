@@ -8,6 +8,7 @@ import i18next from 'i18next';
 
 const MIN_ROUNDED_ESTIMATE_MAJOR = 100;
 const REFERENCE_LENGTH = 8;
+const MAX_UNGROUPED_ACCOUNT_NUMBER_LENGTH = 14;
 
 /** Formats `amountMinor` of `currency` in the app's language. */
 export function formatMoney(amountMinor, currency) {
@@ -46,6 +47,13 @@ export function listCurrencyOptions(currencies, language) {
       detail: currency,
     }))
     .sort((first, second) => compare(first.label, second.label));
+}
+
+/** Splits a long account number, such as an IBAN, into groups of four. */
+export function formatAccountNumber(accountNumber) {
+  return accountNumber.length > MAX_UNGROUPED_ACCOUNT_NUMBER_LENGTH
+    ? accountNumber.match(/.{1,4}/g).join(' ')
+    : accountNumber;
 }
 
 /** The end of `id`, which a member can read out to support. */

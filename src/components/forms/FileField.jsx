@@ -35,6 +35,7 @@ function AttachedFile({ attachment, onRemove }) {
  * `onChange` receives the reply of POST /media, or null after a removal. Other props go to FieldFrame.
  */
 export function FileField({
+  ref,
   kind,
   attachLabel,
   limitText,
@@ -55,7 +56,7 @@ export function FileField({
   }
 
   return (
-    <FieldFrame {...frameProps}>
+    <FieldFrame ref={ref} {...frameProps}>
       {uploader.upload ? <UploadStatus uploader={uploader} /> : null}
       {attachment ? (
         <AttachedFile attachment={attachment} onRemove={() => onChange(null)} />

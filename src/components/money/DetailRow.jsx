@@ -5,13 +5,7 @@ import { Row } from '../layout/Flex';
 /** One line of a receipt. A long value moves below its label. Other props go to the Text of the value. */
 export function DetailRow({ label, value, ...props }) {
   return (
-    <Row
-      gap={16}
-      align="flex-start"
-      justify="space-between"
-      canWrap
-      style={styles.row}
-    >
+    <Row gap={16} rowGap={0} align="flex-start" justify="space-between" canWrap>
       <Text color="textSecondary">{label}</Text>
       <Text variant="label" style={styles.value} {...props}>
         {value}
@@ -21,6 +15,5 @@ export function DetailRow({ label, value, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
   value: { maxWidth: '100%' },
 });

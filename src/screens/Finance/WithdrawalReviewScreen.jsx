@@ -22,7 +22,7 @@ import { useCoinValueFormatter } from '../../components/money/useCoinValueFormat
 import { WithdrawalStatusTag } from '../../components/money/WithdrawalStatusTag';
 import { HeroSkeleton } from '../../components/states/Skeleton';
 import { formatNumber } from '../../utils/format';
-import { formatCoins } from '../../utils/money';
+import { formatAccountNumber, formatCoins } from '../../utils/money';
 import { WithdrawalDecisionBar } from './WithdrawalDecisionBar';
 import { WithdrawalFlags } from './WithdrawalFlags';
 
@@ -49,7 +49,10 @@ function TransferCard({ withdrawal }) {
         value={accountName}
         selectable
       />
-      <DetailRow label={t('withdrawals.accountNumber')} value={accountNumber} />
+      <DetailRow
+        label={t('withdrawals.accountNumber')}
+        value={formatAccountNumber(accountNumber)}
+      />
       {status === 'approved' ? (
         <Button
           variant="tonal"

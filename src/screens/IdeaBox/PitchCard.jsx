@@ -45,7 +45,7 @@ export function PitchSummary({ pitch }) {
           )}
         </Row>
         <GoalBar pitch={pitch} />
-        <Row justify="space-between" canWrap style={styles.figures}>
+        <Row justify="space-between" rowGap={0} canWrap>
           <Text variant="secondary">
             <Text variant="secondaryStrong">
               {formatMoney(getReachedMinor(pitch), pitch.currency)}
@@ -76,5 +76,4 @@ export const PitchCard = memo(function PitchCard({ pitch }) {
 const styles = StyleSheet.create({
   thumbnail: { width: 76, height: 76, borderRadius: 8 },
   placeholder: { alignItems: 'center', justifyContent: 'center' },
-  figures: { rowGap: 0 },
 });

@@ -100,6 +100,7 @@ export function WeeklyHoursField() {
 
   return (
     <FieldFrame
+      ref={field.ref}
       label={t('mentors.hours.title')}
       error={fieldState.error}
       hint={windows.length === 0 ? t('mentors.hours.emptyHint') : null}

@@ -78,7 +78,7 @@ export function CartItemRow({ item }) {
         <ListingThumbnail listing={item} size={72} />
       </Touchable>
       <Column flex={1} gap={4}>
-        <Row canWrap style={styles.line}>
+        <Row canWrap rowGap={4}>
           <Text numberOfLines={2}>{item.title}</Text>
           {hasInsufficientStock(item) ? (
             <Tag
@@ -87,7 +87,7 @@ export function CartItemRow({ item }) {
             />
           ) : null}
         </Row>
-        <Row justify="space-between" canWrap style={styles.line}>
+        <Row justify="space-between" canWrap rowGap={4}>
           <Text variant="heading">
             {formatCost(t, item.priceMinor * item.qty, item.currency)}
           </Text>
@@ -99,7 +99,6 @@ export function CartItemRow({ item }) {
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 4 },
   stepper: { borderWidth: 1, borderRadius: RADIUS.card },
   quantity: { minWidth: 20 },
 });

@@ -45,7 +45,7 @@ function ListingHeading({ listing }) {
         <Text variant="header" role="heading">
           {listing.title}
         </Text>
-        <Row align="baseline" canWrap style={styles.price}>
+        <Row align="baseline" rowGap={0} canWrap>
           <Text variant="title" color={getPriceColor(listing)}>
             {formatListingPrice(t, listing)}
           </Text>
@@ -190,6 +190,5 @@ export function ListingDetails({ listing }) {
 
 const styles = StyleSheet.create({
   placeholder: { height: 120, borderRadius: RADIUS.hero },
-  price: { rowGap: 0 },
   relatedCard: { width: 160 },
 });

@@ -5,7 +5,7 @@ import {
   MAX_LISTING_IMAGE_COUNT,
   PRICE_UNITS_BY_KIND,
 } from '@dandali/common/listings.js';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -72,7 +72,7 @@ function PriceFields({ kind }) {
 function FulfilmentFields() {
   const { t } = useTranslation();
   const { setValue, clearErrors } = useFormContext();
-  const { errors } = useFormState({ name: 'offersPickup' });
+  const { field, fieldState } = useController({ name: 'offersPickup' });
   const offersDelivery = useWatch({ name: 'offersDelivery' });
 
   function handleDeliveryChange(isChecked) {
@@ -85,7 +85,7 @@ function FulfilmentFields() {
       icon="package-variant-closed"
       title={t('selling.fields.fulfilment')}
     >
-      <FieldFrame error={errors.offersPickup}>
+      <FieldFrame ref={field.ref} error={fieldState.error}>
         <Column gap={16}>
           <SwitchField
             name="offersPickup"

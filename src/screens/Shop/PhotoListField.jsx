@@ -108,6 +108,7 @@ export function PhotoListField({ name, maxCount }) {
   };
   return (
     <FieldFrame
+      ref={field.ref}
       label={t('selling.photos.label')}
       hint={t('selling.photos.hint', { maxCount })}
       error={fieldState.error}

@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useUnreleasedEarnings } from '../../api/wallet';
 import {
+  Button,
   EmptyState,
   GroupedItem,
   Header,
-  Notice,
   PagedList,
   RowListSkeleton,
   Screen,
 } from '../../components';
+import { IntroductionHero } from '../../components/content/IntroductionHero';
+import { WALLET_ROUTES } from '../../utils/routes/wallet';
 import { EarningRow } from './EarningRow';
 
-export function EarningsScreen() {
+export function EarningsScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useUnreleasedEarnings();
   return (
@@ -20,10 +22,12 @@ export function EarningsScreen() {
         query={query}
         gap={0}
         header={
-          <Notice
-            icon="shield-check-outline"
-            message={t('earnings.explanation')}
-          />
+          query.firstPage?.items.length > 0 ? (
+            <IntroductionHero
+              icon="shield-check-outline"
+              message={t('earnings.explanation')}
+            />
+          ) : null
         }
         renderItem={(earning, position) => (
           <GroupedItem {...position}>
@@ -36,6 +40,12 @@ export function EarningsScreen() {
             icon="clock-check-outline"
             title={t('earnings.empty.title')}
             message={t('earnings.empty.message')}
+            action={
+              <Button
+                label={t('earnings.empty.action')}
+                onPress={() => navigation.popTo(WALLET_ROUTES.wallet)}
+              />
+            }
           />
         }
       />

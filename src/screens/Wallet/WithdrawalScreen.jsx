@@ -16,7 +16,7 @@ import { DetailRow } from '../../components/money/DetailRow';
 import { useCoinValueFormatter } from '../../components/money/useCoinValueFormatter';
 import { WithdrawalStatusTag } from '../../components/money/WithdrawalStatusTag';
 import { HeroSkeleton } from '../../components/states/Skeleton';
-import { formatCoins } from '../../utils/money';
+import { formatAccountNumber, formatCoins } from '../../utils/money';
 import { WALLET_ROUTES } from '../../utils/routes/wallet';
 
 function WithdrawalProgress({ withdrawal }) {
@@ -68,7 +68,7 @@ function WithdrawalContent({ withdrawal }) {
         <DetailRow label={t('withdrawals.bankName')} value={bankName} />
         <DetailRow
           label={t('withdrawals.accountNumber')}
-          value={accountNumber}
+          value={formatAccountNumber(accountNumber)}
         />
         <DetailRow label={t('withdrawals.accountName')} value={accountName} />
         {status === 'paid' ? (

@@ -20,6 +20,7 @@ export function StartTimeField() {
   const value = new Date(field.value);
   return (
     <FieldFrame
+      ref={field.ref}
       label={t('events.editor.starts')}
       hint={t('events.editor.startsHint')}
       error={fieldState.error}

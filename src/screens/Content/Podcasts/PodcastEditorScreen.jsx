@@ -39,6 +39,7 @@ function AudioField({ episode }) {
 
   return (
     <FileField
+      ref={field.ref}
       kind="audio"
       label={t('podcasts.editor.audio')}
       attachLabel={t('podcasts.editor.attach')}
