@@ -1,5 +1,5 @@
 import { openScreen, pressButton, selectTab } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'jobs' });
@@ -8,10 +8,8 @@ test('Me tab and profile', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
   await selectTab(page, 'Me');
   await captureScreen(page, 'account/me');
-  await captureQueryStates(page, 'account/profile', {
-    apiPath: `/users/${members.amara.id}`,
-    open: () => pressButton(page, 'View my profile'),
-  });
+  await pressButton(page, 'View my profile');
+  await captureScreen(page, 'account/profile');
   await pressButton(page, 'Edit profile');
   await captureScreen(page, 'account/profile-editor');
   await openScreen(page, 'Profile', { userId: members.marie.id });
@@ -20,10 +18,8 @@ test('Me tab and profile', async ({ members, openApp }) => {
 
 test('notifications', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'account/notifications', {
-    apiPath: '/notifications',
-    open: () => openScreen(page, 'Notifications'),
-  });
+  await openScreen(page, 'Notifications');
+  await captureScreen(page, 'account/notifications');
 });
 
 test('empty notifications', async ({ members, openApp }) => {

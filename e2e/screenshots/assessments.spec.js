@@ -8,7 +8,7 @@ import {
   openScreen,
   pressButton,
 } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'jobs posts assessments' });
@@ -18,10 +18,8 @@ test('assessment list, intro and a result below the pass mark', async ({
   openApp,
 }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'assessments/list', {
-    apiPath: '/assessments',
-    open: () => openScreen(page, 'Assessments'),
-  });
+  await openScreen(page, 'Assessments');
+  await captureScreen(page, 'assessments/list');
   await pressButton(page, /^Sales/);
   await captureScreen(page, 'assessments/intro');
   await pressButton(page, 'Start test');
@@ -46,10 +44,8 @@ test('timed test and badge', async ({ app, members, openApp }) => {
     answers: answers.map((answer, index) => (index % 7 === 6 ? null : answer)),
   });
   const page = await openApp(members.grace);
-  await captureQueryStates(page, 'assessments/question', {
-    apiPath: `/assessment-attempts/${attemptId}`,
-    open: () => openScreen(page, 'AssessmentAttempt', { attemptId }),
-  });
+  await openScreen(page, 'AssessmentAttempt', { attemptId });
+  await captureScreen(page, 'assessments/question');
   await page.route('**/assessment-attempts/*', route => route.abort(), {
     times: 1,
   });
@@ -67,10 +63,8 @@ test('timed test and badge', async ({ app, members, openApp }) => {
 
 test('talent search and profile', async ({ members, openApp }) => {
   const page = await openApp(members.wanjiru);
-  await captureQueryStates(page, 'talent/search', {
-    apiPath: '/talent',
-    open: () => openScreen(page, 'TalentSearch'),
-  });
+  await openScreen(page, 'TalentSearch');
+  await captureScreen(page, 'talent/search');
   await pressButton(page, /Amara Okafor/);
   await getText(page, 'Badges').waitFor();
   await captureScreen(page, 'talent/profile');

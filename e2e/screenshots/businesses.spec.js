@@ -8,7 +8,7 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'businesses shop enquiries' });
@@ -19,10 +19,8 @@ async function getOwnBusiness(owner) {
 
 test('directory', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'businesses/directory', {
-    apiPath: '/businesses',
-    open: () => openScreen(page, 'BusinessDirectory'),
-  });
+  await openScreen(page, 'BusinessDirectory');
+  await captureScreen(page, 'businesses/directory');
   await getControl(page, 'searchbox', 'Name, trade or city').fill('submarine');
   await getText(page, 'No matches').waitFor();
   await captureScreen(page, 'businesses/no-results');
@@ -43,10 +41,8 @@ test('profile and enquiry form', async ({ members, openApp }) => {
     kind: 'property',
   });
   await captureScreen(page, 'businesses/listings');
-  await captureQueryStates(page, 'businesses/profile', {
-    apiPath: `/businesses/${businessId}`,
-    open: () => openScreen(page, 'BusinessProfile', { businessId }),
-  });
+  await openScreen(page, 'BusinessProfile', { businessId });
+  await captureScreen(page, 'businesses/profile');
   await getText(page, 'Idrissa Diallo').scrollIntoViewIfNeeded();
   await captureScreen(page, 'businesses/profile-end');
   await pressButton(page, 'Enquire');
@@ -79,10 +75,8 @@ test('own business and inbox', async ({ members, openApp }) => {
   await captureScreen(page, 'businesses/own');
   await pressButton(page, 'Edit profile');
   await captureScreen(page, 'businesses/editor');
-  await captureQueryStates(page, 'businesses/inbox', {
-    apiPath: '/me/business/enquiries',
-    open: () => openScreen(page, 'EnquiriesInbox'),
-  });
+  await openScreen(page, 'EnquiriesInbox');
+  await captureScreen(page, 'businesses/inbox');
   await pressButton(page, /Halima/);
   await getControl(page, 'textbox', 'Write a message').waitFor();
   await captureScreen(page, 'businesses/enquiry');

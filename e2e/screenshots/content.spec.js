@@ -8,17 +8,10 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'content' });
-
-function captureListStates(page, name, routeName) {
-  return captureQueryStates(page, `content/${name}`, {
-    apiPath: '/contents',
-    open: () => openScreen(page, routeName),
-  });
-}
 
 async function pickAudio(page, name, buffer) {
   await pickFiles(page, 'Choose an audio file', {
@@ -30,14 +23,10 @@ async function pickAudio(page, name, buffer) {
 
 test('articles', async ({ members, openApp }) => {
   const page = await openApp(members.nakato);
-  const { items } = (
-    await members.nakato.client.get('/contents?kind=article')
-  ).json();
-  await captureListStates(page, 'articles', 'Articles');
-  await captureQueryStates(page, 'content/article', {
-    apiPath: `/contents/${items[0].id}`,
-    open: () => pressButton(page, /first export order/),
-  });
+  await openScreen(page, 'Articles');
+  await captureScreen(page, 'content/articles');
+  await pressButton(page, /first export order/);
+  await captureScreen(page, 'content/article');
   await getText(page, 'The costs I forgot').evaluate(element =>
     element.scrollIntoView(),
   );
@@ -76,7 +65,8 @@ test('article editor', async ({ members, openApp }) => {
 
 test('podcasts', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureListStates(page, 'podcasts', 'Podcasts');
+  await openScreen(page, 'Podcasts');
+  await captureScreen(page, 'content/podcasts');
   await pressButton(page, 'Play Pricing your first project');
   await pressButton(page, /^Open the player/);
   await getControl(page, 'slider', 'Position in the episode').click({
@@ -122,7 +112,8 @@ test('podcast editor', async ({ members, openApp }) => {
 
 test('events', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureListStates(page, 'events', 'Events');
+  await openScreen(page, 'Events');
+  await captureScreen(page, 'content/events');
   await pressButton(page, /freight forwarder/);
   await captureScreen(page, 'content/event');
   await pressButton(page, 'Back');

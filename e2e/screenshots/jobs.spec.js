@@ -9,11 +9,7 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions.js';
-import {
-  captureQueryStates,
-  captureScreen,
-  restartWithoutCache,
-} from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'jobs assessments programmes' });
@@ -24,13 +20,8 @@ async function getNewestJobId(user) {
 
 test('job list', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'jobs/list', {
-    apiPath: '/jobs',
-    async open() {
-      await restartWithoutCache(page);
-      await selectTab(page, 'Jobs');
-    },
-  });
+  await selectTab(page, 'Jobs');
+  await captureScreen(page, 'jobs/list');
   await pressButton(page, 'Saved');
   await captureScreen(page, 'jobs/saved-empty');
   await getControl(page, 'searchbox', 'Role, skill or company').fill(
@@ -45,10 +36,8 @@ test('job list', async ({ members, openApp }) => {
 test('job detail and apply sheet', async ({ members, openApp }) => {
   const jobId = await getNewestJobId(members.amara);
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'jobs/detail', {
-    apiPath: `/jobs/${jobId}`,
-    open: () => openScreen(page, 'JobDetail', { jobId }),
-  });
+  await openScreen(page, 'JobDetail', { jobId });
+  await captureScreen(page, 'jobs/detail');
   await pressButton(page, 'Apply');
   await captureScreen(page, 'jobs/apply');
   await fillField(page, 'Cover note', 'Please hire me.');
@@ -84,10 +73,8 @@ test('job that no longer exists', async ({ members, openApp }) => {
 
 test('application tracker', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'jobs/tracker', {
-    apiPath: '/applications',
-    open: () => openScreen(page, 'Applications'),
-  });
+  await openScreen(page, 'Applications');
+  await captureScreen(page, 'jobs/tracker');
   await pressButton(page, /Design Systems Lead/);
   await captureScreen(page, 'jobs/application');
 });
@@ -113,20 +100,16 @@ test('empty application tracker', async ({ members, openApp }) => {
 test('roles and applicants', async ({ members, openApp }) => {
   const jobId = await getNewestJobId(members.wanjiru);
   const page = await openApp(members.wanjiru);
-  await captureQueryStates(page, 'hiring/my-roles', {
-    apiPath: '/me/jobs',
-    open: () => openScreen(page, 'MyRoles'),
-  });
+  await openScreen(page, 'MyRoles');
+  await captureScreen(page, 'hiring/my-roles');
   await pressButton(page, 'Options for Product Designer');
   await captureScreen(page, 'hiring/role-menu');
   await pressButton(page, 'Edit role');
   await getControl(page, 'textbox', 'Job title').waitFor();
   await captureScreen(page, 'hiring/job-editor');
   await pressButton(page, 'Back');
-  await captureQueryStates(page, 'hiring/applicants', {
-    apiPath: `/jobs/${jobId}/applications`,
-    open: () => openScreen(page, 'Applicants', { jobId }),
-  });
+  await openScreen(page, 'Applicants', { jobId });
+  await captureScreen(page, 'hiring/applicants');
   await pressButton(page, /Nakato/);
   await captureScreen(page, 'hiring/applicant');
   await pressButton(page, /Add a private note/);

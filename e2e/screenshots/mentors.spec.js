@@ -14,7 +14,7 @@ import {
   selectTab,
 } from '../support/actions.js';
 import { expectMediaReceived, openLobby } from '../support/calls.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'mentors' });
@@ -35,14 +35,10 @@ test('mentor list, page and booking form', async ({
 }) => {
   await addTestCoins(app, members.amara, 940);
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'mentors/list', {
-    apiPath: '/mentors',
-    open: () => openScreen(page, 'Mentors'),
-  });
-  await captureQueryStates(page, 'mentors/detail', {
-    apiPath: `/mentors/${members.wanjiru.id}`,
-    open: () => pressButton(page, /Wanjiru/),
-  });
+  await openScreen(page, 'Mentors');
+  await captureScreen(page, 'mentors/list');
+  await pressButton(page, /Wanjiru/);
+  await captureScreen(page, 'mentors/detail');
   await pressButton(page, 'Choose a time');
   await getControl(page, 'radio', '16:00').click();
   await captureScreen(page, 'mentors/book');
@@ -98,10 +94,8 @@ test('new member', async ({ members, openApp }) => {
 
 test('bookings', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'bookings/list', {
-    apiPath: '/bookings',
-    open: () => openScreen(page, 'Bookings'),
-  });
+  await openScreen(page, 'Bookings');
+  await captureScreen(page, 'bookings/list');
   await pressButton(page, /Wanjiru/);
   await captureScreen(page, 'bookings/confirmed');
   await pressButton(page, /Cancel session/);

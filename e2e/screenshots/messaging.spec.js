@@ -11,7 +11,7 @@ import {
   openScreen,
   pressButton,
 } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'jobs messages rooms' });
@@ -23,10 +23,8 @@ async function getRoomId(user, name) {
 
 test('room list and preview', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'rooms/list', {
-    apiPath: '/rooms',
-    open: () => openScreen(page, 'Rooms'),
-  });
+  await openScreen(page, 'Rooms');
+  await captureScreen(page, 'rooms/list');
   await pressButton(page, /Beginners welcome/);
   await captureScreen(page, 'rooms/preview');
 });
@@ -34,10 +32,8 @@ test('room list and preview', async ({ members, openApp }) => {
 test('room thread', async ({ members, openApp }) => {
   const roomId = await getRoomId(members.amara, 'Relocation');
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'rooms/room', {
-    apiPath: `/threads/${roomId}/messages`,
-    open: () => openScreen(page, 'Room', { roomId }),
-  });
+  await openScreen(page, 'Room', { roomId });
+  await captureScreen(page, 'rooms/room');
   await getText(page, 'Yes, in my second week.').click({ delay: 800 });
   await captureScreen(page, 'rooms/message-menu');
   await pressButton(page, 'Close');
@@ -86,10 +82,8 @@ test('room editor', async ({ members, openApp }) => {
 
 test('message list and direct thread', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'messages/list', {
-    apiPath: '/direct-threads',
-    open: () => openScreen(page, 'Messages'),
-  });
+  await openScreen(page, 'Messages');
+  await captureScreen(page, 'messages/list');
   await pressButton(page, /Idrissa Diallo/);
   await fillField(page, 'Write a message', 'Thursday works for me.');
   await captureScreen(page, 'messages/thread');

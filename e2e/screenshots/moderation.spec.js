@@ -11,17 +11,15 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { expect, test } from '../support/test.js';
 
 test.use({ seedNames: 'programmes moderation' });
 
 test('queue and cases', async ({ members, openApp }) => {
   const page = await openApp(members.staff);
-  await captureQueryStates(page, 'moderation/queue', {
-    apiPath: '/staff/reports',
-    open: () => openScreen(page, 'ModerationQueue'),
-  });
+  await openScreen(page, 'ModerationQueue');
+  await captureScreen(page, 'moderation/queue');
   await pressButton(page, /embassy secret/);
   await captureScreen(page, 'moderation/case-podcast');
   await pressButton(page, 'Dismiss');

@@ -1,5 +1,5 @@
 import { getControl, selectTab } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ workerName: 'overviews' });
@@ -13,10 +13,8 @@ async function captureSection(page, heading, name) {
 
 test('Community tab', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'community/tab', {
-    apiPath: '/community',
-    open: () => selectTab(page, 'Community'),
-  });
+  await selectTab(page, 'Community');
+  await captureScreen(page, 'community/tab');
   await captureSection(page, 'Coming up', 'community/events');
   await captureSection(page, 'Open for applications', 'community/programmes');
   await captureSection(page, 'Fresh reads', 'community/articles');
@@ -24,10 +22,8 @@ test('Community tab', async ({ members, openApp }) => {
 
 test('Me tab', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'me/tab', {
-    apiPath: '/me/overview',
-    open: () => selectTab(page, 'Me'),
-  });
+  await selectTab(page, 'Me');
+  await captureScreen(page, 'me/tab');
   await captureSection(page, 'My business', 'me/roles');
   await captureSection(page, 'Do more on Dandali', 'me/activity');
 });

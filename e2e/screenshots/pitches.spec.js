@@ -8,7 +8,7 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'pitches' });
@@ -19,10 +19,8 @@ async function getNewestPitch(user) {
 
 test('pitch list', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'pitches/list', {
-    apiPath: '/pitches',
-    open: () => openScreen(page, 'IdeaBox'),
-  });
+  await openScreen(page, 'IdeaBox');
+  await captureScreen(page, 'pitches/list');
   await selectTab(page, 'Funded');
   await captureScreen(page, 'pitches/list-funded');
   await pressButton(page, /Borehole/);
@@ -38,10 +36,8 @@ test('pitch and backing form', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
   await openScreen(page, 'PitchUpdates', { pitchId });
   await captureScreen(page, 'pitches/updates');
-  await captureQueryStates(page, 'pitches/detail', {
-    apiPath: `/pitches/${pitchId}`,
-    open: () => openScreen(page, 'PitchDetail', { pitchId }),
-  });
+  await openScreen(page, 'PitchDetail', { pitchId });
+  await captureScreen(page, 'pitches/detail');
   await getText(page, /^Updates$/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'pitches/detail-end');
   await pressButton(page, 'Back it again');
@@ -56,10 +52,8 @@ test('backings', async ({ app, members, openApp }) => {
   const backer = members.amara;
   await createUnpaidTestBacking(app, await getNewestPitch(backer), { backer });
   const page = await openApp(backer);
-  await captureQueryStates(page, 'pitches/backings', {
-    apiPath: '/me/backings',
-    open: () => openScreen(page, 'MyBackings'),
-  });
+  await openScreen(page, 'MyBackings');
+  await captureScreen(page, 'pitches/backings');
   await pressButton(page, /Awaiting payment/);
   await captureScreen(page, 'pitches/backing-pending');
   await pressButton(page, 'Back');
@@ -71,10 +65,8 @@ test('backings', async ({ app, members, openApp }) => {
 
 test('own pitches', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'pitches/own', {
-    apiPath: '/me/pitches',
-    open: () => openScreen(page, 'MyPitches'),
-  });
+  await openScreen(page, 'MyPitches');
+  await captureScreen(page, 'pitches/own');
   await pressButton(page, 'Backers');
   await captureScreen(page, 'pitches/backers');
   await pressButton(page, 'Back');

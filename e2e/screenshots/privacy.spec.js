@@ -10,7 +10,7 @@ import {
   openScreen,
   pressButton,
 } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ workerName: 'privacy' });
@@ -24,10 +24,8 @@ function scrollToHeading(page, name) {
 test('data export and deletion', async ({ app, openApp }) => {
   const { user } = await createActiveMember(app);
   const page = await openApp(user);
-  await captureQueryStates(page, 'privacy/export', {
-    apiPath: '/me/export/summary',
-    open: () => openScreen(page, 'DataExport'),
-  });
+  await openScreen(page, 'DataExport');
+  await captureScreen(page, 'privacy/export');
   const heldRoute = new Promise(resolve => {
     page.route(url => url.pathname === '/me/export', resolve, { times: 1 });
   });
@@ -39,10 +37,8 @@ test('data export and deletion', async ({ app, openApp }) => {
   await getText(page, 'Your data is saved').waitFor();
   await captureScreen(page, 'privacy/export-saved');
 
-  await captureQueryStates(page, 'privacy/delete', {
-    apiPath: '/me/deletion-preview',
-    open: () => openScreen(page, 'DeleteAccount'),
-  });
+  await openScreen(page, 'DeleteAccount');
+  await captureScreen(page, 'privacy/delete');
   await scrollToHeading(page, 'What will be cancelled');
   await captureScreen(page, 'privacy/delete-effects');
   await scrollToHeading(page, 'Your posts');

@@ -8,17 +8,15 @@ import {
   pickFiles,
   pressButton,
 } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'jobs assessments programmes' });
 
 test('programme list', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'programmes/list', {
-    apiPath: '/programmes',
-    open: () => openScreen(page, 'Programmes'),
-  });
+  await openScreen(page, 'Programmes');
+  await captureScreen(page, 'programmes/list');
   await pressButton(page, /First Export Fund/);
   await getText(page, 'Who can apply').waitFor();
   await captureScreen(page, 'programmes/detail-unverified');
@@ -35,10 +33,8 @@ test('programme detail and application form', async ({ members, openApp }) => {
     await members.amara.client.get('/programmes')
   ).json().items;
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'programmes/detail', {
-    apiPath: `/programmes/${programmeId}`,
-    open: () => openScreen(page, 'ProgrammeDetail', { programmeId }),
-  });
+  await openScreen(page, 'ProgrammeDetail', { programmeId });
+  await captureScreen(page, 'programmes/detail');
   await pressButton(page, 'Apply');
   await fillField(page, 'Statement', TEST_STATEMENT);
   await pickFiles(page, 'Attach: School certificate', {
@@ -69,10 +65,8 @@ test('programmes and applicants of a provider', async ({
   openApp,
 }) => {
   const page = await openApp(members.claudine);
-  await captureQueryStates(page, 'programmes/mine', {
-    apiPath: '/me/programmes',
-    open: () => openScreen(page, 'MyProgrammes'),
-  });
+  await openScreen(page, 'MyProgrammes');
+  await captureScreen(page, 'programmes/mine');
   await pressButton(page, 'Options for Women in Solar Scholarship');
   await pressButton(page, 'Edit programme');
   await getControl(page, 'textbox', 'Programme name').waitFor();

@@ -8,7 +8,7 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ workerName: 'reviews' });
@@ -48,14 +48,10 @@ test('writing a review', async ({ app, members, openApp }) => {
 
 test('track record and replies', async ({ app, members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'reviews/track-record', {
-    apiPath: '/me/track-record',
-    open: () => openScreen(page, 'TrackRecord'),
-  });
-  await captureQueryStates(page, 'reviews/list', {
-    apiPath: '/reviews',
-    open: () => pressButton(page, /Reviews about me/),
-  });
+  await openScreen(page, 'TrackRecord');
+  await captureScreen(page, 'reviews/track-record');
+  await pressButton(page, /Reviews about me/);
+  await captureScreen(page, 'reviews/list');
   await openScreen(page, 'Review', {
     reviewId: await findId(app, 'reviews', { authorId: members.marie.id }),
   });

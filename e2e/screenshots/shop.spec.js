@@ -12,7 +12,7 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'businesses shop' });
@@ -28,10 +28,8 @@ async function captureFromText(page, text, name) {
 
 test('shop tab', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'shop/marketplace', {
-    apiPath: '/listings',
-    open: () => selectTab(page, 'Shop'),
-  });
+  await selectTab(page, 'Shop');
+  await captureScreen(page, 'shop/marketplace');
   await selectTab(page, 'Declutter');
   await captureScreen(page, 'shop/declutter');
   await selectTab(page, 'Music');
@@ -50,10 +48,8 @@ test('shop tab', async ({ members, openApp }) => {
 test('listing detail', async ({ members, openApp }) => {
   const page = await openApp(members.grace);
   const { id: listingId } = await findListing(members.grace, 'basket');
-  await captureQueryStates(page, 'shop/product', {
-    apiPath: `/listings/${listingId}`,
-    open: () => openScreen(page, 'Listing', { listingId }),
-  });
+  await openScreen(page, 'Listing', { listingId });
+  await captureScreen(page, 'shop/product');
   await captureFromText(page, 'Offered by', 'shop/product-end');
   for (const searchText of ['warehouse', 'hectares', 'textbooks']) {
     await pressButton(page, 'Back');
@@ -65,10 +61,8 @@ test('listing detail', async ({ members, openApp }) => {
 
 test('my listings and the editor', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'shop/my-listings', {
-    apiPath: '/me/listings',
-    open: () => openScreen(page, 'MyListings'),
-  });
+  await openScreen(page, 'MyListings');
+  await captureScreen(page, 'shop/my-listings');
   await pressButton(page, 'Options for Wireless headphones');
   await captureScreen(page, 'shop/listing-menu');
   await pressButton(page, /Edit listing/);
@@ -86,10 +80,8 @@ test('my listings and the editor', async ({ members, openApp }) => {
 
 test('cart and checkout', async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'orders/cart', {
-    apiPath: '/cart',
-    open: () => openScreen(page, 'Cart'),
-  });
+  await openScreen(page, 'Cart');
+  await captureScreen(page, 'orders/cart');
   await pressButton(page, 'Checkout with Tunde Bakare');
   await captureScreen(page, 'orders/checkout-free');
   await pressButton(page, 'Back');
@@ -120,10 +112,8 @@ test('sold-out cart and first address', async ({ app, members, openApp }) => {
 
 test("buyer's orders", async ({ members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'orders/list', {
-    apiPath: '/orders',
-    open: () => openScreen(page, 'Orders'),
-  });
+  await openScreen(page, 'Orders');
+  await captureScreen(page, 'orders/list');
   await pressButton(page, /Indigo wrap dress/);
   await getText(page, 'By card').waitFor();
   await captureScreen(page, 'orders/shipped');

@@ -10,11 +10,7 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions.js';
-import {
-  captureQueryStates,
-  captureScreen,
-  restartWithoutCache,
-} from '../support/capture.js';
+import { captureScreen } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'posts' });
@@ -34,10 +30,8 @@ function pickPhoto(page, buffer) {
 
 test('feed', async ({ app, members, openApp }) => {
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'square/feed', {
-    apiPath: '/posts',
-    open: () => restartWithoutCache(page),
-  });
+  await getControl(page, 'button', /^Options for Post/).waitFor();
+  await captureScreen(page, 'square/feed');
   await selectTab(page, 'Posts');
   await getText(page, 'Cupped 46 lots').waitFor();
   await getText(page, 'See more').scrollIntoViewIfNeeded();
@@ -60,10 +54,8 @@ test('feed', async ({ app, members, openApp }) => {
 test('post and comments', async ({ members, openApp }) => {
   const postId = await getNewestPostId(members.tunde);
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'square/post', {
-    apiPath: `/posts/${postId}/comments`,
-    open: () => openScreen(page, 'Post', { postId }),
-  });
+  await openScreen(page, 'Post', { postId });
+  await captureScreen(page, 'square/post');
   await pressButton(page, 'Options for Comment by Amara Okafor');
   await captureScreen(page, 'square/own-menu');
   await pressButton(page, 'Edit comment');
@@ -141,10 +133,8 @@ test('report and block', async ({ members, openApp }) => {
   await members.thabo.client.put(`/me/blocks/${members.marie.id}`);
   await pressButton(page, 'Block');
   await getText(page, 'is blocked').waitFor();
-  await captureQueryStates(page, 'safety/blocked-members', {
-    apiPath: '/me/blocks',
-    open: () => openScreen(page, 'BlockedMembers'),
-  });
+  await openScreen(page, 'BlockedMembers');
+  await captureScreen(page, 'safety/blocked-members');
 });
 
 test('hidden content', async ({ app, members, openApp }) => {

@@ -7,11 +7,7 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions.js';
-import {
-  captureQueryStates,
-  captureScreen,
-  captureSheet,
-} from '../support/capture.js';
+import { captureScreen, captureSheet } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'wallet' });
@@ -30,10 +26,8 @@ test('wallet', async ({ app, members, openApp }) => {
     status: 'paid',
   });
   const page = await openApp(members.amara);
-  await captureQueryStates(page, 'wallet/wallet', {
-    apiPath: '/wallet',
-    open: () => openScreen(page, 'Wallet'),
-  });
+  await openScreen(page, 'Wallet');
+  await captureScreen(page, 'wallet/wallet');
   await captureSheet(page, 'How coins work', 'wallet/help');
   await captureSheet(page, /Change currency/, 'wallet/currency');
   await captureSheet(page, 'Spend', 'wallet/spend');
@@ -77,10 +71,8 @@ test('withdrawal queue', async ({ members, openApp }) => {
   const page = await openApp(members.staff);
   await openScreen(page, 'Finance');
   await captureScreen(page, 'finance/finance');
-  await captureQueryStates(page, 'finance/queue', {
-    apiPath: '/staff/withdrawals',
-    open: () => pressButton(page, /Withdrawal queue/),
-  });
+  await pressButton(page, /Withdrawal queue/);
+  await captureScreen(page, 'finance/queue');
   await pressButton(page, /Tunde Bakare/);
   await captureScreen(page, 'finance/review');
   await captureSheet(page, 'Reject', 'finance/reject');

@@ -59,6 +59,8 @@ function inspectControls(root) {
       element.checkVisibility({ visibilityProperty: true }) &&
       !element.closest('[aria-hidden=true]') &&
       getProp(element, 'accessible') !== false &&
+      // The code field's one input covers these digit boxes, and receives their touches.
+      element.dataset.testid !== 'otp-input' &&
       // WCAG exempts a link inside a sentence.
       getComputedStyle(element).display !== 'inline'
     );

@@ -1,8 +1,9 @@
 import { getStatusAfterMessage } from '@dandali/common/enquiries.js';
 import { useQueryClient } from '@tanstack/react-query';
 import { updateCachedItem } from './cachedItems';
+import { useThreadSubject } from './chat/useThreadSubject';
 import { useSocketEvent } from './context';
-import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { useApiMutation, usePagedQuery } from './hooks';
 import { useAppendRequest } from './idempotency';
 
 export const ENQUIRIES_KEY = ['enquiries'];
@@ -27,10 +28,10 @@ export function useSentEnquiries() {
 export function useEnquiry(enquiryId) {
   const queryClient = useQueryClient();
   const queryKey = [...ENQUIRIES_KEY, 'detail', enquiryId];
-  const query = useApiQuery({
+  const query = useThreadSubject({
     queryKey,
     path: `/enquiries/${enquiryId}`,
-    staleTime: 0,
+    getThreadId: enquiry => enquiry.threadId,
   });
   const enquiry = query.data;
 

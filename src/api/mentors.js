@@ -31,10 +31,11 @@ export function useUpdateMentorProfile() {
   });
 }
 
-export function useTimeZones() {
+export function useTimeZones({ isEnabled }) {
   return useApiQuery({
     queryKey: ['timeZones'],
     path: '/time-zones',
+    enabled: isEnabled,
     staleTime: Infinity,
   });
 }

@@ -1,5 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { findListedItem, updateCachedItem } from './cachedItems';
+import { getChatKey } from './chat/messageCache';
+import { useThreadSubject } from './chat/useThreadSubject';
 import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 
 const ROOMS_KEY = ['rooms'];
@@ -10,16 +12,24 @@ export function useRooms() {
   return usePagedQuery({ queryKey: ROOM_LIST_KEY, path: '/rooms' });
 }
 
-/** Starts from the row in the cached list, so that opening a room requests only its messages. */
 export function useRoom(roomId) {
-  const listedRoom = findListedItem(useQueryClient(), {
-    queryKey: ROOM_LIST_KEY,
-    itemId: roomId,
-  });
   return useApiQuery({
     queryKey: [...ROOM_DETAIL_KEY, roomId],
     path: `/rooms/${roomId}`,
     enabled: Boolean(roomId),
+  });
+}
+
+/** Fetches a room with its latest messages. Its row in the cached list shows until then. */
+export function useOpenRoom(roomId) {
+  const listedRoom = findListedItem(useQueryClient(), {
+    queryKey: ROOM_LIST_KEY,
+    itemId: roomId,
+  });
+  return useThreadSubject({
+    queryKey: [...ROOM_DETAIL_KEY, roomId],
+    path: `/rooms/${roomId}`,
+    getThreadId: room => room.id,
     initialData: listedRoom?.item,
     initialDataUpdatedAt: listedRoom?.fetchedAt,
   });
@@ -29,12 +39,18 @@ function useRoomMutation(sendRequest) {
   const queryClient = useQueryClient();
   return useApiMutation({
     sendRequest,
-    onSuccess: room =>
+    onSuccess(room) {
+      // Messages cached during an earlier membership are outdated.
+      queryClient.invalidateQueries({
+        queryKey: getChatKey(room.id),
+        refetchType: 'none',
+      });
       updateCachedItem(queryClient, {
         queryKey: ROOM_DETAIL_KEY,
         itemId: room.id,
         changes: room,
-      }),
+      });
+    },
     invalidatedKeys: [ROOM_LIST_KEY],
   });
 }

@@ -8,7 +8,7 @@ import { SQUARE_TAB } from '../screens/Square';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
-const TABS = [SQUARE_TAB, JOBS_TAB, SHOP_TAB, COMMUNITY_TAB, ME_TAB];
+export const TABS = [SQUARE_TAB, JOBS_TAB, SHOP_TAB, COMMUNITY_TAB, ME_TAB];
 
 function renderTabBar(props) {
   return <TabBar {...props} />;

@@ -36,6 +36,20 @@ export function mergeChats(chat, { items = [], thread = {} }) {
   };
 }
 
+/** Drops cached messages before `page`, the latest one: a block or a report may have hidden them since. */
+export function buildLatestChat(queryClient, threadId, page) {
+  const fetchedSequence = page.thread.lastSequence;
+  // Socket events that arrived during the request may be newer than the page.
+  const cachedChat = queryClient.getQueryData(getChatKey(threadId));
+  return mergeChats(
+    { ...page, fetchedSequence },
+    {
+      items: cachedChat?.items.filter(item => item.sequence > fetchedSequence),
+      thread: { lastSequence: cachedChat?.thread.lastSequence },
+    },
+  );
+}
+
 export function mergeIntoCache(queryClient, threadId, page) {
   queryClient.setQueryData(
     getChatKey(threadId),

@@ -2,9 +2,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi, useSocketEvent } from '../context';
 import { useApiMutation } from '../hooks';
 import {
+  buildLatestChat,
   getChatKey,
   getSyncedSequence,
-  mergeChats,
   mergeIntoCache,
   replaceCachedMessage,
 } from './messageCache';
@@ -16,19 +16,9 @@ function fetchMessages(client, threadId, params) {
   return client.get(`/threads/${threadId}/messages`, { params });
 }
 
-/** Drops cached messages before the latest page, which a block or a report may have hidden since. */
 async function fetchLatestChat({ client, queryClient, threadId }) {
   const page = await fetchMessages(client, threadId);
-  const fetchedSequence = page.thread.lastSequence;
-  // Socket events that arrived during the request may be newer than the page.
-  const cachedChat = queryClient.getQueryData(getChatKey(threadId));
-  return mergeChats(
-    { ...page, fetchedSequence },
-    {
-      items: cachedChat?.items.filter(item => item.sequence > fetchedSequence),
-      thread: { lastSequence: cachedChat?.thread.lastSequence },
-    },
-  );
+  return buildLatestChat(queryClient, threadId, page);
 }
 
 /** Fetches page after page, retrying with backoff, while `chatQuery` lacks a message up to `lastSequence`. */
@@ -80,14 +70,18 @@ export function useReloadMessage() {
   }).mutate;
 }
 
-/** The messages of a thread, which socket events and the catch-up keep complete. */
-export function useChat(threadId) {
+/**
+ * The messages of a thread, which socket events and the catch-up keep complete.
+ * `subjectQuery`, from `useThreadSubject`, supplies the first page if it is given.
+ */
+export function useChat(threadId, subjectQuery) {
   const { client } = useApi();
   const queryClient = useQueryClient();
   const query = useQuery({
     queryKey: getChatKey(threadId),
     queryFn: () => fetchLatestChat({ client, queryClient, threadId }),
-    refetchOnMount: 'always',
+    enabled: !subjectQuery?.isFetching,
+    refetchOnMount: subjectQuery ? true : 'always',
     staleTime: Infinity,
     // Structural sharing matches items by index, so a page of history would give each a new identity.
     structuralSharing: false,

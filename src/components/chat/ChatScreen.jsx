@@ -37,6 +37,7 @@ function ChatFooter({ canSend, closedMessage, ...composerProps }) {
 function Chat({
   threadId,
   listKey,
+  subjectQuery,
   renderHeader,
   placeholder,
   emptyMessage,
@@ -48,6 +49,7 @@ function Chat({
   const { query, firstUnreadSequence, isReconnecting } = useOpenChat({
     threadId,
     listKey,
+    subjectQuery,
   });
   const chat = hasContent(query) ? query.data : undefined;
   const outbox = useOutbox(threadId, chat?.items);

@@ -41,7 +41,7 @@ export function MessageBubble({ message, isOwn, authorName, onOpenMenu }) {
       ];
   return (
     <Touchable
-      role={undefined}
+      role="article"
       accessibilityActions={[
         { name: 'longpress', label: t('chat.messageOptions') },
       ]}

@@ -39,14 +39,16 @@ function useIsLongInterruption(isInterrupted) {
  * Loads a thread, and follows it and marks it as read while it is on screen. `firstUnreadSequence` is fixed
  * by the first fetch: null before it, and 0 if nothing was unread.
  */
-export function useOpenChat({ threadId, listKey }) {
-  const query = useChat(threadId);
+export function useOpenChat({ threadId, listKey, subjectQuery }) {
+  const query = useChat(threadId, subjectQuery);
   const isOnline = useIsOnline();
   const isActive = useIsOnScreen() && hasContent(query);
   const [firstUnreadSequence, setFirstUnreadSequence] = useState(null);
 
   const isFetched =
-    hasContent(query) && query.isFetchedAfterMount && !query.isFetching;
+    hasContent(query) &&
+    (subjectQuery ?? query).isFetchedAfterMount &&
+    !query.isFetching;
   if (isFetched && firstUnreadSequence === null) {
     const { lastSequence, lastReadSequence } = query.data.thread;
     setFirstUnreadSequence(

@@ -35,21 +35,39 @@ export function PickerButton({
 }
 
 /** Picks one of `options` (see PickerSheet). */
-export function SelectField({ name, label, hint, placeholder, options }) {
+export function SelectField({
+  name,
+  label,
+  hint,
+  placeholder,
+  options,
+  onOpen,
+}) {
   const sheet = useSheet();
   const { field, fieldState } = useController({ name });
   const selectedOption = options.find(option => option.value === field.value);
   const valueText =
     selectedOption &&
     [selectedOption.prefix, selectedOption.label].filter(Boolean).join('  ');
+
+  function handlePress() {
+    onOpen?.();
+    sheet.open();
+  }
+
   return (
-    <FieldFrame label={label} error={fieldState.error} hint={hint}>
+    <FieldFrame
+      ref={field.ref}
+      label={label}
+      error={fieldState.error}
+      hint={hint}
+    >
       <PickerButton
         label={label}
         valueText={valueText}
         placeholder={placeholder}
         hasError={fieldState.invalid}
-        onPress={sheet.open}
+        onPress={handlePress}
       />
       <PickerSheet
         sheet={sheet}

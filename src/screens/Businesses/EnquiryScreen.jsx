@@ -113,6 +113,7 @@ export function EnquiryScreen({ route }) {
     <ChatScreen
       threadId={enquiry.threadId}
       listKey={ENQUIRY_LISTS_KEY}
+      subjectQuery={query}
       renderHeader={thread => (
         <EnquiryHeader enquiry={enquiry} thread={thread} />
       )}

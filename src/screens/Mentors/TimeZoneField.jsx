@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useTimeZones } from '../../api/mentors';
@@ -29,7 +29,8 @@ function listOptions(t, zones, selectedName) {
 
 export function TimeZoneField() {
   const { t } = useTranslation();
-  const zones = useTimeZones().data?.items;
+  const [hasOpened, setHasOpened] = useState(false);
+  const zones = useTimeZones({ isEnabled: hasOpened }).data?.items;
   const selectedName = useWatch({ name: 'timeZone' });
   const options = useMemo(
     () => listOptions(t, zones ?? [], selectedName),
@@ -41,6 +42,7 @@ export function TimeZoneField() {
       label={t('mentors.setup.timeZone')}
       hint={t('mentors.setup.timeZoneHint')}
       options={options}
+      onOpen={() => setHasOpened(true)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useQueuedPosts } from '../../api/postQueue';
-import { ROOM_LIST_KEY, useRoom } from '../../api/rooms';
+import { ROOM_LIST_KEY, useOpenRoom } from '../../api/rooms';
 import { CARD_GAP, PAGE_MARGIN } from '../../assets/theme';
 import { Header, IconButton } from '../../components';
 import { ChatScreen } from '../../components/chat/ChatScreen';
@@ -27,7 +27,7 @@ function QueuedRoomPosts({ roomId }) {
 
 export function RoomScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useRoom(route.params.roomId);
+  const query = useOpenRoom(route.params.roomId);
   const room = query.data;
   if (!room?.isMember) {
     return <RoomPreviewScreen query={query} />;
@@ -62,6 +62,7 @@ export function RoomScreen({ navigation, route }) {
     <ChatScreen
       threadId={room.id}
       listKey={ROOM_LIST_KEY}
+      subjectQuery={query}
       renderHeader={renderHeader}
       placeholder={t('rooms.composerLabel', { name: room.name })}
       emptyMessage={t('rooms.emptyThread')}

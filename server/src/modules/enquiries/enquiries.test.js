@@ -284,3 +284,16 @@ test('lists a sent enquiry under the name of the owner once the business is unpu
   const [item] = (await sender.client.get('/me/enquiries')).json().items;
   assert.equal(item.business.name, 'Folake Adeyemi');
 });
+
+test('includes the latest messages of an enquiry on request', async () => {
+  const { enquiry, owner } = await createTestEnquiry(app);
+
+  const response = await owner.client.get(
+    `/enquiries/${enquiry.id}?includeMessages=true`,
+  );
+
+  assert.deepEqual(
+    response.json().messagePage.items.map(message => message.body),
+    ['Can you dye 40 yards by March?'],
+  );
+});

@@ -2,6 +2,10 @@ import { ENQUIRY_STATUSES, enquirySchema } from '@dandali/common/enquiries.js';
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { idParamsSchema } from '../../lib/schemas.js';
+import {
+  messagePageSchema,
+  threadSubjectQuerySchema,
+} from '../messaging/serializers.js';
 import { listReceivedEnquiries, listSentEnquiries } from './lists.js';
 import { enquiryDetailSchema, enquirySummarySchema } from './serializers.js';
 import { closeEnquiry, createEnquiry, getEnquiry } from './service.js';
@@ -71,11 +75,25 @@ export function registerEnquiryRoutes(app) {
       }),
   );
 
-  app.get('/enquiries/:id', { schema: enquiryRouteSchema }, request =>
-    getEnquiry(context, {
-      viewerId: request.user.id,
-      enquiryId: request.params.id,
-    }),
+  app.get(
+    '/enquiries/:id',
+    {
+      schema: {
+        params: idParamsSchema,
+        querystring: threadSubjectQuerySchema,
+        response: {
+          200: enquiryDetailSchema.extend({
+            messagePage: messagePageSchema.optional(),
+          }),
+        },
+      },
+    },
+    request =>
+      getEnquiry(context, {
+        viewerId: request.user.id,
+        enquiryId: request.params.id,
+        ...request.query,
+      }),
   );
 
   app.post('/enquiries/:id/close', { schema: enquiryRouteSchema }, request =>

@@ -6,6 +6,7 @@ import { assertSameRequest } from '../../lib/idempotency.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
 import { fetchVisibleBusiness } from '../businesses/queries.js';
 import { fetchListing, selectPublicListings } from '../listings/queries.js';
+import { listMessages } from '../messaging/history.js';
 import { notifyRecipient } from '../messaging/notifications.js';
 import { appendMessage } from '../messaging/sending.js';
 import { createThread } from '../messaging/threads.js';
@@ -15,8 +16,21 @@ import { serializeEnquiry } from './serializers.js';
 
 const MAX_DAILY_ENQUIRY_COUNT = 30;
 
-export async function getEnquiry({ db }, { viewerId, enquiryId }) {
-  return serializeEnquiry(await fetchEnquiry(db, { viewerId, enquiryId }));
+export async function getEnquiry(
+  context,
+  { viewerId, enquiryId, includeMessages },
+) {
+  const enquiry = serializeEnquiry(
+    await fetchEnquiry(context.db, { viewerId, enquiryId }),
+  );
+  if (!includeMessages) {
+    return enquiry;
+  }
+  const messagePage = await listMessages(context, {
+    threadId: enquiry.threadId,
+    viewerId,
+  });
+  return { ...enquiry, messagePage };
 }
 
 async function assertEnquiryQuota({ clock }, trx, userId) {

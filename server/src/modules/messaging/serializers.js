@@ -35,6 +35,11 @@ export const messagePageSchema = z.object({
   }),
 });
 
+/** The query string of a route that can add the latest `messagePage` of its thread to the reply. */
+export const threadSubjectQuerySchema = z.object({
+  includeMessages: z.stringbool().optional(),
+});
+
 /** The response fields that `serializeThreadSummary` fills. */
 export const threadSummaryShape = {
   unreadCount: z.int(),

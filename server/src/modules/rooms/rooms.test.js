@@ -347,3 +347,29 @@ test('shows a room post to its author after they leave', async () => {
 
   assert.equal((await author.client.get(`/posts/${post.id}`)).statusCode, 200);
 });
+
+test('includes the latest messages of a room for a member', async () => {
+  const { room, members } = await createTestRoom(app);
+  await sendTestMessage(app, members[0], room.id, 'Welcome');
+
+  const response = await members[1].client.get(
+    `/rooms/${room.id}?includeMessages=true`,
+  );
+
+  assert.deepEqual(
+    response.json().messagePage.items.map(message => message.body),
+    ['Welcome'],
+  );
+});
+
+test('omits the messages of a room for a non-member', async () => {
+  const { room } = await createTestRoom(app);
+  const visitor = await createTestUser(app);
+
+  const response = await visitor.client.get(
+    `/rooms/${room.id}?includeMessages=true`,
+  );
+
+  assert.equal(response.statusCode, 200);
+  assert.equal(response.json().messagePage, undefined);
+});

@@ -3,7 +3,11 @@ import { z } from 'zod';
 import { createPageSchema } from '../../lib/pagination.js';
 import { idParamsSchema } from '../../lib/schemas.js';
 import { getRequestLanguage } from '../../lib/translation.js';
-import { threadSummaryShape } from '../messaging/serializers.js';
+import {
+  messagePageSchema,
+  threadSubjectQuerySchema,
+  threadSummaryShape,
+} from '../messaging/serializers.js';
 import {
   createRoom,
   getRoom,
@@ -40,12 +44,26 @@ export function registerRoomRoutes(app) {
       }),
   );
 
-  app.get('/rooms/:id', { schema: roomRouteSchema }, request =>
-    getRoom(context, {
-      viewerId: request.user.id,
-      roomId: request.params.id,
-      language: getRequestLanguage(request),
-    }),
+  app.get(
+    '/rooms/:id',
+    {
+      schema: {
+        params: idParamsSchema,
+        querystring: threadSubjectQuerySchema,
+        response: {
+          200: roomResponseSchema.extend({
+            messagePage: messagePageSchema.optional(),
+          }),
+        },
+      },
+    },
+    request =>
+      getRoom(context, {
+        viewerId: request.user.id,
+        roomId: request.params.id,
+        language: getRequestLanguage(request),
+        ...request.query,
+      }),
   );
 
   app.put('/rooms/:id/membership', { schema: roomRouteSchema }, request =>

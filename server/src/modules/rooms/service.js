@@ -1,5 +1,6 @@
 import { compileQuery } from '../../lib/compiledQueries.js';
 import { NotFoundError, ValidationError } from '../../lib/errors.js';
+import { listMessages } from '../messaging/history.js';
 import { joinThreadSummary } from '../messaging/queries.js';
 import { serializeThreadSummary } from '../messaging/serializers.js';
 import {
@@ -58,12 +59,24 @@ export async function listRooms({ db }, { viewerId, language }) {
   };
 }
 
-export async function getRoom({ db }, { viewerId, roomId, language }) {
+export async function getRoom(
+  context,
+  { viewerId, roomId, language, includeMessages },
+) {
+  const { db } = context;
   const row = await selectRooms(db, viewerId).where('rooms.id', roomId).first();
   if (!row) {
     throw new NotFoundError(`Room ${roomId} not found`);
   }
-  return serializeRoom(row, language);
+  const room = serializeRoom(row, language);
+  if (!includeMessages || !room.isMember) {
+    return room;
+  }
+  const messagePage = await listMessages(context, {
+    threadId: roomId,
+    viewerId,
+  });
+  return { ...room, messagePage };
 }
 
 export async function joinRoom(context, { userId, roomId, language }) {
