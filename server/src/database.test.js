@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createTestDatabase } from '@dandali/dev/testing/databases.js';
-import { compileQuery } from './lib/compiledQueries.js';
+import { compileQueries, compileQuery } from './lib/compiledQueries.js';
 import { connectDatabase, countRows } from './lib/database.js';
 import { applySearchFilter } from './lib/search.js';
 
@@ -91,6 +91,54 @@ test('runs a compiled query in the transaction that it receives', async () => {
   });
 
   assert.deepEqual(rows, [{ name: 'Scholarships', memberCount: 7 }]);
+});
+
+test('passes a boolean parameter to the builder by value', async () => {
+  const fetchRows = compileQuery((queryRunner, { isSaved }) =>
+    queryRunner.select({ list: db.raw(isSaved ? "'saved'" : "'all'") }),
+  );
+  await fetchRows(db, { isSaved: true });
+
+  assert.deepEqual(await fetchRows(db, { isSaved: false }), [{ list: 'all' }]);
+});
+
+test('compiles another statement for each value of a static parameter', async () => {
+  const fetchRooms = compileQuery(
+    (queryRunner, { column }) =>
+      queryRunner('rooms').select(column).where({ icon: 'money' }),
+    { staticParamNames: ['column'] },
+  );
+  await fetchRooms(db, { column: 'icon' });
+
+  assert.deepEqual(await fetchRooms(db, { column: 'name' }), [
+    { name: 'Funding' },
+  ]);
+});
+
+test('returns the rows of each combined query under its name', async () => {
+  const fetchResults = compileQueries((queryRunner, { icon }) => ({
+    matchingRooms: selectRooms(queryRunner, { icon }),
+    orders: queryRunner('orders'),
+  }));
+
+  assert.deepEqual(await fetchResults(db, { icon: 'money' }), {
+    matchingRooms: [{ name: 'Funding', memberCount: 0 }],
+    orders: [],
+  });
+});
+
+test('returns the timestamps of a combined query as dates', async () => {
+  const createdAt = new Date('2027-01-08T20:55:31.120Z');
+  const fetchResults = compileQueries((queryRunner, { time }) => ({
+    rows: queryRunner.select({
+      createdAt: db.raw('?::timestamptz', [time]),
+      editedAt: db.raw('NULL'),
+    }),
+  }));
+
+  const { rows } = await fetchResults(db, { time: createdAt });
+
+  assert.deepEqual(rows, [{ createdAt, editedAt: null }]);
 });
 
 for (const [timeZone, expectedTime] of [

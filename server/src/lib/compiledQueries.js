@@ -65,3 +65,44 @@ export function compileQuery(buildQuery, { staticParamNames = [] } = {}) {
     return convertRows(db, result);
   };
 }
+
+function convertJsonRows(db, jsonRows) {
+  const rows = db.client.postProcessResponse(jsonRows);
+  for (const row of rows) {
+    for (const key of Object.keys(row)) {
+      if (key.endsWith('At') && row[key] !== null) {
+        row[key] = new Date(row[key]);
+      }
+    }
+  }
+  return rows;
+}
+
+function mapValues(object, callback) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, callback(value)]),
+  );
+}
+
+/**
+ * Like `compileQuery`, but runs several queries as one statement: `buildQueries` returns `{ [name]: query }`, and
+ * the result is `{ [name]: rows }`. The rows are transferred as JSON, so a timestamp becomes a Date only if the name
+ * of its column ends in "At".
+ */
+export function compileQueries(buildQueries, options) {
+  const fetchRows = compileQuery(
+    (db, params) =>
+      db.select(
+        mapValues(buildQueries(db, params), query =>
+          db.raw('to_json(ARRAY(SELECT result_row FROM ? AS result_row))', [
+            query,
+          ]),
+        ),
+      ),
+    options,
+  );
+  return async function fetchResults(db, params) {
+    const [results] = await fetchRows(db, params);
+    return mapValues(results, jsonRows => convertJsonRows(db, jsonRows));
+  };
+}

@@ -50,6 +50,19 @@ function decodeCursor(cursor, sortType = DEFAULT_SORT_TYPE) {
   return { cursorValue: parts[0], cursorId: parts[1] };
 }
 
+/** Keeps the first `rowCount` rows of `query` in the given order. */
+export function selectFirstRows(
+  query,
+  { sortColumn, idColumn, direction = 'desc' },
+  rowCount,
+) {
+  // PostgreSQL would plan a prepared statement anew for every execution if its LIMIT were a parameter.
+  return query
+    .orderBy(sortColumn, direction)
+    .orderBy(idColumn, direction)
+    .limit(rowCount, { skipBinding: true });
+}
+
 function selectPageRows(
   query,
   { cursorValue, cursorId },
@@ -68,12 +81,9 @@ function selectPageRows(
       [sortColumn, idColumn, cursorValue, cursorId],
     );
   }
-  // PostgreSQL would plan a prepared statement anew for every execution if its LIMIT were a parameter.
   return query
     .select({ cursorValue: sortColumn, cursorId: idColumn })
-    .orderBy(sortColumn, direction)
-    .orderBy(idColumn, direction)
-    .limit(pageSize + 1, { skipBinding: true });
+    .modify(selectFirstRows, { sortColumn, idColumn, direction }, pageSize + 1);
 }
 
 function buildPage(rows, { serializeRow, pageSize = PAGE_SIZE }) {

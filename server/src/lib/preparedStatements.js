@@ -33,7 +33,7 @@ export function enablePreparedStatements(connection) {
 
   function sendPreparedQuery(config, callback) {
     const name = getStatementName(config.text);
-    sendQuery({ ...config, name }, (error, result) => {
+    sendQuery({ name, ...config }, (error, result) => {
       if (isStaleStatementError(error)) {
         statementNames.delete(config.text);
         sendQuery(config, callback);

@@ -19,7 +19,8 @@ export function closeJobs(context, userId) {
 
 /** A programme has no status. It is closed once its deadline has passed. */
 export function closeProgrammes(context, userId) {
-  return selectOpenProgrammes(context, userId).update({
+  const currentDate = getUtcDate(context.clock.getCurrentTime());
+  return selectOpenProgrammes(context, userId, currentDate).update({
     deadline: getUtcDate(getCutoffTime(context.clock, DAY_MS)),
   });
 }

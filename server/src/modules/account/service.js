@@ -5,6 +5,7 @@ import {
 } from '@dandali/common/profile.js';
 import { BusinessRuleError } from '../../lib/errors.js';
 import { parseInput } from '../../lib/validation.js';
+import { updateBadgeCountry } from '../assessments/badges.js';
 import { resolveOwnImageId } from '../media/service.js';
 import { getImageUrl } from '../media/urls.js';
 import { countUnreadNotifications } from '../notifications/service.js';
@@ -72,6 +73,9 @@ export async function updateProfile(
         searchVector: buildUserSearchVector({ ...user, ...changes }),
         moderationStatus: buildEditedModerationStatus(trx),
       });
+    if (changes.country) {
+      await updateBadgeCountry(trx, { userId, country: changes.country });
+    }
     if (!user.profileCompletedAt) {
       await completeProfile(context, trx, { user, changes });
     }

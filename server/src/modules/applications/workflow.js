@@ -1,6 +1,7 @@
 import { APPLICATION_TRANSITIONS } from '@dandali/common/applications.js';
 import { selectVisibleApplications } from '../applicants/queries.js';
 import { joinCompany } from '../jobs/queries.js';
+import { serializeCompany } from '../jobs/serializers.js';
 
 export const APPLICATION_TABLE = 'applications';
 
@@ -25,8 +26,12 @@ export const JOB_WORKFLOW = {
   transitions: APPLICATION_TRANSITIONS,
   impliedStatuses: ['viewed'],
   selectApplications,
-  buildNotification: ({ id, jobTitle, companyName }, status) => ({
+  buildNotification: (application, status) => ({
     type: `application_${status}`,
-    params: { applicationId: id, jobTitle, companyName },
+    params: {
+      applicationId: application.id,
+      jobTitle: application.jobTitle,
+      companyName: serializeCompany(application).name,
+    },
   }),
 };

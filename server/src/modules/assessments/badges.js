@@ -1,5 +1,6 @@
 import { trackSchema } from '@dandali/common/assessments.js';
 import { z } from 'zod';
+import { lockUser } from '../users/queries.js';
 
 export const badgeListSchema = z.array(
   z.object({ track: trackSchema, score: z.int() }),
@@ -32,10 +33,17 @@ export function getScoreColumn({ userTable, track }) {
   return track ? 'trackBadge.score' : `${userTable}.topBadgeScore`;
 }
 
+/** `trx` must hold the lock of the user. */
+export async function updateBadgeCountry(trx, { userId, country }) {
+  await trx('badges').where({ userId }).update({ memberCountry: country });
+}
+
 /** A retake never lowers a badge. */
 export async function grantBadge(trx, { userId, track, score }) {
+  // The lock keeps a concurrent change of country from missing the new badge.
+  const { country } = await lockUser(trx, userId);
   await trx('badges')
-    .insert({ userId, track, score })
+    .insert({ userId, track, score, memberCountry: country })
     .onConflict(['userId', 'track'])
     .merge()
     .where('badges.score', '<', score);

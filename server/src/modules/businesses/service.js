@@ -20,7 +20,15 @@ export async function createDraftBusiness({ clock }, trx, user) {
     .ignore();
 }
 
-function selectListedBusinesses(db, { viewerId, searchQuery, ...filters }) {
+export const BUSINESS_ORDER = {
+  sortColumn: 'businesses.createdAt',
+  idColumn: 'businesses.id',
+};
+
+export function selectListedBusinesses(
+  db,
+  { viewerId, searchQuery, ...filters },
+) {
   const query = selectVisibleBusinesses(db, viewerId)
     .whereRaw('businesses.published')
     .modify(applySearchFilter, 'businesses.searchVector', searchQuery);
@@ -42,10 +50,9 @@ export function listBusinesses(
     db,
     { viewerId, searchQuery, ...filters },
     {
+      ...BUSINESS_ORDER,
       cursor,
       pageSize,
-      sortColumn: 'businesses.createdAt',
-      idColumn: 'businesses.id',
       serializeRow: serializeBusiness,
     },
   );

@@ -23,7 +23,24 @@ function applyPeriodFilter(query, { period, currentTime, minStartTime }) {
   }
 }
 
-function selectListedContents(db, params) {
+/** Returns the times by which `selectListedContents` filters a period. */
+export function getPeriodBounds(clock) {
+  return {
+    currentTime: clock.getCurrentTime(),
+    minStartTime: getCutoffTime(clock, MAX_EVENT_DURATION_MIN * MINUTE_MS),
+  };
+}
+
+/** Upcoming events are ordered soonest first, and everything else latest first. */
+export function getContentOrder({ kind, period }) {
+  return {
+    sortColumn: kind === 'event' ? 'contents.startsAt' : 'contents.createdAt',
+    idColumn: 'contents.id',
+    direction: period === 'upcoming' ? 'asc' : 'desc',
+  };
+}
+
+export function selectListedContents(db, params) {
   const { viewerId, kind, searchQuery, isOwnOnly, isGoingOnly } = params;
   const query = selectContentSummaries(db, viewerId)
     .where('contents.kind', kind)
@@ -42,7 +59,6 @@ const fetchContentPage = compilePageQuery(selectListedContents, {
   staticParamNames: ['period'],
 });
 
-/** Upcoming events are ordered soonest first, and everything else latest first. */
 export function listContents(
   { db, clock },
   {
@@ -50,7 +66,6 @@ export function listContents(
     kind,
     period,
     cursor,
-    pageSize,
     q: searchText,
     mine: isOwnOnly,
     going: isGoingOnly,
@@ -63,15 +78,11 @@ export function listContents(
     isOwnOnly,
     isGoingOnly,
     searchQuery: buildSearchQuery(searchText),
-    currentTime: clock.getCurrentTime(),
-    minStartTime: getCutoffTime(clock, MAX_EVENT_DURATION_MIN * MINUTE_MS),
+    ...getPeriodBounds(clock),
   };
   return fetchContentPage(db, params, {
+    ...getContentOrder(params),
     cursor,
-    pageSize,
-    sortColumn: kind === 'event' ? 'contents.startsAt' : 'contents.createdAt',
-    idColumn: 'contents.id',
-    direction: period === 'upcoming' ? 'asc' : 'desc',
     serializeRow: row => serializeContent(row, viewerId),
   });
 }

@@ -6,10 +6,11 @@ import { applyVisibilityFilter } from '../visibility/filter.js';
 export const JOB_ORDER = { sortColumn: 'jobs.createdAt', idColumn: 'jobs.id' };
 
 // While reports hide a company, its jobs show the employer's own name and no logo.
-const COMPANY_NAME_SQL = `CASE WHEN employer_profiles.moderation_status = 'hidden'
-  THEN (SELECT name FROM users WHERE id = jobs.employer_id) ELSE employer_profiles.company_name END`;
-const COMPANY_LOGO_SQL = `CASE WHEN employer_profiles.moderation_status <> 'hidden'
-  THEN employer_profiles.logo_id END`;
+// PostgreSQL evaluates a subquery after sorting and limiting, but a join for every match of a search.
+const COMPANY_SQL = `(
+  SELECT json_build_object('name', company_name, 'logoId', logo_id) FROM employer_profiles
+  WHERE user_id = jobs.employer_id AND moderation_status <> 'hidden'
+) AS company`;
 
 export function buildJobSearchVector(
   { title, skills, description },
@@ -22,11 +23,7 @@ export function buildJobSearchVector(
 /** Selects the input of `serializeCompany`. `query` must include the jobs table. */
 export function joinCompany(query) {
   query
-    .leftJoin('employerProfiles', 'employerProfiles.userId', 'jobs.employerId')
-    .select({
-      companyName: query.client.raw(COMPANY_NAME_SQL),
-      logoId: query.client.raw(COMPANY_LOGO_SQL),
-    })
+    .select(query.client.raw(COMPANY_SQL))
     .modify(joinAuthor, 'jobs.employerId', 'employer');
 }
 

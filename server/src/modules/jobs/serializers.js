@@ -53,11 +53,11 @@ export const ownJobSchema = jobBaseSchema.extend({
 });
 
 /** A company name starts as the member's own name, so deleting the account anonymizes it too. */
-export function serializeCompany({ employer, companyName, logoId }) {
-  if (employer.isDeleted) {
+export function serializeCompany({ employer, company }) {
+  if (!company || employer.isDeleted) {
     return { name: serializeAuthor(employer).name, logoUrl: null };
   }
-  return { name: companyName, logoUrl: getImageUrl(logoId) };
+  return { name: company.name, logoUrl: getImageUrl(company.logoId) };
 }
 
 /** Gives "Node.js", "nodejs" and "Node JS" the same key. */

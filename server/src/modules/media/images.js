@@ -1,10 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_IMAGE_DIMENSION } from '@dandali/common/media.js';
+import fastq from 'fastq';
 import sharp from 'sharp';
 import { BusinessRuleError } from '../../lib/errors.js';
 
 const MAX_INPUT_PIXELS = 110_000_000;
+// Bounds the memory of decoded pixels, and leaves threads of libuv's pool to file access and compression.
+const MAX_CONCURRENT_IMAGE_COUNT = 2;
 const MIN_DIMENSION = 96;
 const REDUCED_QUALITY = 48;
 
@@ -74,15 +77,25 @@ async function encodeVariant(image, { maxBytes = Infinity, ...options }) {
   return bytes;
 }
 
-/** Writes every variant of the image at `filePath` to `outputDirectory`. Returns the size of `full`. */
-export async function writeImageVariants(filePath, outputDirectory) {
+async function processImage({ filePath, outputDirectory }) {
   const image = await decodeImage(filePath);
+  const byteCounts = {};
   for (const [variant, options] of Object.entries(IMAGE_VARIANTS)) {
+    const bytes = await encodeVariant(image, options);
     // Unlike sharp's toFile, writeFile reports a full disk with an error code.
     await writeFile(
       path.join(outputDirectory, getImageFileName(variant)),
-      await encodeVariant(image, options),
+      bytes,
     );
+    byteCounts[variant] = bytes.length;
   }
-  return { width: image.info.width, height: image.info.height };
+  const { width, height } = image.info;
+  return { width, height, storedByteCount: byteCounts.full };
+}
+
+const imageQueue = fastq.promise(processImage, MAX_CONCURRENT_IMAGE_COUNT);
+
+/** Writes every variant of the image at `filePath` to `outputDirectory`. Returns the size of `full`. */
+export function writeImageVariants(filePath, outputDirectory) {
+  return imageQueue.push({ filePath, outputDirectory });
 }

@@ -154,6 +154,8 @@ export async function saveUpload(context, { userId, ...upload }) {
     const media = await completePendingUpload(context, {
       id,
       ownerId: userId,
+      // Only an image is re-encoded, and has a storedByteCount of its own.
+      storedByteCount: file.byteCount,
       ...file,
     });
     return { ...media, url: getMediaUrl(media.kind, id) };

@@ -6,6 +6,12 @@ import { selectRating } from '../reviews/ratings.js';
 import { joinAuthor } from '../users/authors.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 
+export const MENTOR_ORDER = {
+  sortColumn: 'mentorProfiles.sessionCount',
+  idColumn: 'mentorProfiles.id',
+  sortType: 'integer',
+};
+
 const SUMMARY_COLUMNS = [
   'id',
   'topics',

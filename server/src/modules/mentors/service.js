@@ -12,6 +12,7 @@ import {
   fetchMentor,
   getHoldCutoffTime,
   getTopicKey,
+  MENTOR_ORDER,
   selectBusyPeriods,
   selectMentorSummaries,
   selectVisibleMentors,
@@ -117,7 +118,7 @@ function serializeMentor(row, [nextSlot]) {
   };
 }
 
-/** The first page also has `topics`, the options of the topic filter. */
+/** Without a search, the first page also has `topics`, the options of the topic filter. */
 export async function listMentors(
   { db, clock },
   { viewerId, cursor, q: searchText = '', topic, ...filters },
@@ -130,15 +131,14 @@ export async function listMentors(
     topicKey: topic ? getTopicKey(topic) : undefined,
     ...filters,
   };
+  const hasTopics = !cursor && !searchText;
   const [page, topics] = await Promise.all([
     fetchMentorPage(db, params, {
+      ...MENTOR_ORDER,
       cursor,
-      sortColumn: 'mentorProfiles.sessionCount',
-      idColumn: 'mentorProfiles.id',
-      sortType: 'integer',
       serializeRow: row => serializeMentor(row, generateFreeSlots(row, clock)),
     }),
-    cursor ? undefined : listCommonTopics(db, viewerId),
+    hasTopics ? listCommonTopics(db, viewerId) : undefined,
   ]);
   return { ...page, topics };
 }

@@ -1,5 +1,5 @@
 import { sliceCharacters } from '@dandali/common/text.js';
-import { fetchPage } from '../../lib/pagination.js';
+import { compilePageQuery } from '../../lib/pagination.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import {
   getReportTarget,
@@ -44,25 +44,31 @@ async function fetchPreviews(context, cases) {
   return previews;
 }
 
-/** Lists the targets that have open reports, longest waiting first. */
-export async function listOpenCases(context, { staffId, cursor }) {
-  const { db } = context;
-  const query = selectOpenCases(db, staffId)
+const fetchCasePage = compilePageQuery((db, { staffId }) =>
+  selectOpenCases(db, staffId)
     .select('reports.id', 'targetType', 'targetId', 'reports.createdAt', {
       reportCount: selectCaseReports(db).count(),
       reasons: selectCaseReports(db).select(
         db.raw('array_agg(DISTINCT case_reports.reason)'),
       ),
     })
-    .modify(joinAuthor, 'reports.authorId');
+    .modify(joinAuthor, 'reports.authorId'),
+);
+
+/** Lists the targets that have open reports, longest waiting first. */
+export async function listOpenCases(context, { staffId, cursor }) {
   const [page, counts] = await Promise.all([
-    fetchPage(query, {
-      cursor,
-      sortColumn: 'reports.createdAt',
-      idColumn: 'reports.id',
-      direction: 'asc',
-      serializeRow: row => ({ ...row, author: serializeAuthor(row.author) }),
-    }),
+    fetchCasePage(
+      context.db,
+      { staffId },
+      {
+        cursor,
+        sortColumn: 'reports.createdAt',
+        idColumn: 'reports.id',
+        direction: 'asc',
+        serializeRow: row => ({ ...row, author: serializeAuthor(row.author) }),
+      },
+    ),
     getModerationSummary(context, { staffId }),
   ]);
   const previews = await fetchPreviews(context, page.items);

@@ -1,17 +1,36 @@
+import { getUtcDate } from '@dandali/common/deadlines.js';
 import { z } from 'zod';
-import { compileQuery } from '../../lib/compiledQueries.js';
+import { compileQueries } from '../../lib/compiledQueries.js';
+import { selectFirstRows } from '../../lib/pagination.js';
 import { getRequestLanguage } from '../../lib/translation.js';
-import { businessSummarySchema } from '../businesses/serializers.js';
-import { listBusinesses } from '../businesses/service.js';
-import { listContents } from '../content/browsing.js';
-import { contentSummarySchema } from '../content/serializers.js';
-import { selectMentorSummaries } from '../mentors/queries.js';
+import {
+  businessSummarySchema,
+  serializeBusiness,
+} from '../businesses/serializers.js';
+import {
+  BUSINESS_ORDER,
+  selectListedBusinesses,
+} from '../businesses/service.js';
+import {
+  getContentOrder,
+  getPeriodBounds,
+  selectListedContents,
+} from '../content/browsing.js';
+import {
+  contentSummarySchema,
+  serializeContent,
+} from '../content/serializers.js';
+import { MENTOR_ORDER, selectMentorSummaries } from '../mentors/queries.js';
 import { mentorSummarySchema } from '../mentors/serializers.js';
-import { pitchSummarySchema } from '../pitches/serializers.js';
-import { listPitches } from '../pitches/service.js';
-import { programmeSummarySchema } from '../programmes/serializers.js';
-import { listProgrammes } from '../programmes/service.js';
-import { listRooms } from '../rooms/service.js';
+import { pitchSummarySchema, serializePitch } from '../pitches/serializers.js';
+import { getPitchOrder, selectListedPitches } from '../pitches/service.js';
+import { DEADLINE_ORDER } from '../programmes/queries.js';
+import {
+  programmeSummarySchema,
+  serializeProgramme,
+} from '../programmes/serializers.js';
+import { selectListedProgrammes } from '../programmes/service.js';
+import { selectListedRooms, serializeRoom } from '../rooms/service.js';
 import { serializeAuthor } from '../users/authors.js';
 
 const MENTOR_COUNT = 5;
@@ -37,50 +56,68 @@ const communitySchema = z.object({
   businesses: z.array(businessSummarySchema.omit({ excerpt: true })),
 });
 
-const fetchBeginnerMentors = compileQuery((db, { viewerId }) =>
-  selectMentorSummaries(db, viewerId)
-    .whereRaw('beginner_friendly')
-    .whereNot('mentorProfiles.id', viewerId)
-    .orderBy('mentorProfiles.sessionCount', 'desc')
-    .orderBy('mentorProfiles.id', 'desc')
-    .limit(MENTOR_COUNT, { skipBinding: true }),
-);
-
-async function listBeginnerMentors({ db }, { viewerId }) {
-  const rows = await fetchBeginnerMentors(db, { viewerId });
-  return rows.map(row => ({ ...row, member: serializeAuthor(row.member) }));
+function selectContentCards(db, params) {
+  return selectFirstRows(
+    selectListedContents(db, params),
+    getContentOrder(params),
+    CARD_COUNT,
+  );
 }
 
-async function getCommunityOverview(context, { viewerId, language }) {
-  const params = { viewerId, pageSize: CARD_COUNT };
-  const [
-    mentors,
-    pitches,
-    events,
-    rooms,
-    programmes,
-    podcasts,
-    articles,
-    businesses,
-  ] = await Promise.all([
-    listBeginnerMentors(context, { viewerId }),
-    listPitches(context, { ...params, view: 'nearGoal' }),
-    listContents(context, { ...params, kind: 'event', period: 'upcoming' }),
-    listRooms(context, { viewerId, language }),
-    listProgrammes(context, { ...params, verified: true }),
-    listContents(context, { ...params, kind: 'podcast' }),
-    listContents(context, { ...params, kind: 'article' }),
-    listBusinesses(context, { viewerId, pageSize: ROW_COUNT }),
-  ]);
+const fetchSectionRows = compileQueries(
+  (db, { viewerId, currentDate, ...periodBounds }) => ({
+    mentors: selectMentorSummaries(db, viewerId)
+      .whereRaw('beginner_friendly')
+      .whereNot('mentorProfiles.id', viewerId)
+      .modify(selectFirstRows, MENTOR_ORDER, MENTOR_COUNT),
+    pitches: selectFirstRows(
+      selectListedPitches(db, { viewerId, currentDate, view: 'nearGoal' }),
+      getPitchOrder('nearGoal'),
+      CARD_COUNT,
+    ),
+    events: selectContentCards(db, {
+      viewerId,
+      kind: 'event',
+      period: 'upcoming',
+      ...periodBounds,
+    }),
+    rooms: selectListedRooms(db, { viewerId }).limit(ROW_COUNT, {
+      skipBinding: true,
+    }),
+    programmes: selectListedProgrammes(db, {
+      viewerId,
+      minDeadline: currentDate,
+    })
+      .whereRaw('verified')
+      .modify(selectFirstRows, DEADLINE_ORDER, CARD_COUNT),
+    podcasts: selectContentCards(db, { viewerId, kind: 'podcast' }),
+    articles: selectContentCards(db, { viewerId, kind: 'article' }),
+    businesses: selectFirstRows(
+      selectListedBusinesses(db, { viewerId }),
+      BUSINESS_ORDER,
+      ROW_COUNT,
+    ),
+  }),
+);
+
+async function getCommunityOverview({ db, clock }, { viewerId, language }) {
+  const rows = await fetchSectionRows(db, {
+    viewerId,
+    currentDate: getUtcDate(clock.getCurrentTime()),
+    ...getPeriodBounds(clock),
+  });
   return {
-    mentors,
-    pitches: pitches.items,
-    events: events.items,
-    rooms: rooms.items.slice(0, ROW_COUNT),
-    programmes: programmes.items,
-    podcasts: podcasts.items,
-    articles: articles.items,
-    businesses: businesses.items,
+    mentors: rows.mentors.map(row => ({
+      ...row,
+      member: serializeAuthor(row.member),
+    })),
+    pitches: rows.pitches.map(serializePitch),
+    events: rows.events.map(row => serializeContent(row, viewerId)),
+    rooms: rows.rooms.map(row => serializeRoom(row, language)),
+    programmes: rows.programmes.map(row => serializeProgramme(row, clock)),
+    podcasts: rows.podcasts.map(row => serializeContent(row, viewerId)),
+    articles: rows.articles.map(row => serializeContent(row, viewerId)),
+    businesses: rows.businesses.map(serializeBusiness),
   };
 }
 

@@ -61,9 +61,9 @@ function selectSellerSummary(db, { userId }) {
 }
 
 function selectNewApplications(db, { table, viewerId }) {
-  return selectVisibleApplications(db, { table, viewerId }).where({
-    status: 'submitted',
-  });
+  return selectVisibleApplications(db, { table, viewerId }).whereRaw(
+    "status = 'submitted'",
+  );
 }
 
 function selectEmployerSummary(db, { userId }) {

@@ -24,6 +24,10 @@ const ORDERS_BY_VIEW = {
   funded: { sortColumn: 'pitches.publishedAt' },
 };
 
+export function getPitchOrder(view) {
+  return { idColumn: 'pitches.id', ...ORDERS_BY_VIEW[view] };
+}
+
 /** Only the 'funded' view includes pitches whose deadline has passed. */
 function applyViewFilter(query, view, currentDate) {
   if (view === 'funded') {
@@ -40,17 +44,22 @@ function applyViewFilter(query, view, currentDate) {
     .where('pitches.deadline', '>=', currentDate);
 }
 
-const fetchPitchPage = compilePageQuery(
-  (db, { viewerId, view, currentDate, searchQuery }) =>
-    selectVisiblePitches(db, viewerId)
-      .modify(applyViewFilter, view, currentDate)
-      .modify(applySearchFilter, 'pitches.searchVector', searchQuery),
-  { staticParamNames: ['view'] },
-);
+export function selectListedPitches(
+  db,
+  { viewerId, view, currentDate, searchQuery },
+) {
+  return selectVisiblePitches(db, viewerId)
+    .modify(applyViewFilter, view, currentDate)
+    .modify(applySearchFilter, 'pitches.searchVector', searchQuery);
+}
+
+const fetchPitchPage = compilePageQuery(selectListedPitches, {
+  staticParamNames: ['view'],
+});
 
 export function listPitches(
   { db, clock },
-  { viewerId, view = 'newest', q: searchText, cursor, pageSize },
+  { viewerId, view = 'newest', q: searchText, cursor },
 ) {
   const params = {
     viewerId,
@@ -59,10 +68,8 @@ export function listPitches(
     searchQuery: buildSearchQuery(searchText),
   };
   return fetchPitchPage(db, params, {
-    ...ORDERS_BY_VIEW[view],
-    idColumn: 'pitches.id',
+    ...getPitchOrder(view),
     cursor,
-    pageSize,
     serializeRow: serializePitch,
   });
 }

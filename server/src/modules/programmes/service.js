@@ -10,7 +10,7 @@ import {
 } from './queries.js';
 import { serializeProgramme } from './serializers.js';
 
-function selectListedProgrammes(
+export function selectListedProgrammes(
   db,
   { viewerId, searchQuery, minDeadline, maxDeadline, ...filters },
 ) {
@@ -26,7 +26,7 @@ const fetchProgrammePage = compilePageQuery(selectListedProgrammes);
 /** Lists open programmes, nearest deadline first. `filters` holds equality conditions on `kind` and `verified`. */
 export function listProgrammes(
   { db, clock },
-  { viewerId, cursor, pageSize, q: searchText, closingWithinDays, ...filters },
+  { viewerId, cursor, q: searchText, closingWithinDays, ...filters },
 ) {
   const currentTime = clock.getCurrentTime();
   const params = {
@@ -41,7 +41,6 @@ export function listProgrammes(
   return fetchProgrammePage(db, params, {
     ...DEADLINE_ORDER,
     cursor,
-    pageSize,
     serializeRow: row => serializeProgramme(row, clock),
   });
 }

@@ -14,7 +14,7 @@ import { getProgramme } from './service.js';
 
 function selectVerificationQueue({ db, clock }, staffId) {
   return selectVisibleProgrammes(db, staffId)
-    .where({ verified: false })
+    .whereRaw('NOT verified')
     .whereRaw('declined_revision IS DISTINCT FROM revision')
     .where('deadline', '>=', getUtcDate(clock.getCurrentTime()));
 }

@@ -3,7 +3,7 @@ import {
   mdiCalendarOutline,
   mdiMapMarkerOutline,
   mdiVideoOutline,
-} from '@mdi/js';
+} from './icons.js';
 import { extractPlainText } from '../content/articles.js';
 import { hasEventEnded } from '../content/events.js';
 import { fetchContent, selectContentSummaries } from '../content/queries.js';

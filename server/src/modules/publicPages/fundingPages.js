@@ -3,7 +3,7 @@ import {
   mdiAccountHeartOutline,
   mdiCalendarClockOutline,
   mdiTrophyOutline,
-} from '@mdi/js';
+} from './icons.js';
 import { fetchPitch, selectVisiblePitches } from '../pitches/queries.js';
 import { serializePitch } from '../pitches/serializers.js';
 import {

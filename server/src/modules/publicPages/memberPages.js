@@ -5,7 +5,7 @@ import {
   mdiLightbulbOnOutline,
   mdiSchoolOutline,
   mdiStorefrontOutline,
-} from '@mdi/js';
+} from './icons.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 

@@ -1,4 +1,4 @@
-import { mdiStarOutline } from '@mdi/js';
+import { mdiStarOutline } from './icons.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { buildExcerpt } from '../content/articles.js';
 

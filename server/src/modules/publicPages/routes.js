@@ -6,7 +6,7 @@ import {
   parseLink,
 } from '@dandali/common/links.js';
 import { getInitials, normalizeLine } from '@dandali/common/text.js';
-import { mdiCloudAlertOutline, mdiLinkVariantOff } from '@mdi/js';
+import { mdiCloudAlertOutline, mdiLinkVariantOff } from './icons.js';
 import { buildErrorResponse } from '../../lib/errorResponse.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { getRequestLanguage } from '../../lib/translation.js';

@@ -6,7 +6,7 @@ import {
   mdiMapMarkerOutline,
   mdiStorefrontOutline,
   mdiTruckOutline,
-} from '@mdi/js';
+} from './icons.js';
 import { fetchVisibleBusiness } from '../businesses/queries.js';
 import { serializeBusiness } from '../businesses/serializers.js';
 import { buildExcerpt } from '../content/articles.js';

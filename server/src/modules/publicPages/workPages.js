@@ -4,7 +4,7 @@ import {
   mdiMapMarkerOutline,
   mdiSproutOutline,
   mdiVideoOutline,
-} from '@mdi/js';
+} from './icons.js';
 import { fetchJob, joinCompany, selectVisibleJobs } from '../jobs/queries.js';
 import { serializeCompany } from '../jobs/serializers.js';
 import { fetchMentor, selectVisibleMentors } from '../mentors/queries.js';

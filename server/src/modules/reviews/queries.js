@@ -7,7 +7,8 @@ import { serializeReview } from './serializers.js';
 const LATEST_REVIEW_COUNT = 2;
 
 const SUBJECT_CONDITIONS = {
-  listing: 'reviews.listing_ids @> ARRAY[?::uuid]',
+  // The subquery hides the value from the planner, so that one plan serves every listing.
+  listing: 'reviews.listing_ids @> (SELECT ARRAY[?::uuid])',
   business: 'reviews.business_id = ?',
   mentor: 'reviews.mentor_id = ?',
   member: 'reviews.recipient_id = ?',

@@ -18,7 +18,7 @@ function selectRooms(db, viewerId) {
     });
 }
 
-function serializeRoom(row, language) {
+export function serializeRoom(row, language) {
   return {
     ...row,
     ...row.translations[language],
@@ -41,18 +41,21 @@ function logRoomChange(context, trx, { action, staffId, roomId, values }) {
   });
 }
 
-const fetchOrderedRooms = compileQuery((db, { viewerId }) =>
-  selectRooms(db, viewerId)
+/** Selects joined rooms by activity, then the others by size. */
+export function selectListedRooms(db, { viewerId }) {
+  return selectRooms(db, viewerId)
     .orderByRaw(
       'CASE WHEN thread_members.user_id IS NOT NULL THEN threads.last_activity_at END DESC NULLS LAST',
     )
     .orderBy('rooms.memberCount', 'desc')
-    .orderBy('rooms.id'),
-);
+    .orderBy('rooms.id');
+}
 
-/** Lists joined rooms by activity, then the others by size. Only staff add rooms, so one page holds them all. */
+const fetchListedRooms = compileQuery(selectListedRooms);
+
+/** Only staff add rooms, so one page holds them all. */
 export async function listRooms({ db }, { viewerId, language }) {
-  const rows = await fetchOrderedRooms(db, { viewerId });
+  const rows = await fetchListedRooms(db, { viewerId });
   return {
     items: rows.map(row => serializeRoom(row, language)),
     nextCursor: null,

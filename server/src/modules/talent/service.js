@@ -47,7 +47,7 @@ export function searchTalent(
     )
     .where(scoreColumn, '>=', minScore);
   if (country) {
-    query.where('users.country', country);
+    query.where(track ? 'trackBadge.memberCountry' : 'users.country', country);
   }
   return fetchPage(query, {
     cursor,

@@ -50,6 +50,8 @@ for (const [queryString, expectedCount] of [
   ['track=support', 0],
   ['country=GH', 1],
   ['country=KE', 0],
+  ['track=design&country=GH', 1],
+  ['track=design&country=KE', 0],
   ['q=olayemi', 1],
   ['q=figma,%20brand', 1],
   ['q=figma,%20sql', 0],
@@ -65,6 +67,16 @@ for (const [queryString, expectedCount] of [
     assert.equal((await searchTalentIds(queryString)).length, expectedCount);
   });
 }
+
+test('finds a member by track in the country that they moved to', async () => {
+  const member = await createTalent({ country: 'GH', scores: { design: 75 } });
+
+  await member.client.patch('/me', { country: 'KE' });
+
+  assert.deepEqual(await searchTalentIds('track=design&country=KE'), [
+    member.id,
+  ]);
+});
 
 test('ranks members by their score on the searched track', async () => {
   const designer = await createTalent({ scores: { design: 90 } });

@@ -32,13 +32,18 @@ function selectUnreleasedPurchases(db, payeeId) {
     .where('payoutCoins', '>', 0);
 }
 
+export async function sumUnreleasedCoins(db, userId) {
+  const { coins } = await selectUnreleasedPurchases(db, userId).first(
+    db.raw('coalesce(sum(payout_coins), 0)::bigint AS coins'),
+  );
+  return coins;
+}
+
 export async function getWallet({ db, config }, { userId, cursor }) {
-  const [page, balance, { unreleasedCoins }, user] = await Promise.all([
+  const [page, balance, unreleasedCoins, user] = await Promise.all([
     listLedgerEntries(db, { userId, cursor }),
     getCoinBalance(db, userId),
-    selectUnreleasedPurchases(db, userId).first(
-      db.raw('coalesce(sum(payout_coins), 0)::bigint AS unreleased_coins'),
-    ),
+    sumUnreleasedCoins(db, userId),
     findUser(db, userId),
   ]);
   return {

@@ -1,7 +1,7 @@
 import { OPEN_WITHDRAWAL_STATUSES } from '@dandali/common/withdrawals.js';
 import { countRowsByColumn } from '../../lib/database.js';
 import { NotFoundError } from '../../lib/errors.js';
-import { fetchPage } from '../../lib/pagination.js';
+import { compilePageQuery } from '../../lib/pagination.js';
 import { DAY_MS, getCutoffTime } from '../../lib/time.js';
 import { getMemberCurrency } from '../payments/currencies.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
@@ -9,14 +9,15 @@ import { joinAuthor, serializeAuthor } from '../users/authors.js';
 const RECENT_EARNINGS_AGE_MS = 7 * DAY_MS;
 const MAX_LINKED_MEMBER_COUNT = 20;
 
-const COIN_SOURCES_SQL = `(
-  SELECT coalesce(json_agg(sources ORDER BY coins DESC), '[]') FROM (
-    SELECT reason, sum(delta) AS coins FROM coin_ledger
-    WHERE user_id = withdrawals.user_id AND delta > 0 AND reason <> 'reversal'
-      AND created_at <= withdrawals.created_at
-    GROUP BY reason
-  ) AS sources
-) AS coin_sources`;
+const OPEN_ORDER = {
+  sortColumn: 'withdrawals.queueTime',
+  idColumn: 'withdrawals.id',
+  direction: 'asc',
+};
+const CLOSED_ORDER = {
+  sortColumn: 'withdrawals.updatedAt',
+  idColumn: 'withdrawals.id',
+};
 
 const RECENT_CARD_COINS_SQL = `(
   SELECT coalesce(sum(payout_coins - coins_used), 0)::bigint FROM coin_ledger
@@ -30,13 +31,13 @@ const LINKED_USER_IDS_SQL = `
   ARRAY(
     SELECT DISTINCT other.user_id FROM user_devices AS own JOIN user_devices AS other USING (device_hmac)
     WHERE own.user_id = withdrawals.user_id AND other.user_id <> own.user_id
-    LIMIT :limit
+    LIMIT ${MAX_LINKED_MEMBER_COUNT}
   ) AS same_device_user_ids,
   ARRAY(
     SELECT DISTINCT other.user_id FROM withdrawals AS other
     WHERE other.account_number = withdrawals.account_number AND other.user_id <> withdrawals.user_id
       AND withdrawals.account_number <> ''
-    LIMIT :limit
+    LIMIT ${MAX_LINKED_MEMBER_COUNT}
   ) AS same_account_user_ids`;
 
 // A deleted member's request sorts first, so that it is paid before their bank details are erased.
@@ -44,15 +45,18 @@ const QUEUE_TIME_SQL = `withdrawals.created_at - CASE
   WHEN users.deleted_at IS NULL THEN interval '0' ELSE interval '100 years'
 END AS queue_time`;
 
-function selectReviewColumns(query, { db, clock }) {
-  query
-    .select('withdrawals.*', 'member.currency', 'member.suspendedAt')
+/** Selects the input of `serializeQueueItem`. Card earnings are recent if they came after `cutoffTime`. */
+function selectQueueItems(db, cutoffTime) {
+  const withdrawals = db('withdrawals')
+    .join('users', 'users.id', 'withdrawals.userId')
+    .select('withdrawals.*', 'users.currency', 'users.suspendedAt')
+    .select(db.raw(QUEUE_TIME_SQL));
+  return db
+    .from(withdrawals.as('withdrawals'))
     .select(
-      db.raw(COIN_SOURCES_SQL),
-      db.raw(RECENT_CARD_COINS_SQL, [
-        getCutoffTime(clock, RECENT_EARNINGS_AGE_MS),
-      ]),
-      db.raw(LINKED_USER_IDS_SQL, { limit: MAX_LINKED_MEMBER_COUNT }),
+      'withdrawals.*',
+      db.raw(RECENT_CARD_COINS_SQL, [cutoffTime]),
+      db.raw(LINKED_USER_IDS_SQL),
     )
     .modify(joinAuthor, 'withdrawals.userId', 'member');
 }
@@ -68,37 +72,9 @@ function serializeQueueItem(row) {
   };
 }
 
-function fetchOpenWithdrawals(context, { status, cursor }) {
-  const { db } = context;
-  const openWithdrawals = db('withdrawals')
-    .join('users', 'users.id', 'withdrawals.userId')
-    .select('withdrawals.*', db.raw(QUEUE_TIME_SQL))
-    .where({ status })
-    .as('withdrawals');
-  return fetchPage(
-    db.from(openWithdrawals).modify(selectReviewColumns, context),
-    {
-      cursor,
-      sortColumn: 'withdrawals.queueTime',
-      idColumn: 'withdrawals.id',
-      direction: 'asc',
-      serializeRow: serializeQueueItem,
-    },
-  );
-}
-
-function fetchClosedWithdrawals(context, { status, cursor }) {
-  const query = context
-    .db('withdrawals')
-    .modify(selectReviewColumns, context)
-    .where({ status });
-  return fetchPage(query, {
-    cursor,
-    sortColumn: 'withdrawals.updatedAt',
-    idColumn: 'withdrawals.id',
-    serializeRow: serializeQueueItem,
-  });
-}
+const fetchQueuePage = compilePageQuery((db, { status, cutoffTime }) =>
+  selectQueueItems(db, cutoffTime).where({ status }),
+);
 
 export async function countOpenWithdrawals(db) {
   const { requested = 0, approved = 0 } = await countRowsByColumn(
@@ -109,11 +85,16 @@ export async function countOpenWithdrawals(db) {
 }
 
 export async function listWithdrawalQueue(context, { status, cursor }) {
-  const fetchWithdrawals = OPEN_WITHDRAWAL_STATUSES.includes(status)
-    ? fetchOpenWithdrawals
-    : fetchClosedWithdrawals;
+  const order = OPEN_WITHDRAWAL_STATUSES.includes(status)
+    ? OPEN_ORDER
+    : CLOSED_ORDER;
+  const cutoffTime = getCutoffTime(context.clock, RECENT_EARNINGS_AGE_MS);
   const [page, counts] = await Promise.all([
-    fetchWithdrawals(context, { status, cursor }),
+    fetchQueuePage(
+      context.db,
+      { status, cutoffTime },
+      { ...order, cursor, serializeRow: serializeQueueItem },
+    ),
     countOpenWithdrawals(context.db),
   ]);
   return { ...page, counts };
@@ -128,8 +109,10 @@ async function listMembers(db, userIds) {
 
 export async function getWithdrawalReview(context, { withdrawalId }) {
   const { db } = context;
-  const row = await db('withdrawals')
-    .modify(selectReviewColumns, context)
+  const row = await selectQueueItems(
+    db,
+    getCutoffTime(context.clock, RECENT_EARNINGS_AGE_MS),
+  )
     .where('withdrawals.id', withdrawalId)
     .first();
   if (!row) {

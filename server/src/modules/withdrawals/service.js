@@ -20,7 +20,13 @@ export function createWithdrawal(context, { userId, values }) {
     const { row, isNew } = await insertIdempotently(trx, {
       table: 'withdrawals',
       ownerColumn: 'userId',
-      values: { ...values, userId, createdAt, updatedAt: createdAt },
+      values: {
+        ...values,
+        userId,
+        coinSources: trx.raw('sum_coin_sources(?, ?)', [userId, createdAt]),
+        createdAt,
+        updatedAt: createdAt,
+      },
     });
     if (isNew) {
       await debitCoins(context, trx, {

@@ -31,9 +31,11 @@ export async function cancelOrders(context, userId) {
 }
 
 export async function cancelBookings(context, userId) {
-  const bookings = await selectCancellableBookings(context, userId).select(
-    'id',
-  );
+  const bookings = await selectCancellableBookings(
+    context,
+    userId,
+    context.clock.getCurrentTime(),
+  ).select('id');
   for (const { id } of bookings) {
     await cancelBooking(context, { userId, bookingId: id });
   }
@@ -69,7 +71,11 @@ export async function cancelUnpaidBackings(context, userId) {
 }
 
 export async function cancelEvents(context, userId) {
-  const events = await selectUnfinishedEvents(context, userId).select('id');
+  const events = await selectUnfinishedEvents(
+    context,
+    userId,
+    context.clock.getCurrentTime(),
+  ).select('id');
   for (const { id } of events) {
     await deleteContent(context, { userId, contentId: id });
   }

@@ -47,7 +47,8 @@ async function closeOffers(context, userId) {
   await db('mentorProfiles').where({ id: userId }).update({ isPaused: true });
   await selectOpenJobs(context, userId).update({ status: 'closed' });
   // A programme has no status. It is closed once its deadline has passed.
-  await selectOpenProgrammes(context, userId).update({
+  const currentDate = getUtcDate(clock.getCurrentTime());
+  await selectOpenProgrammes(context, userId, currentDate).update({
     deadline: getUtcDate(getCutoffTime(clock, DAY_MS)),
   });
 }

@@ -1,5 +1,4 @@
 // The rows that closing an account ends. The preview counts them, and the closure processes them.
-import { getUtcDate } from '@dandali/common/deadlines.js';
 import { CANCELLABLE_ORDER_STATUSES } from '@dandali/common/orders.js';
 import { OPEN_WITHDRAWAL_STATUSES } from '@dandali/common/withdrawals.js';
 import { selectOwnContents } from '../../content/queries.js';
@@ -11,7 +10,7 @@ export function selectCancellableOrders({ db }, userId) {
 }
 
 /** A confirmed session that has started is left to `finalizeEndedBookings`. */
-export function selectCancellableBookings({ db, clock }, userId) {
+export function selectCancellableBookings({ db }, userId, currentTime) {
   return db('bookings')
     .whereIn(
       'id',
@@ -22,7 +21,7 @@ export function selectCancellableBookings({ db, clock }, userId) {
     .where(condition =>
       condition
         .where({ status: 'pending_payment' })
-        .orWhere('startAt', '>', clock.getCurrentTime()),
+        .orWhere('startAt', '>', currentTime),
     );
 }
 
@@ -32,20 +31,20 @@ export function selectUnsettledPitches({ db }, userId) {
     .whereNot({ status: 'draft' });
 }
 
-export function selectUnfinishedEvents({ db, clock }, userId) {
+export function selectUnfinishedEvents({ db }, userId, currentTime) {
   return selectOwnContents(db, userId)
     .where({ kind: 'event' })
-    .where('endsAt', '>', clock.getCurrentTime());
+    .where('endsAt', '>', currentTime);
 }
 
 export function selectOpenJobs({ db }, userId) {
   return db('jobs').where({ employerId: userId, status: 'open' });
 }
 
-export function selectOpenProgrammes({ db, clock }, userId) {
+export function selectOpenProgrammes({ db }, userId, currentDate) {
   return db('programmes')
     .where({ providerId: userId })
-    .where('deadline', '>=', getUtcDate(clock.getCurrentTime()));
+    .where('deadline', '>=', currentDate);
 }
 
 export function selectOpenWithdrawals({ db }, userId) {

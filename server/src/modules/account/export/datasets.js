@@ -22,7 +22,7 @@ export const DATASETS = {
   files: {
     table: 'media',
     ownerColumn: 'ownerId',
-    omittedColumns: ['checkedAt'],
+    omittedColumns: ['checkedAt', 'storedByteCount'],
   },
   sessions: {
     table: 'sessions',
@@ -82,7 +82,12 @@ export const DATASETS = {
     ownerColumn: 'userId',
     omittedColumns: ['questions', 'answerKey'],
   },
-  badges: { table: 'badges', ownerColumn: 'userId', keyColumn: 'track' },
+  badges: {
+    table: 'badges',
+    ownerColumn: 'userId',
+    keyColumn: 'track',
+    omittedColumns: ['memberCountry'],
+  },
   programmes: { table: 'programmes', ownerColumn: 'providerId' },
   'programme-applications': {
     table: 'programmeApplications',

@@ -1,4 +1,4 @@
-import { stat } from 'node:fs/promises';
+import { access } from 'node:fs/promises';
 import path from 'node:path';
 import { getImageFileName } from '../../media/images.js';
 import {
@@ -16,19 +16,20 @@ function getStoredFileName({ kind, fileExtension }) {
     : DOCUMENT_FILE_NAME;
 }
 
-/** Returns null if the file does not exist, as when its upload is being deleted. */
-async function findFileSize(filePath) {
+/** Returns false while the upload of `filePath` is being deleted. */
+async function hasFile(filePath) {
   try {
-    return (await stat(filePath)).size;
+    await access(filePath);
+    return true;
   } catch (error) {
     if (error.code === 'ENOENT') {
-      return null;
+      return false;
     }
     throw error;
   }
 }
 
-/** Returns `{ entryName, filePath, byteCount }` for each upload of `userId`. */
+/** Returns `{ entryName, filePath }` for each upload of `userId`. */
 export async function listExportFiles({ config, db }, userId) {
   const uploads = await db('media')
     .where({ ownerId: userId })
@@ -38,20 +39,19 @@ export async function listExportFiles({ config, db }, userId) {
   for (const upload of uploads) {
     const fileName = getStoredFileName(upload);
     const filePath = path.join(getMediaDirectory(config, upload.id), fileName);
-    // media.byteCount is the size of the original, which for an image exceeds that of the stored file.
-    const byteCount = await findFileSize(filePath);
-    if (byteCount !== null) {
+    if (await hasFile(filePath)) {
       const entryName = `files/${upload.kind}/${upload.id}${path.extname(fileName)}`;
-      files.push({ entryName, filePath, byteCount });
+      files.push({ entryName, filePath });
     }
   }
   return files;
 }
 
-export async function getExportSummary(context, { userId }) {
-  const files = await listExportFiles(context, userId);
-  return {
-    fileCount: files.length,
-    fileByteCount: files.reduce((total, file) => total + file.byteCount, 0),
-  };
+export function getExportSummary({ db }, { userId }) {
+  return db('media')
+    .where({ ownerId: userId })
+    .first({
+      fileCount: db.raw('count(*)'),
+      fileByteCount: db.raw('coalesce(sum(stored_byte_count), 0)::bigint'),
+    });
 }
