@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: CONTROL_HEIGHT,
     maxHeight: 120,
+    paddingVertical: 12,
     borderRadius: RADIUS.sheet,
   },
   sendButton: {
