@@ -84,8 +84,7 @@ test("a fresh installation on the referrer's phone earns no referral reward", as
   });
   await renderApp(server, { device });
 
-  await requestEmailCode('second@example.com', referrer.referralCode);
-  await fillField('Six-digit code', await readCode('second@example.com'));
+  await signInByEmail(server, 'second@example.com', referrer.referralCode);
   await completeProfile(new Date(1998, 5, 15));
   await screen.findByLabelText('Wallet, 0 coins');
 
