@@ -1,6 +1,6 @@
 import { buildApp } from '@dandali/server/src/app.js';
 import { loadConfig } from '@dandali/server/src/config.js';
-import { connectDatabase } from '@dandali/server/src/lib/database.js';
+import { connectDatabase } from '@dandali/server/src/lib/connection.js';
 import { createMailer } from '@dandali/server/src/lib/mailer.js';
 import { registerCheckoutPage } from './checkout/page.js';
 import { DEVELOPMENT_ENVIRONMENT } from './environment.js';

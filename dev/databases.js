@@ -1,4 +1,4 @@
-import { connectDatabase } from '@dandali/server/src/lib/database.js';
+import { connectDatabase } from '@dandali/server/src/lib/connection.js';
 import { DEVELOPMENT_ENVIRONMENT } from './environment.js';
 
 /** Returns the URL of `databaseName` on the PostgreSQL server of DATABASE_URL. */

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createTestDatabase } from '@dandali/dev/testing/databases.js';
 import { compileQueries, compileQuery } from './lib/compiledQueries.js';
-import { connectDatabase, countRows } from './lib/database.js';
+import { connectDatabase } from './lib/connection.js';
+import { countRows } from './lib/database.js';
 import { applySearchFilter } from './lib/search.js';
 
 const database = await createTestDatabase();

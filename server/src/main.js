@@ -3,7 +3,7 @@ import { buildApp } from './app.js';
 import { loadConfig } from './config.js';
 import { loadAdapter } from './lib/adapters.js';
 import { runCommand } from './lib/command.js';
-import { connectDatabase } from './lib/database.js';
+import { connectDatabase } from './lib/connection.js';
 import { StartupError } from './lib/errors.js';
 import { createMailer } from './lib/mailer.js';
 import { systemClock } from './lib/time.js';

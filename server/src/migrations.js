@@ -1,5 +1,5 @@
 import { Logger, runMigrations } from 'graphile-worker';
-import { connectDatabase } from './lib/database.js';
+import { connectDatabase } from './lib/connection.js';
 
 /** Applies the pending application and task queue migrations. Returns the names of the former. */
 export async function migrateDatabase(databaseUrl) {

@@ -1,6 +1,6 @@
 import { loadDatabaseUrl } from '../config.js';
 import { runCommand } from '../lib/command.js';
-import { connectDatabase } from '../lib/database.js';
+import { connectDatabase } from '../lib/connection.js';
 import { getCutoffTime, MINUTE_MS, systemClock } from '../lib/time.js';
 import { findMoneyInvariantViolations } from '../modules/payments/invariants.js';
 

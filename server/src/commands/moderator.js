@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { normalizePhoneNumber } from '@dandali/common/phone.js';
 import { loadDatabaseUrl } from '../config.js';
 import { runCommand } from '../lib/command.js';
-import { connectDatabase } from '../lib/database.js';
+import { connectDatabase } from '../lib/connection.js';
 import { StartupError } from '../lib/errors.js';
 import { grantStaffRole, revokeStaffRole } from '../modules/users/staff.js';
 

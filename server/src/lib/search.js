@@ -11,6 +11,11 @@ export function extractSearchTokens(text) {
   );
 }
 
+/** Gives the spellings of a skill or topic, such as "Node.js", "nodejs" and "Node JS", the same key. */
+export function getTagKey(tag) {
+  return extractSearchTokens(tag).join('') || tag;
+}
+
 /** Returns the value for a `search_vector` column. Tokens hold no quote or backslash, so quoting is safe. */
 export function buildSearchVector(texts) {
   return extractSearchTokens(texts.join(' '))

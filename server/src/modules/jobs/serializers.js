@@ -2,7 +2,7 @@ import { APPLICATION_STATUSES } from '@dandali/common/applications.js';
 import { trackSchema } from '@dandali/common/assessments.js';
 import { JOB_STATUSES, JOB_TYPES } from '@dandali/common/jobs.js';
 import { z } from 'zod';
-import { extractSearchTokens } from '../../lib/search.js';
+import { getTagKey } from '../../lib/search.js';
 import { badgeListSchema } from '../assessments/badges.js';
 import { getImageUrl } from '../media/urls.js';
 import { authorSchema, serializeAuthor } from '../users/authors.js';
@@ -60,18 +60,13 @@ export function serializeCompany({ employer, company }) {
   return { name: company.name, logoUrl: getImageUrl(company.logoId) };
 }
 
-/** Gives "Node.js", "nodejs" and "Node JS" the same key. */
-export function getSkillKey(skill) {
-  return extractSearchTokens(skill).join('') || skill;
-}
-
 export function serializeJob(row, viewerSkillKeys) {
   return {
     ...row,
     company: serializeCompany(row),
     employer: serializeAuthor(row.employer),
     matchingSkills: row.skills.filter(skill =>
-      viewerSkillKeys.has(getSkillKey(skill)),
+      viewerSkillKeys.has(getTagKey(skill)),
     ),
   };
 }

@@ -1,6 +1,10 @@
 import { compileQuery } from '../../lib/compiledQueries.js';
 import { compilePageQuery } from '../../lib/pagination.js';
-import { applySearchFilter, buildSearchQuery } from '../../lib/search.js';
+import {
+  applySearchFilter,
+  buildSearchQuery,
+  getTagKey,
+} from '../../lib/search.js';
 import { suggestTrack } from '../assessments/suggestion.js';
 import { getMediaUrl } from '../media/urls.js';
 import {
@@ -10,15 +14,15 @@ import {
   selectJobsWithViewerState,
   selectVisibleJobs,
 } from './queries.js';
-import { getSkillKey, serializeJob } from './serializers.js';
+import { serializeJob } from './serializers.js';
 
 const fetchSkills = compileQuery((db, { userId }) =>
   db('users').select('skills').where({ id: userId }),
 );
 
-async function getSkillKeys(db, userId) {
+async function getTagKeys(db, userId) {
   const [{ skills }] = await fetchSkills(db, { userId });
-  return new Set(skills.map(getSkillKey));
+  return new Set(skills.map(getTagKey));
 }
 
 function selectListedJobs(
@@ -52,7 +56,7 @@ export async function listJobs(
   { viewerId, cursor, q: searchText, ...filters },
 ) {
   const searchQuery = buildSearchQuery(searchText);
-  const skillKeys = await getSkillKeys(db, viewerId);
+  const skillKeys = await getTagKeys(db, viewerId);
   return fetchJobPage(
     db,
     { viewerId, searchQuery, ...filters },
@@ -83,7 +87,7 @@ export async function getJob({ db }, { viewerId, jobId }) {
   );
   const [job, skillKeys, viewerBadges, lastCv] = await Promise.all([
     fetchJob(query, jobId),
-    getSkillKeys(db, viewerId),
+    getTagKeys(db, viewerId),
     db('badges').where({ userId: viewerId }),
     findLastCv(db, viewerId),
   ]);

@@ -1,7 +1,7 @@
-import { buildSearchVector } from '../../lib/search.js';
+import { buildSearchVector, getTagKey } from '../../lib/search.js';
 import { assertPayableCurrency } from '../payments/rates.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
-import { fetchMentor, getTopicKey, selectVisibleMentors } from './queries.js';
+import { fetchMentor, selectVisibleMentors } from './queries.js';
 import { assertKnownTimeZone } from './timeZones.js';
 
 export async function createMentorProfile({ clock }, trx, user) {
@@ -28,7 +28,7 @@ export async function updateMentorProfile(context, { userId, values }) {
     .update({
       ...values,
       slots: JSON.stringify(values.slots),
-      topicKeys: values.topics.map(getTopicKey),
+      topicKeys: values.topics.map(getTagKey),
       searchVector: buildSearchVector([...values.topics, values.about]),
       moderationStatus: buildEditedModerationStatus(db),
     });

@@ -1,6 +1,5 @@
 import { PAYMENT_HOLD_MINUTES } from '@dandali/common/bookings.js';
 import { NotFoundError } from '../../lib/errors.js';
-import { extractSearchTokens } from '../../lib/search.js';
 import { getCutoffTime, MINUTE_MS } from '../../lib/time.js';
 import { selectRating } from '../reviews/ratings.js';
 import { joinAuthor } from '../users/authors.js';
@@ -28,11 +27,6 @@ const BUSY_PERIODS_SQL = `(
   WHERE user_id = ANY(ARRAY[mentor_profiles.id, :viewerId]) AND is_active
     AND booking_id NOT IN (SELECT id FROM bookings WHERE status = 'pending_payment' AND created_at <= :holdCutoffTime)
 ) AS busy_periods`;
-
-/** Gives "UX design" and "ux-design" the same key. */
-export function getTopicKey(topic) {
-  return extractSearchTokens(topic).join('') || topic;
-}
 
 /** Selects `columns`, `rating` and `member`. */
 export function selectVisibleMentors(

@@ -5,13 +5,13 @@ import {
   applySearchFilter,
   buildSearchQuery,
   extractSearchTokens,
+  getTagKey,
 } from '../../lib/search.js';
 import { listLatestReviews } from '../reviews/queries.js';
 import { serializeAuthor } from '../users/authors.js';
 import {
   fetchMentor,
   getHoldCutoffTime,
-  getTopicKey,
   MENTOR_ORDER,
   selectBusyPeriods,
   selectMentorSummaries,
@@ -128,7 +128,7 @@ export async function listMentors(
     holdCutoffTime: getHoldCutoffTime(clock),
     searchQuery: buildSearchQuery(searchText),
     candidateQuery: buildSearchQuery(findLongestToken(searchText)),
-    topicKey: topic ? getTopicKey(topic) : undefined,
+    topicKey: topic ? getTagKey(topic) : undefined,
     ...filters,
   };
   const hasTopics = !cursor && !searchText;

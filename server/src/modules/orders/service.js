@@ -21,7 +21,7 @@ import { findOrder, lockOrder, selectOrders } from './queries.js';
 import { serializeOrder } from './serializers.js';
 
 // An order is visible to its seller only once it has been paid.
-const UNPAID_ORDER_STATUSES = ['pending_payment', 'cancelled'];
+export const UNPAID_ORDER_STATUSES = ['pending_payment', 'cancelled'];
 
 /** Returns 'buyer' or 'seller', or throws NotFoundError if `userId` may not see `order`. */
 function getOrderRole(order, { userId, orderId }) {

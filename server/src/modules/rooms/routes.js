@@ -8,6 +8,7 @@ import {
   threadSubjectQuerySchema,
   threadSummaryShape,
 } from '../messaging/serializers.js';
+import { STAFF_ROLE } from '../users/staff.js';
 import {
   createRoom,
   getRoom,
@@ -85,7 +86,7 @@ export function registerRoomRoutes(app) {
   app.post(
     '/rooms',
     {
-      config: { role: 'moderator' },
+      config: { role: STAFF_ROLE },
       schema: { body: roomSchema, response: { 201: roomResponseSchema } },
     },
     async (request, reply) => {
@@ -100,7 +101,7 @@ export function registerRoomRoutes(app) {
   app.put(
     '/rooms/:id',
     {
-      config: { role: 'moderator' },
+      config: { role: STAFF_ROLE },
       schema: { ...roomRouteSchema, body: roomSchema },
     },
     request =>

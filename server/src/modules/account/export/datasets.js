@@ -1,3 +1,4 @@
+import { UNPAID_ORDER_STATUSES } from '../../orders/service.js';
 import {
   selectOwnIds,
   selectPaymentIds,
@@ -134,7 +135,7 @@ export const DATASETS = {
     filterRows: (query, db, userId) =>
       query
         .where({ sellerId: userId })
-        .whereNotIn('status', ['pending_payment', 'cancelled']),
+        .whereNotIn('status', UNPAID_ORDER_STATUSES),
     omittedColumns: ['address'],
   },
 
