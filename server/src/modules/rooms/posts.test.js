@@ -1,9 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  createTestDirectThread,
-  sendTestMessage,
-} from '@dandali/dev/testing/fixtures/messaging.js';
+import { createTestDirectThread } from '@dandali/dev/testing/fixtures/messaging.js';
 import { createTestComment } from '@dandali/dev/testing/fixtures/posts.js';
 import { createTestRoom } from '@dandali/dev/testing/fixtures/rooms.js';
 import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
@@ -151,28 +148,20 @@ test('shows a room post to its author after they leave', async () => {
   assert.equal((await author.client.get(`/posts/${post.id}`)).statusCode, 200);
 });
 
-test('includes the latest messages of a room for a member', async () => {
-  const { room, members } = await createTestRoom(app);
-  await sendTestMessage(app, members[0], room.id, 'Welcome');
+test('counts a room post as unread', async () => {
+  const { room, reader } = await createUnreadPost();
 
-  const response = await members[1].client.get(
-    `/rooms/${room.id}?includeMessages=true`,
-  );
+  const response = await reader.client.get(`/rooms/${room.id}`);
 
-  assert.deepEqual(
-    response.json().messagePage.items.map(message => message.body),
-    ['Welcome'],
-  );
+  assert.equal(response.json().unreadCount, 1);
 });
 
-test('omits the messages of a room for a non-member', async () => {
-  const { room } = await createTestRoom(app);
-  const visitor = await createTestUser(app);
+test('leaves a deleted room post out of the room summary', async () => {
+  const { room, author, reader, post } = await createUnreadPost();
 
-  const response = await visitor.client.get(
-    `/rooms/${room.id}?includeMessages=true`,
-  );
+  await author.client.delete(`/posts/${post.id}`);
 
-  assert.equal(response.statusCode, 200);
-  assert.equal(response.json().messagePage, undefined);
+  const response = await reader.client.get(`/rooms/${room.id}`);
+  const { unreadCount, lastMessage } = response.json();
+  assert.deepEqual([unreadCount, lastMessage], [0, null]);
 });

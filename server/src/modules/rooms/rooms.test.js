@@ -29,28 +29,12 @@ async function getRoom(user, room) {
   return (await user.client.get(`/rooms/${room.id}`)).json();
 }
 
-function createRoomPost(user, roomId) {
-  return user.client.post('/posts', {
-    type: 'post',
-    body: 'My first 90 days',
-    roomId,
-  });
-}
-
 /** Returns a room with one message that `reader` has not read. */
 async function createUnreadMessage() {
   const { room, members } = await createTestRoom(app);
   const [author, reader] = members;
   const message = await sendTestMessage(app, author, room.id);
   return { room, author, reader, message };
-}
-
-/** Returns a room with one post that `reader` has not read. */
-async function createUnreadPost() {
-  const { room, members } = await createTestRoom(app);
-  const [author, reader] = members;
-  const post = (await createRoomPost(author, room.id)).json();
-  return { room, author, reader, post };
 }
 
 test('a new database has the default rooms', async () => {
@@ -142,21 +126,6 @@ test('does not count a removed message as unread', async () => {
   assert.equal((await getRoom(reader, room)).unreadCount, 0);
 });
 
-test('counts a room post as unread', async () => {
-  const { room, reader } = await createUnreadPost();
-
-  assert.equal((await getRoom(reader, room)).unreadCount, 1);
-});
-
-test('leaves a deleted room post out of the room summary', async () => {
-  const { room, author, reader, post } = await createUnreadPost();
-
-  await author.client.delete(`/posts/${post.id}`);
-
-  const { unreadCount, lastMessage } = await getRoom(reader, room);
-  assert.deepEqual([unreadCount, lastMessage], [0, null]);
-});
-
 test('withholds the last message from a non-member', async () => {
   const {
     room,
@@ -226,4 +195,30 @@ test('logs the staff member who adds a room', async () => {
   assert.deepEqual(actions, [
     { actorId: moderator.id, action: 'room_created' },
   ]);
+});
+
+test('includes the latest messages of a room for a member', async () => {
+  const { room, members } = await createTestRoom(app);
+  await sendTestMessage(app, members[0], room.id, 'Welcome');
+
+  const response = await members[1].client.get(
+    `/rooms/${room.id}?includeMessages=true`,
+  );
+
+  assert.deepEqual(
+    response.json().messagePage.items.map(message => message.body),
+    ['Welcome'],
+  );
+});
+
+test('omits the messages of a room for a non-member', async () => {
+  const { room } = await createTestRoom(app);
+  const visitor = await createTestUser(app);
+
+  const response = await visitor.client.get(
+    `/rooms/${room.id}?includeMessages=true`,
+  );
+
+  assert.equal(response.statusCode, 200);
+  assert.equal(response.json().messagePage, undefined);
 });
