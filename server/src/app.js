@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
-import { LOG_SERIALIZERS, RequestLogController } from './lib/logging.js';
+import { RequestLogController } from './lib/logging.js';
 import authentication from './plugins/authentication.js';
 import deletedMemberNames from './plugins/deletedMemberNames.js';
 import errorHandling from './plugins/errorHandling.js';
@@ -16,22 +16,18 @@ import validation from './plugins/validation.js';
 
 const MAX_BODY_BYTES = 512 * 1024;
 
-/** Builds the HTTP and Socket.IO server without listening. `logStream` defaults to standard output. */
+/** Builds the HTTP and Socket.IO server without listening. */
 export async function buildApp({
   config,
+  log,
   db,
   clock,
   mailer,
   smsSender,
   paymentGateway,
-  logStream,
 }) {
   const app = Fastify({
-    logger: {
-      level: config.LOG_LEVEL,
-      serializers: LOG_SERIALIZERS,
-      stream: logStream,
-    },
+    loggerInstance: log,
     logController: new RequestLogController(),
     // Importing every module can exceed the default of 10 seconds on a busy machine.
     pluginTimeout: 60 * 1000,

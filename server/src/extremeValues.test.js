@@ -41,6 +41,8 @@ const SAMPLE_FILES = {
 const { app, routes: registeredRoutes } = await createAppWithRouteList();
 // Reads come first, because a rollback does not restore the files that a deletion removes.
 const routes = registeredRoutes
+  // Fastify derives each HEAD route from a GET route, with the same handler.
+  .filter(route => route.method !== 'HEAD')
   .map(addDefaultParamsSchema)
   .sort((left, right) => (right.method === 'GET') - (left.method === 'GET'));
 const scenario = await createScenario(app);

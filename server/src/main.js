@@ -5,6 +5,7 @@ import { loadAdapter } from './lib/adapters.js';
 import { runCommand } from './lib/command.js';
 import { connectDatabase } from './lib/connection.js';
 import { StartupError } from './lib/errors.js';
+import { createLogger } from './lib/logging.js';
 import { createMailer } from './lib/mailer.js';
 import { systemClock } from './lib/time.js';
 import { startWorker } from './worker.js';
@@ -20,13 +21,16 @@ async function assertMigrated(db) {
 
 async function main() {
   const config = loadConfig(process.env);
+  const log = createLogger(config);
   const db = await connectDatabase(
     config.DATABASE_URL,
     config.DATABASE_POOL_SIZE,
+    log,
   );
   await assertMigrated(db);
   const app = await buildApp({
     config,
+    log,
     db,
     clock: systemClock,
     mailer: createMailer(config),

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import { syncBuiltinESMExports } from 'node:module';
 import { test } from 'node:test';
@@ -84,13 +83,9 @@ test('returns CODE_DELIVERY_FAILED while SMTP is down', async () => {
 
 test('returns CODE_DELIVERY_FAILED when the SMS provider does not reply', async testContext => {
   const { mock } = testContext;
-  // Only timers that start after the call are mocked, so the database pool keeps its real ones.
   mock.method(smsSender, 'sendSms', () => {
-    mock.timers.enable({ apis: ['setTimeout'] });
-    queueMicrotask(() => {
-      mock.timers.tick(12000);
-      mock.timers.reset();
-    });
+    // The next timer is the delivery timeout, which then expires at once.
+    mock.method(global, 'setTimeout', queueMicrotask, { times: 1 });
     return new Promise(() => {});
   });
 
@@ -165,17 +160,17 @@ test('debits once when an interrupted request is repeated', async () => {
   assert.equal(await getWalletBalance(app, user), 1500);
 });
 
-test('reports an error after a commit as a warning instead of crashing', async () => {
+test('reports an error after a commit as a warning instead of crashing', async testContext => {
   const error = new Error('Expected by the test');
+  const warning = new Promise(resolve => {
+    testContext.mock.method(process, 'emitWarning', resolve);
+  });
 
-  const [[warning]] = await Promise.all([
-    once(process, 'warning'),
-    db.transaction(async trx =>
-      runAfterCommit(trx, () => Promise.reject(error)),
-    ),
-  ]);
+  await db.transaction(async trx =>
+    runAfterCommit(trx, () => Promise.reject(error)),
+  );
 
-  assert.equal(warning, error);
+  assert.equal(await warning, error);
 });
 
 test('disconnects a socket whose revocation event was lost', async testContext => {

@@ -38,11 +38,30 @@ function buildUrl(pattern, { params, querystring }) {
   return `${path}?${pairs.join('&')}`;
 }
 
+/**
+ * Services query the pool concurrently, whereas the one connection of a transaction takes a query at a time.
+ * Returns a function that restores `client`, because knex rejects a ROLLBACK that is deferred.
+ */
+function serializeQueries({ client }) {
+  const sendQuery = client.query.bind(client);
+  let previousQuery;
+  client.query = (...args) => {
+    previousQuery = Promise.allSettled([previousQuery]).then(() =>
+      sendQuery(...args),
+    );
+    return previousQuery;
+  };
+  return () => {
+    client.query = sendQuery;
+  };
+}
+
 /** Sends `request` in a transaction that is rolled back, so that every request reads the same rows. */
 export async function sendAndRollBack(app, route, request) {
   const { db } = app.context;
   const trx = await db.transaction();
   forbidQueriesInsideTransactions(trx);
+  const restoreClient = serializeQueries(trx);
   app.context.db = trx;
   try {
     return await app.inject({
@@ -58,6 +77,7 @@ export async function sendAndRollBack(app, route, request) {
     });
   } finally {
     app.context.db = db;
+    restoreClient();
     await trx.rollback();
   }
 }

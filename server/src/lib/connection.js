@@ -29,7 +29,11 @@ function configureConnection(connection, callback) {
 }
 
 /** Returns a knex instance that maps camelCase identifiers to snake_case, except inside raw SQL. */
-export async function connectDatabase(databaseUrl, poolSize = 10) {
+export async function connectDatabase(
+  databaseUrl,
+  poolSize = 10,
+  log = console,
+) {
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10000,
@@ -53,6 +57,10 @@ export async function connectDatabase(databaseUrl, poolSize = 10) {
     },
     pool: { min: 0, max: poolSize, afterCreate: configureConnection },
     acquireConnectionTimeout: 10000,
+    log: {
+      warn: message => log.warn(message),
+      error: message => log.error(message),
+    },
     migrations: { directory: MIGRATION_DIRECTORY },
     // Keeps bound values, which may be personal data, out of error messages and logs.
     compileSqlOnError: false,
