@@ -1,7 +1,7 @@
 import {
   getCountryCallingCode,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/min';
 import { normalizeIdentifier } from './text.js';
 
 /** Returns `text` in E.164 format, or null if it is invalid. `countryCode` applies to national numbers. */
