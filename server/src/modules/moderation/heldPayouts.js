@@ -1,3 +1,10 @@
+import { findUser } from '../users/queries.js';
+import {
+  findTargetRow,
+  getReportTarget,
+  updateModerationStatus,
+} from '../visibility/targets.js';
+
 /** Returns `{ targetType, targetId }` for each item whose buyers have paid and whose payee has not been paid. */
 async function listItemsWithPendingPayouts(trx, payeeId) {
   const purchaseIds = trx('purchases')
@@ -40,5 +47,23 @@ export async function openHeldPayoutCases(
       })
       .onConflict()
       .ignore();
+  }
+}
+
+/** Removes each item of `userId` whose payouts are held because it is hidden or they are suspended, which refunds its buyers. */
+export async function refundHeldPayouts(context, trx, { userId }) {
+  const { suspendedAt } = await findUser(trx, userId);
+  const items = await listItemsWithPendingPayouts(trx, userId);
+  for (const { targetType, targetId } of items) {
+    const target = getReportTarget(context, targetType);
+    await target.lockRelatedRows?.(trx, { targetId });
+    const row = await findTargetRow(trx, target, targetId).forNoKeyUpdate();
+    if (suspendedAt || row.moderationStatus === 'hidden') {
+      await updateModerationStatus(context, trx, {
+        target,
+        targetId,
+        moderationStatus: 'removed',
+      });
+    }
   }
 }

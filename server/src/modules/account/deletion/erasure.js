@@ -1,5 +1,6 @@
 import { OPEN_WITHDRAWAL_STATUSES } from '@dandali/common/withdrawals.js';
 import { getTranslator } from '../../../lib/translation.js';
+import { refundHeldPayouts } from '../../moderation/heldPayouts.js';
 import { lockPosts } from '../../posts/locks.js';
 import { findUser } from '../../users/queries.js';
 import {
@@ -221,6 +222,8 @@ async function eraseAccountRows(context, trx, { userId }) {
 }
 
 const ERASURE_STEPS = [
+  // First, because eraseOffers closes the cases through which staff could refund these buyers.
+  refundHeldPayouts,
   eraseOffers,
   deleteReceivedReviews,
   eraseEventsAndUpdates,

@@ -11,12 +11,17 @@ import {
   openTestDispute,
 } from '@dandali/dev/testing/fixtures/payments.js';
 import { createTestPost } from '@dandali/dev/testing/fixtures/posts.js';
-import { createTestModerator } from '@dandali/dev/testing/fixtures/safety.js';
+import {
+  createTestModerator,
+  createTestReports,
+  suspendTestMember,
+} from '@dandali/dev/testing/fixtures/safety.js';
 import { callApi } from '@dandali/dev/testing/fixtures/server.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import { createTestWithdrawal } from '@dandali/dev/testing/fixtures/withdrawals.js';
 import { createSharedTestApp } from '@dandali/dev/testing/serverTest.js';
 import { DAY_MS, HOUR_MS } from '../../../lib/time.js';
+import { deleteAccount } from './service.js';
 import { eraseDeletedAccounts } from './tasks.js';
 
 const app = await createSharedTestApp();
@@ -160,4 +165,41 @@ test('the staff log rejects another change beside an erased reason', async () =>
     .update({ reason: '', action: 'room_created' });
 
   await assert.rejects(update, /append-only/);
+});
+
+test('refunds an order whose payout a hidden listing still holds', async () => {
+  const { order, buyer, listing, seller } = await createTestOrder(app, {
+    status: 'shipped',
+  });
+  await createTestReports(app, { targetType: 'listing', targetId: listing.id });
+
+  await eraseUser(seller);
+
+  assert.equal((await getPurchase(app, buyer, order.id)).status, 'refunded');
+});
+
+test('refunds an order whose payout a suspension still holds', async () => {
+  const { order, buyer, seller } = await createTestOrder(app, {
+    status: 'shipped',
+  });
+  await suspendTestMember(app, seller, { moderator });
+  await deleteAccount(app.context, {
+    userId: seller.id,
+    shouldErasePosts: false,
+  });
+  clock.advanceTime(30 * DAY_MS);
+
+  await eraseDeletedAccounts(app.context);
+
+  assert.equal((await getPurchase(app, buyer, order.id)).status, 'refunded');
+});
+
+test('does not refund a shipped order whose payout nothing holds', async () => {
+  const { order, buyer, seller } = await createTestOrder(app, {
+    status: 'shipped',
+  });
+
+  await eraseUser(seller);
+
+  assert.equal((await getPurchase(app, buyer, order.id)).status, 'paid');
 });
