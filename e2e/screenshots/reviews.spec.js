@@ -43,6 +43,7 @@ test('writing a review', async ({ app, members, openApp }) => {
   await captureScreen(page, 'reviews/order-reviewed');
   await pressButton(page, /^Options for Review by/);
   await pressButton(page, 'Edit review');
+  await getControl(page, 'button', 'Save').waitFor();
   await captureScreen(page, 'reviews/editor-existing');
 });
 

@@ -56,6 +56,7 @@ export function StepTracker({ steps }) {
               color="textSecondary"
               isCentered
               maxFontSizeMultiplier={1.2}
+              style={styles.date}
             >
               {formatShortDay(time)}
             </Text>
@@ -68,5 +69,6 @@ export function StepTracker({ steps }) {
 
 const styles = StyleSheet.create({
   connector: { flex: 1, height: 2 },
+  date: { paddingHorizontal: 2 },
   currentLabel: { fontWeight: '700' },
 });

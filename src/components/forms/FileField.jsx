@@ -35,7 +35,6 @@ function AttachedFile({ attachment, onRemove }) {
  * `onChange` receives the reply of POST /media, or null after a removal. Other props go to FieldFrame.
  */
 export function FileField({
-  ref,
   kind,
   attachLabel,
   limitText,
@@ -56,7 +55,7 @@ export function FileField({
   }
 
   return (
-    <FieldFrame ref={ref} {...frameProps}>
+    <FieldFrame {...frameProps}>
       {uploader.upload ? <UploadStatus uploader={uploader} /> : null}
       {attachment ? (
         <AttachedFile attachment={attachment} onRemove={() => onChange(null)} />

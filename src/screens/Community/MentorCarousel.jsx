@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Avatar, Card, Carousel, Column, Text } from '../../components';
 import { MENTOR_ROUTES } from '../../utils/routes/mentors';
 import { MentorPrice } from '../Mentors/MentorCard';
 
+const TILE_WIDTH = 144;
+
 function MentorTile({ mentor }) {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const { member } = mentor;
   return (
     <Card
@@ -14,7 +17,7 @@ function MentorTile({ mentor }) {
       onPress={() =>
         navigation.navigate(MENTOR_ROUTES.detail, { mentorId: mentor.id })
       }
-      style={styles.tile}
+      style={[styles.tile, { width: TILE_WIDTH * fontScale }]}
     >
       <Avatar name={member.name} url={member.avatarUrl} size={60} />
       <Column style={styles.labels}>
@@ -43,7 +46,7 @@ export function MentorCarousel({ mentors }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 144, alignItems: 'center' },
+  tile: { alignItems: 'center' },
   labels: { alignSelf: 'stretch' },
   price: { flexGrow: 1 },
 });
