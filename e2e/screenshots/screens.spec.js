@@ -2,10 +2,7 @@ import {
   setUpEmptyScreen,
   setUpScreen,
 } from '@dandali/dev/testing/fixtures/screens.js';
-import {
-  getApiPath,
-  STARTUP_API_PATHS,
-} from '@dandali/dev/testing/screens/apiPaths.js';
+import { getApiPath } from '@dandali/dev/testing/screens/apiPaths.js';
 import { SCREEN_CASES } from '@dandali/dev/testing/screens/index.js';
 import { getText, openScreen } from '../support/actions.js';
 import {
@@ -20,9 +17,8 @@ test.use({ workerName: 'screens' });
 test.describe.configure({ mode: 'parallel' });
 test.afterEach(({ app }) => app.context.clock.resetTime());
 
-/** Opens the screen so that it requests `apiPath`, which the app may have cached at start-up. */
-async function openUncachedScreen(page, routeName, { params, apiPath }) {
-  if (STARTUP_API_PATHS.includes(apiPath)) {
+async function openUncachedScreen(page, routeName, params) {
+  if (SCREEN_CASES[routeName].isRequestedAtStartup) {
     await restartWithoutCache(page);
   }
   await openScreen(page, routeName, params);
@@ -46,7 +42,7 @@ for (const [routeName, screenCase] of Object.entries(SCREEN_CASES)) {
   test(`${routeName} screen`, async ({ app, openApp }) => {
     const { user, params } = await setUpScreen(app, routeName);
     const page = await openApp(user);
-    const open = () => openUncachedScreen(page, routeName, { params, apiPath });
+    const open = () => openUncachedScreen(page, routeName, params);
     if (apiPath && !isRequestOptional) {
       await captureRequestStates(page, name, { apiPath, open });
     } else {
@@ -62,7 +58,7 @@ for (const [routeName, screenCase] of Object.entries(SCREEN_CASES)) {
       const { user, params } = await setUpEmptyScreen(app, routeName);
       const page = await openApp(user);
       await removeListItems(page, apiPath);
-      await openUncachedScreen(page, routeName, { params, apiPath });
+      await openUncachedScreen(page, routeName, params);
       await getText(page, emptyText).waitFor();
       await captureScreen(page, `${name}-empty`);
     });

@@ -1,20 +1,30 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useAccount } from './account';
 import { useApiMutation, useApiQuery } from './hooks';
 
 export const CART_KEY = ['cart'];
 
-function useCartQuery(staleTime) {
-  return useApiQuery({ queryKey: CART_KEY, path: '/cart', staleTime });
+function useCartQuery(options) {
+  return useApiQuery({ queryKey: CART_KEY, path: '/cart', ...options });
 }
 
 /** The cart with current prices and stock. */
 export function useCart() {
-  return useCartQuery(0);
+  return useCartQuery({ staleTime: 0 });
 }
 
 /** The cart as last fetched. Mounting it costs no request unless the cart was invalidated. */
 export function useCachedCart() {
-  return useCartQuery(Infinity);
+  return useCartQuery({ staleTime: Infinity });
+}
+
+/** The ids arrive with the account, so the shop needs no request for them until the cart changes. */
+export function useCartListingIds() {
+  const account = useAccount().data;
+  const cart = useCartQuery({
+    enabled: query => query.state.isInvalidated,
+  }).data;
+  return cart?.items.map(item => item.id) ?? account?.cartListingIds ?? [];
 }
 
 /** Every cart request replies with the whole cart. */

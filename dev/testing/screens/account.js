@@ -18,6 +18,7 @@ const EMAIL = 'oluwadamilare.adebayo-okonkwo@example.com';
 export const ACCOUNT_CASES = {
   SignIn: {
     apiPath: '/config',
+    isRequestedAtStartup: true,
     isRequestOptional: true,
     expectedText: 'Send code',
     createUser: () => undefined,
@@ -42,7 +43,11 @@ export const ACCOUNT_CASES = {
       return { userId: member.id };
     },
   },
-  ProfileEditor: { apiPath: '/me', expectedText: 'Skills' },
+  ProfileEditor: {
+    apiPath: '/me',
+    isRequestedAtStartup: true,
+    expectedText: 'Skills',
+  },
   Notifications: {
     apiPath: '/notifications',
     expectedText: JOB_TITLE,
@@ -62,8 +67,12 @@ export const ACCOUNT_CASES = {
     },
   },
   Settings: { expectedText: 'Appearance' },
-  Roles: { apiPath: '/me', expectedText: 'Mentor' },
-  NotificationSettings: { apiPath: '/me', expectedText: 'Orders' },
+  Roles: { apiPath: '/me', isRequestedAtStartup: true, expectedText: 'Mentor' },
+  NotificationSettings: {
+    apiPath: '/me',
+    isRequestedAtStartup: true,
+    expectedText: 'Orders',
+  },
   DataSaver: { expectedText: 'Use less data' },
   Help: {
     apiPath: '/config',

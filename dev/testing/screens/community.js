@@ -45,6 +45,7 @@ async function createJoinedRoom(app, name, members) {
 export const COMMUNITY_CASES = {
   SquareTab: {
     apiPath: '/posts',
+    isRequestedAtStartup: true,
     expectedText: BODY_TEXT,
     emptyText: 'The Square is quiet',
     async setUp(app) {

@@ -10,6 +10,7 @@ import { WORK_CASES } from './work.js';
  *
  * - `expectedText`: part of a text that the loaded screen shows.
  * - `apiPath`: the one request that fills the screen, with `:id` for each UUID. A screen without one sends none.
+ * - `isRequestedAtStartup`: the app has sent that request before the screen opens.
  * - `isRequestOptional`: the screen is usable without the reply, so it has no loading or error state.
  * - `createUser(app)`: the viewer; by default a member with every role.
  * - `setUp(app, user)`: creates the data, and returns the route params if there are any.

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCachedCart } from '../../api/cart';
+import { useCartListingIds } from '../../api/cart';
 import { IconButton } from '../../components';
 import { ORDER_ROUTES } from '../../utils/routes/shop';
 
@@ -8,7 +8,7 @@ import { ORDER_ROUTES } from '../../utils/routes/shop';
 export function CartButton(props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const itemCount = useCachedCart().data?.items.length ?? 0;
+  const itemCount = useCartListingIds().length;
   return (
     <IconButton
       icon="cart-outline"

@@ -1,7 +1,7 @@
 import { isShopKind } from '@dandali/common/listings.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAddToCart, useCachedCart } from '../../api/cart';
+import { useAddToCart, useCartListingIds } from '../../api/cart';
 import { useUserId } from '../../api/context';
 import { useListing } from '../../api/listings';
 import {
@@ -31,9 +31,7 @@ function CartAction({ listingId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const addToCart = useAddToCart();
-  const isInCart = useCachedCart().data?.items.some(
-    item => item.id === listingId,
-  );
+  const isInCart = useCartListingIds().includes(listingId);
   if (isInCart) {
     return (
       <Row>

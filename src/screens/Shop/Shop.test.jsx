@@ -145,3 +145,18 @@ test('keeps a sale that was made while the editor was open', async () => {
   );
   expect(await server.callFixture('getListingStock', listing)).toBe(4);
 });
+
+test('counts an item from an earlier session and one just added in the cart button', async () => {
+  const { listing: earlierListing, buyer } = await server.callFixture(
+    'createListingAndBuyer',
+  );
+  await server.callFixture('addToCart', buyer, earlierListing);
+  const { listing } = await server.callFixture('createTestListing');
+  await renderApp(server, { user: buyer });
+  await openScreen(SHOP_ROUTES.detail, { listingId: listing.id });
+  await screen.findByLabelText('Cart, 1 item');
+
+  await pressButton('Add to cart');
+
+  expect(await screen.findByLabelText('Cart, 2 items')).toBeOnTheScreen();
+});

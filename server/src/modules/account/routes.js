@@ -21,6 +21,7 @@ const accountSchema = z.object({
   referralCode: z.string(),
   isProfileComplete: z.boolean(),
   coinBalance: z.int(),
+  cartListingIds: z.array(z.string()),
   currency: z.string(),
   paymentCurrency: z.string().nullable(),
   exchangeRates: z.record(z.string(), z.int()),

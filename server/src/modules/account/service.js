@@ -9,6 +9,7 @@ import { updateBadgeCountry } from '../assessments/badges.js';
 import { resolveOwnImageId } from '../media/service.js';
 import { getImageUrl } from '../media/urls.js';
 import { countUnreadNotifications } from '../notifications/service.js';
+import { listCartListingIds } from '../orders/cart.js';
 import {
   getMemberCurrency,
   getPaymentCurrency,
@@ -22,19 +23,20 @@ import { getCoinBalance } from '../wallet/ledger.js';
 
 export async function getAccount(context, { userId }) {
   const { db } = context;
-  const [user, coinBalance, unreadNotificationCount, rates] = await Promise.all(
-    [
+  const [user, coinBalance, unreadNotificationCount, rates, cartListingIds] =
+    await Promise.all([
       findUser(db, userId),
       getCoinBalance(db, userId),
       countUnreadNotifications(db, userId),
       getExchangeRates(context, db),
-    ],
-  );
+      listCartListingIds(db, userId),
+    ]);
   return {
     ...user,
     avatarUrl: getImageUrl(user.avatarId),
     isProfileComplete: user.profileCompletedAt !== null,
     coinBalance,
+    cartListingIds,
     currency: getMemberCurrency(user),
     paymentCurrency: getPaymentCurrency(context, { user, rates }),
     exchangeRates: rates,

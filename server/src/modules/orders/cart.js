@@ -1,5 +1,6 @@
 import { isShopKind } from '@dandali/common/listings.js';
 import { MAX_CART_ITEM_COUNT } from '@dandali/common/orders.js';
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { countRows } from '../../lib/database.js';
 import { BusinessRuleError } from '../../lib/errors.js';
 import {
@@ -25,6 +26,15 @@ async function findLastAddress(db, buyerId) {
     .orderBy('id', 'desc')
     .first('address');
   return order?.address ?? null;
+}
+
+const fetchCartListingRows = compileQuery((db, { userId }) =>
+  selectCartListings(db, userId).select('listings.id'),
+);
+
+export async function listCartListingIds(db, userId) {
+  const rows = await fetchCartListingRows(db, { userId });
+  return rows.map(row => row.id);
 }
 
 /** `unavailableCount` counts the items whose listings the member may no longer see. */

@@ -106,3 +106,13 @@ test('removes the ordered items from the cart', async () => {
     otherListing.id,
   ]);
 });
+
+test('the account lists the available items of the cart', async () => {
+  const buyer = await createCartWithDeletedListing();
+  const { listing } = await createTestListing(app);
+  await addToCart(app, buyer, listing);
+
+  const response = await buyer.client.get('/me');
+
+  assert.deepEqual(response.json().cartListingIds, [listing.id]);
+});
