@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { updateCachedItem } from './cachedItems';
+import { findListedItem, updateCachedItem } from './cachedItems';
 import { useApiMutation, useApiQuery, useTabListQuery } from './hooks';
 
 export const JOBS_KEY = ['jobs'];
@@ -23,6 +23,14 @@ export function useJob(jobId) {
     path: `/jobs/${jobId}`,
     enabled: Boolean(jobId),
   });
+}
+
+/** Returns the job's row in a cached list, which has no description. */
+export function useListedJob(jobId) {
+  return findListedItem(useQueryClient(), {
+    queryKey: JOB_LIST_KEY,
+    itemId: jobId,
+  })?.item;
 }
 
 export function useSetJobSaved() {

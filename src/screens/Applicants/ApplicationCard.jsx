@@ -21,7 +21,8 @@ export function ApplicationCard({ workflow, application, onPress }) {
   const { title, organisation } = workflow.getSubject(application);
   const hasSteps = workflow.stepStatuses.includes(status);
   const canMessage =
-    status === 'shortlisted' || status === workflow.acceptedStatus;
+    !application.isReviewerDeleted &&
+    ['shortlisted', workflow.acceptedStatus].includes(status);
   const Summary = onPress ? Touchable : View;
   return (
     <ListGroup>

@@ -18,14 +18,15 @@ export function OwnApplication({
   function renderContent(application) {
     const { status } = application;
     const { organisation } = workflow.getSubject(application);
+    const explanationKey = application.isReviewerDeleted
+      ? 'applications.reviewerDeleted'
+      : `${workflow.explanationsKey}.${status}`;
     return (
       <>
         <ModerationNotice moderationStatus={application.moderationStatus} />
         <ApplicationCard workflow={workflow} application={application} />
         <Notice
-          message={t(`${workflow.explanationsKey}.${status}`, {
-            organisation: organisation.name,
-          })}
+          message={t(explanationKey, { organisation: organisation.name })}
         />
         {status === workflow.rejectedStatus ? (
           <NextSteps application={application} />

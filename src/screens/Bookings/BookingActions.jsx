@@ -76,7 +76,7 @@ export function BookingActionBar({ booking }) {
   }
   return (
     <ActionBar>
-      {booking.viewerRole === 'mentee' ? (
+      {booking.viewerRole === 'mentee' && !booking.otherMember.isDeleted ? (
         <Button
           label={t('bookings.bookAgain')}
           onPress={() =>

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUserId } from '../../api/context';
-import { useJob } from '../../api/jobs';
+import { useJob, useListedJob } from '../../api/jobs';
 import {
   ActionBar,
   Button,
+  Card,
   DetailScreen,
   Header,
   Notice,
+  Screen,
+  ScrollContent,
   useSheet,
 } from '../../components';
 import { HIRING_ROUTES } from '../../utils/routes/jobs';
@@ -19,6 +22,7 @@ import {
 import { JOB_WORKFLOW } from '../Applicants/workflows';
 import { ApplySheet } from './ApplySheet';
 import { JobDetails } from './JobDetails';
+import { JobSummary } from './JobSummary';
 import { SaveJobButton } from './SaveJobButton';
 
 function JobAction({ job, onApply }) {
@@ -85,8 +89,26 @@ function JobHeaderActions({ job }) {
   );
 }
 
+function OfflineJobSummary({ job }) {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header />}>
+      <ScrollContent>
+        <Card>
+          <JobSummary job={job} />
+        </Card>
+        <Notice tone="neutral" message={t('jobs.offlineDescription')} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
 export function JobDetailScreen({ route }) {
   const query = useJob(route.params.jobId);
+  const listedJob = useListedJob(route.params.jobId);
+  if (!query.data && query.isPaused && listedJob) {
+    return <OfflineJobSummary job={listedJob} />;
+  }
   return (
     <DetailScreen
       query={query}

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   openScreen,
@@ -36,9 +36,10 @@ async function startApplication(coverNote = SIXTY_CHARACTER_NOTE) {
 
 async function openJobList(title) {
   await server.callFixture('createTestJob', { title });
-  await renderAppForNewUser(server);
+  const { device } = await renderAppForNewUser(server);
   await selectTab('Jobs');
   await screen.findByText(title);
+  return { device };
 }
 
 test('shows a new job when the member returns to the tab after two minutes', async () => {
@@ -188,6 +189,17 @@ test('asks before leaving with an unsent cover note', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('opens the summary of a listed job while offline', async () => {
+  const { device } = await openJobList('Potter');
+  await device.setOnline(false);
+
+  await userEvent.press(screen.getByText('Potter'));
+
+  expect(
+    await screen.findByText(/^The full description will load/),
+  ).toBeOnTheScreen();
+});
+
 test('disables Apply while offline', async () => {
   const { device } = await openNewJob();
   await screen.findByText('About the role');
@@ -212,4 +224,18 @@ test('withdraws an application after confirmation', async () => {
   expect(
     await screen.findByText('You withdrew this application.'),
   ).toBeOnTheScreen();
+});
+
+test('offers no message to an employer who has deleted their account', async () => {
+  const { application, applicant, employer } = await server.callFixture(
+    'createTestApplication',
+    { status: 'hired' },
+  );
+  await server.callFixture('callApi', employer, 'DELETE', '/me');
+  await renderApp(server, { user: applicant });
+
+  await openScreen(JOB_ROUTES.application, { applicationId: application.id });
+
+  await screen.findByText(/has left Dandali/);
+  expect(screen.queryByText('Message employer')).toBeNull();
 });

@@ -13,6 +13,7 @@ const countsSchema = z.record(z.string(), z.int());
 export const trackedApplicationShape = {
   id: z.string(),
   userId: z.string(),
+  isReviewerDeleted: z.boolean(),
   statusDates: z.record(z.string(), z.string()),
   createdAt: z.date(),
   updatedAt: z.date(),

@@ -37,6 +37,7 @@ export const applicationDetailSchema = trackedApplicationSchema.extend({
 export function serializeTrackedApplication(row) {
   return {
     ...row,
+    isReviewerDeleted: row.employer.isDeleted,
     job: {
       title: row.jobTitle,
       status: row.jobStatus,

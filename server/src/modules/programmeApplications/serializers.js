@@ -32,6 +32,7 @@ export const applicationDetailSchema = trackedApplicationSchema.extend({
 export function serializeApplication(row) {
   return {
     ...row,
+    isReviewerDeleted: row.provider.isDeleted,
     programme: {
       title: row.programmeTitle,
       organisation: serializeOrganisation(row),

@@ -1,8 +1,12 @@
-import { getUtcDate } from '@dandali/common/deadlines.js';
-import { DAY_MS, getCutoffTime } from '../../../lib/time.js';
 import { lockPosts } from '../../posts/locks.js';
 import { leaveRoom } from '../../rooms/service.js';
 import { dismissOpenReports } from '../../visibility/reports.js';
+import {
+  closeJobs,
+  closeProgrammes,
+  pauseMentorProfile,
+  unpublishBusiness,
+} from '../offers.js';
 import { selectOwnIds } from '../ownership.js';
 import { deleteUnusedUploadsOfUser } from '../unusedUploads.js';
 import {
@@ -12,7 +16,7 @@ import {
   cancelPitches,
   cancelUnpaidBackings,
 } from './cancellations.js';
-import { selectOpenJobs, selectOpenProgrammes } from './queries.js';
+import { rejectReceivedApplications } from './receivedApplications.js';
 import {
   deleteReportableRows,
   eraseMessages,
@@ -41,16 +45,10 @@ async function closeOffers(context, userId) {
   await db('listings')
     .where({ sellerId: userId, deletedAt: null })
     .update({ status: 'hidden', deletedAt: clock.getCurrentTime() });
-  await db('businesses')
-    .where({ ownerId: userId })
-    .update({ published: false });
-  await db('mentorProfiles').where({ id: userId }).update({ isPaused: true });
-  await selectOpenJobs(context, userId).update({ status: 'closed' });
-  // A programme has no status. It is closed once its deadline has passed.
-  const currentDate = getUtcDate(clock.getCurrentTime());
-  await selectOpenProgrammes(context, userId, currentDate).update({
-    deadline: getUtcDate(getCutoffTime(clock, DAY_MS)),
-  });
+  await unpublishBusiness(context, userId);
+  await pauseMentorProfile(context, userId);
+  await closeJobs(context, userId);
+  await closeProgrammes(context, userId);
 }
 
 async function closeEnquiries({ db }, userId) {
@@ -150,6 +148,7 @@ export async function closeAccount(context, { userId, shouldErasePosts }) {
   await cancelEvents(context, userId);
   await closeEnquiries(context, userId);
   await leaveRoomsAndEvents(context, userId);
+  await rejectReceivedApplications(context, userId);
   await deleteApplications(context, userId);
   await deleteCompanyNotifications(context, userId);
   await dismissOpenReports(context.db, 'profile', [userId]);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createClient } from '@dandali/dev/testing/client.js';
+import { createTestApplication } from '@dandali/dev/testing/fixtures/jobs.js';
 import { createTestListing } from '@dandali/dev/testing/fixtures/listings.js';
 import { uploadTestImage } from '@dandali/dev/testing/fixtures/media.js';
 import {
@@ -25,6 +26,10 @@ import {
   createActiveMember,
   PERSONAL_DETAILS,
 } from '@dandali/dev/testing/fixtures/privacy.js';
+import {
+  applyToTestProgramme,
+  createTestProgramme,
+} from '@dandali/dev/testing/fixtures/programmes.js';
 import { createTestRoom } from '@dandali/dev/testing/fixtures/rooms.js';
 import {
   callApi,
@@ -58,6 +63,42 @@ function runTasksAfter(durationMs) {
   clock.advanceTime(durationMs);
   return runPeriodicTasks(app);
 }
+
+for (const [status, expectedStatus] of [
+  ['shortlisted', 'rejected'],
+  ['hired', 'hired'],
+]) {
+  test(`leaves a ${status} application to a deleted employer ${expectedStatus}`, async () => {
+    const { application, applicant, employer } = await createTestApplication(
+      app,
+      { status },
+    );
+
+    await deleteUser(employer);
+
+    const result = await fetchJson(
+      applicant,
+      `/applications/${application.id}`,
+    );
+    assert.equal(result.status, expectedStatus);
+  });
+}
+
+test('declines a submitted application to a deleted provider', async () => {
+  const { programme, provider } = await createTestProgramme(app);
+  const { id } = await applyToTestProgramme(app, viewer, programme);
+
+  await deleteUser(provider);
+
+  const { status, isReviewerDeleted } = await fetchJson(
+    viewer,
+    `/programme-applications/${id}`,
+  );
+  assert.deepEqual(
+    { status, isReviewerDeleted },
+    { status: 'declined', isReviewerDeleted: true },
+  );
+});
 
 test('removes the member from every directory immediately', async () => {
   const { user } = await createActiveMember(app);
