@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { renderHook, waitFor } from '@testing-library/react-native';
+import { DeviceProvider } from '../../providers/DeviceProvider';
 import { SessionProvider } from '../../providers/SessionProvider';
 import { useRealtimeConnection } from '../../providers/useRealtimeConnection';
+import { createFakeDevice } from '../../test/fakeDevice';
 import { failNextRequest } from '../../test/network';
 import { setUpTestServer } from '../../test/testServer';
 import { SESSION_STORAGE_KEY } from '../sessionStore';
@@ -29,8 +31,13 @@ async function followNewRoom() {
   const [user, ...senders] = members;
   const threadId = room.id;
   await AsyncStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(user));
+  const device = createFakeDevice();
   const { result } = renderHook(() => useFollowedChat(threadId), {
-    wrapper: props => <SessionProvider apiUrl={server.url} {...props} />,
+    wrapper: props => (
+      <DeviceProvider deviceAdapters={device}>
+        <SessionProvider apiUrl={server.url} {...props} />
+      </DeviceProvider>
+    ),
   });
   await server.callFixture('waitUntilSubscribed', threadId);
 
