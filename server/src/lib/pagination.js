@@ -33,7 +33,8 @@ export function createPageSchema(itemSchema) {
   });
 }
 
-function encodeCursor({ cursorValue, cursorId }) {
+function encodeCursor(row, rowKeys = ['cursorValue', 'cursorId']) {
+  const [cursorValue, cursorId] = rowKeys.map(key => row[key]);
   const sortValue =
     cursorValue instanceof Date ? cursorValue.toISOString() : cursorValue;
   return Buffer.from(`${sortValue},${cursorId}`).toString('base64url');
@@ -72,6 +73,7 @@ function selectPageRows(
     sortType = DEFAULT_SORT_TYPE,
     direction = 'desc',
     pageSize = PAGE_SIZE,
+    rowKeys,
   },
 ) {
   if (cursorId) {
@@ -81,16 +83,22 @@ function selectPageRows(
       [sortColumn, idColumn, cursorValue, cursorId],
     );
   }
-  return query
-    .select({ cursorValue: sortColumn, cursorId: idColumn })
-    .modify(selectFirstRows, { sortColumn, idColumn, direction }, pageSize + 1);
+  if (!rowKeys) {
+    query.select({ cursorValue: sortColumn, cursorId: idColumn });
+  }
+  return selectFirstRows(
+    query,
+    { sortColumn, idColumn, direction },
+    pageSize + 1,
+  );
 }
 
-function buildPage(rows, { serializeRow, pageSize = PAGE_SIZE }) {
+function buildPage(rows, { serializeRow, pageSize = PAGE_SIZE, rowKeys }) {
   const pageRows = rows.slice(0, pageSize);
   return {
     items: pageRows.map(row => serializeRow(row)),
-    nextCursor: rows.length > pageSize ? encodeCursor(pageRows.at(-1)) : null,
+    nextCursor:
+      rows.length > pageSize ? encodeCursor(pageRows.at(-1), rowKeys) : null,
   };
 }
 
@@ -98,6 +106,7 @@ function buildPage(rows, { serializeRow, pageSize = PAGE_SIZE }) {
  * Runs `query` with keyset pagination and returns `{ items, nextCursor }`. `options` holds `cursor`, `serializeRow`,
  * `sortColumn`, `idColumn`, and optionally `sortType`, `direction` and `pageSize`.
  * `sortColumn` must be NOT NULL; a timestamp column must have millisecond precision.
+ * If `query` already selects the two columns, the option `rowKeys` names them and saves selecting them twice.
  */
 export async function fetchPage(query, options) {
   const position = decodeCursor(options.cursor, options.sortType);
@@ -117,6 +126,6 @@ export function compilePageQuery(buildQuery, { staticParamNames = [] } = {}) {
   return async (db, params, { cursor, serializeRow, ...order }) => {
     const position = decodeCursor(cursor, order.sortType);
     const rows = await fetchRows(db, { order, ...position, ...params });
-    return buildPage(rows, { serializeRow, pageSize: order.pageSize });
+    return buildPage(rows, { serializeRow, ...order });
   };
 }

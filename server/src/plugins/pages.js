@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import view from '@fastify/view';
 import { Eta } from 'eta';
 import fastifyPlugin from 'fastify-plugin';
 import { getRequestLanguage, getTranslator } from '../lib/translation.js';
@@ -33,28 +32,25 @@ const CONTENT_SECURITY_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
+// @fastify/view would reconfigure Eta for each page, which clears its cache of compiled templates.
+const eta = new Eta({ views: VIEW_DIRECTORY, cache: true, rmWhitespace: true });
+
 /** Renders `template` of server/views. It receives `data`, `language` and the translation function `t`. */
-export function renderPage(reply, template, data) {
+export async function renderPage(reply, template, data) {
   const language = getRequestLanguage(reply.request);
   reply.header('content-security-policy', CONTENT_SECURITY_POLICY);
   reply.header('content-language', language);
   reply.header('vary', 'accept-language');
-  return reply.viewAsync(template, {
-    ...data,
+  reply.type('text/html; charset=utf-8');
+  return eta.render(template, {
+    styles: STYLES,
     language,
     t: getTranslator(language),
+    ...data,
   });
 }
 
 export default fastifyPlugin(async function registerPages(app) {
-  await app.register(view, {
-    engine: { eta: new Eta({ rmWhitespace: true }) },
-    root: VIEW_DIRECTORY,
-    // Caches compiled templates whatever NODE_ENV is.
-    production: true,
-    defaultContext: { styles: STYLES },
-  });
-
   app.get('/logo.svg', PAGE_ROUTE_OPTIONS, (request, reply) =>
     reply
       .type('image/svg+xml')

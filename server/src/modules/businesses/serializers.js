@@ -32,8 +32,8 @@ export const businessDetailSchema = businessBaseSchema.extend({
 
 export function serializeBusiness(row) {
   return {
-    ...row,
     logoUrl: getImageUrl(row.logoId),
     excerpt: sliceCharacters(normalizeLine(row.description), EXCERPT_LENGTH),
+    ...row,
   };
 }

@@ -62,11 +62,11 @@ export function serializeCompany({ employer, company }) {
 
 export function serializeJob(row, viewerSkillKeys) {
   return {
-    ...row,
-    company: serializeCompany(row),
-    employer: serializeAuthor(row.employer),
     matchingSkills: row.skills.filter(skill =>
       viewerSkillKeys.has(getTagKey(skill)),
     ),
+    ...row,
+    company: serializeCompany(row),
+    employer: serializeAuthor(row.employer),
   };
 }

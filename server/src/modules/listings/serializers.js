@@ -58,8 +58,8 @@ export const listingDetailSchema = listingOfferSchema.extend({
 
 export function serializeListing(row) {
   return {
-    ...row,
     imageUrl: getImageUrl(row.imageIds[0]),
     images: row.imageIds.map(getImageUrl),
+    ...row,
   };
 }

@@ -112,9 +112,9 @@ function generateFreeSlots(row, clock) {
 
 function serializeMentor(row, [nextSlot]) {
   return {
+    nextSlotAt: nextSlot?.startAt ?? null,
     ...row,
     member: serializeAuthor(row.member),
-    nextSlotAt: nextSlot?.startAt ?? null,
   };
 }
 

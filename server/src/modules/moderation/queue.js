@@ -1,9 +1,11 @@
 import { sliceCharacters } from '@dandali/common/text.js';
+import { compileQuery } from '../../lib/compiledQueries.js';
 import { compilePageQuery } from '../../lib/pagination.js';
+import { signImageUrl } from '../media/imageAccess.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import {
   getReportTarget,
-  serializeSignedContent,
+  serializeReportedContent,
 } from '../visibility/targets.js';
 import { selectCaseReports, selectOpenCases } from './queries.js';
 import { getModerationSummary } from './summary.js';
@@ -11,17 +13,20 @@ import { getModerationSummary } from './summary.js';
 const EXCERPT_LENGTH = 200;
 
 function serializePreview(context, target, row) {
-  const { text, images, ...content } = serializeSignedContent(
-    context,
-    target,
-    row,
-  );
+  const content = serializeReportedContent(target, row);
+  const [imageUrl] = content.images;
   return {
+    excerpt: sliceCharacters(content.text, EXCERPT_LENGTH),
+    imageUrl: imageUrl ? signImageUrl(context, imageUrl) : null,
     ...content,
-    excerpt: sliceCharacters(text, EXCERPT_LENGTH),
-    imageUrl: images[0] ?? null,
   };
 }
+
+const fetchTargetRows = compileQuery(
+  (db, { table, idColumn, targetIds }) =>
+    db(table).whereRaw('?? = ANY(?)', [idColumn, targetIds]),
+  { staticParamNames: ['table', 'idColumn'] },
+);
 
 /** Returns a map from case id to preview. It runs one query for each target type among `cases`. */
 async function fetchPreviews(context, cases) {
@@ -29,10 +34,11 @@ async function fetchPreviews(context, cases) {
   for (const type of new Set(cases.map(item => item.targetType))) {
     const target = getReportTarget(context, type);
     const typeCases = cases.filter(item => item.targetType === type);
-    const rows = await context.db(target.table).whereIn(
-      target.idColumn,
-      typeCases.map(item => item.targetId),
-    );
+    const rows = await fetchTargetRows(context.db, {
+      table: target.table,
+      idColumn: target.idColumn,
+      targetIds: typeCases.map(item => item.targetId),
+    });
     for (const { id, targetId } of typeCases) {
       const targetRow = rows.find(row => row[target.idColumn] === targetId);
       previews.set(
@@ -76,8 +82,8 @@ export async function listOpenCases(context, { staffId, cursor }) {
     ...page,
     counts,
     items: page.items.map(item => ({
-      ...item,
       preview: previews.get(item.id),
+      ...item,
     })),
   };
 }

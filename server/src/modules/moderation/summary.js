@@ -1,6 +1,7 @@
+import { getUtcDate } from '@dandali/common/deadlines.js';
 import { z } from 'zod';
-import { countRows } from '../../lib/database.js';
-import { countVerificationQueue } from '../programmes/verification.js';
+import { compileQuery } from '../../lib/compiledQueries.js';
+import { selectVerificationQueue } from '../programmes/verification.js';
 import { selectOpenReports } from './queries.js';
 
 export const moderationSummarySchema = z.object({
@@ -8,15 +9,19 @@ export const moderationSummarySchema = z.object({
   programmeCount: z.int(),
 });
 
-/** Counts the reported items and the programmes that wait for the moderator `staffId`. */
-export async function getModerationSummary(context, { staffId }) {
-  const { db } = context;
-  const targets = selectOpenReports(db, staffId)
+const fetchSummaries = compileQuery((db, params) => {
+  const targets = selectOpenReports(db, params.staffId)
     .distinct('targetType', 'targetId')
     .as('targets');
-  const [reportCount, programmeCount] = await Promise.all([
-    countRows(db.from(targets)),
-    countVerificationQueue(context, { staffId }),
-  ]);
-  return { reportCount, programmeCount };
+  return db.select({
+    reportCount: db.from(targets).count(),
+    programmeCount: selectVerificationQueue(db, params).clearSelect().count(),
+  });
+});
+
+/** Counts the reported items and the programmes that wait for the moderator `staffId`. */
+export async function getModerationSummary({ db, clock }, { staffId }) {
+  const currentDate = getUtcDate(clock.getCurrentTime());
+  const [summary] = await fetchSummaries(db, { staffId, currentDate });
+  return summary;
 }

@@ -3,18 +3,36 @@ import { joinAuthor } from '../users/authors.js';
 import { selectBlockedUserIds } from '../visibility/blocks.js';
 import { applyVisibilityFilter } from '../visibility/filter.js';
 
+const POST_COLUMNS = [
+  'id',
+  'authorId',
+  'roomId',
+  'type',
+  'body',
+  'imageIds',
+  'imageAspectRatio',
+  'likeCount',
+  'moderationStatus',
+  'idempotencyKey',
+  'createdAt',
+  'editedAt',
+].map(column => `posts.${column}`);
+
 const ROOM_ACCESS_CONDITION = `(
   posts.room_id IS NULL OR posts.author_id = :viewerId
   OR EXISTS (SELECT FROM thread_members WHERE thread_id = posts.room_id AND user_id = :viewerId)
 )`;
 
 // A trigger keeps comment_count for a viewer without blocks, for whom the subquery does not run.
+// Counting for each blocked member keeps the cost independent of the number of comments.
 const COMMENT_COUNT_SQL = `
   CASE WHEN posts.comment_count = 0 OR cardinality(:blockedUserIds) = 0 THEN posts.comment_count
   ELSE posts.comment_count - (
-    SELECT count(*)::int FROM comments
-    WHERE comments.author_id = ANY(:blockedUserIds) AND comments.post_id = posts.id
-      AND comments.moderation_status IN ('visible', 'approved') AND NOT comments.is_author_suspended
+    SELECT sum((
+      SELECT count(*) FROM comments
+      WHERE comments.author_id = blocked_user_id AND comments.post_id = posts.id
+        AND comments.moderation_status IN ('visible', 'approved') AND NOT comments.is_author_suspended
+    ))::int FROM unnest(:blockedUserIds) AS blocked_user_id
   ) END`;
 
 /** An SQL boolean: the post is in the Square, is by `viewerId`, or is in a room that they have joined. */
@@ -53,7 +71,7 @@ export function selectVisiblePosts(db, viewerId) {
         .on('postLikes.postId', 'posts.id')
         .andOnVal('postLikes.userId', viewerId),
     )
-    .select('posts.*', {
+    .select(...POST_COLUMNS, {
       isLiked: db.raw('post_likes.post_id IS NOT NULL'),
       visibleCommentCount: selectCommentCount(db, viewerId),
     })

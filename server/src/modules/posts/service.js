@@ -42,6 +42,7 @@ export async function listPosts(
       cursor,
       sortColumn: 'posts.createdAt',
       idColumn: 'posts.id',
+      rowKeys: ['createdAt', 'id'],
       serializeRow: row => serializePost(row, viewerId),
     },
   );

@@ -1,5 +1,4 @@
 import { getUtcDate } from '@dandali/common/deadlines.js';
-import { countRows } from '../../lib/database.js';
 import { ConflictError } from '../../lib/errors.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { sendNotification } from '../notifications/service.js';
@@ -12,20 +11,18 @@ import {
 import { serializeProgramme } from './serializers.js';
 import { getProgramme } from './service.js';
 
-function selectVerificationQueue({ db, clock }, staffId) {
+export function selectVerificationQueue(db, { staffId, currentDate }) {
   return selectVisibleProgrammes(db, staffId)
     .whereRaw('NOT verified')
     .whereRaw('declined_revision IS DISTINCT FROM revision')
-    .where('deadline', '>=', getUtcDate(clock.getCurrentTime()));
-}
-
-export function countVerificationQueue(context, { staffId }) {
-  return countRows(selectVerificationQueue(context, staffId).clearSelect());
+    .where('deadline', '>=', currentDate);
 }
 
 /** Lists the open programmes whose current revision staff have not decided, nearest deadline first. */
 export function listVerificationQueue(context, { staffId, cursor }) {
-  return fetchPage(selectVerificationQueue(context, staffId), {
+  const currentDate = getUtcDate(context.clock.getCurrentTime());
+  const query = selectVerificationQueue(context.db, { staffId, currentDate });
+  return fetchPage(query, {
     ...DEADLINE_ORDER,
     cursor,
     serializeRow: row => serializeProgramme(row, context.clock),

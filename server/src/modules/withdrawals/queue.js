@@ -63,12 +63,12 @@ function selectQueueItems(db, cutoffTime) {
 
 function serializeQueueItem(row) {
   return {
-    ...row,
-    member: serializeAuthor(row.member),
-    currency: getMemberCurrency({ ...row.member, currency: row.currency }),
     isMemberSuspended: row.suspendedAt !== null,
     hasSharedDevice: row.sameDeviceUserIds.length > 0,
     hasSharedAccount: row.sameAccountUserIds.length > 0,
+    ...row,
+    member: serializeAuthor(row.member),
+    currency: getMemberCurrency({ currency: row.currency, ...row.member }),
   };
 }
 
