@@ -11,6 +11,7 @@ import pages from './plugins/pages.js';
 import rateLimits from './plugins/rateLimits.js';
 import realtime from './plugins/realtime.js';
 import securityHeaders from './plugins/securityHeaders.js';
+import shutdown from './plugins/shutdown.js';
 import socketEvents from './plugins/socketEvents.js';
 import validation from './plugins/validation.js';
 
@@ -61,11 +62,7 @@ export async function buildApp({
   // Idempotent functions of the context, which the worker runs every minute.
   app.decorate('periodicTasks', []);
 
-  // A connection that is busy when closing starts would otherwise stay open for the whole keep-alive timeout.
-  app.addHook('preClose', async () => {
-    app.server.keepAliveTimeout = 1;
-  });
-
+  await app.register(shutdown);
   await app.register(securityHeaders);
   await app.register(deletedMemberNames);
   await app.register(compress, { globalDecompression: false });

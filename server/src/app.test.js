@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { connect } from 'node:net';
 import { test } from 'node:test';
 import { createClient } from '@dandali/dev/testing/client.js';
 import {
@@ -141,4 +142,14 @@ test('omits browser security headers on a route that needs a bearer token', asyn
   const { headers } = await user.client.get('/me');
 
   assert.equal(headers['content-security-policy'], undefined);
+});
+
+test('closes a connection that has sent no request when it shuts down', async testContext => {
+  const closingApp = await createIsolatedTestApp(testContext);
+  connect(closingApp.server.address().port, '127.0.0.1');
+  const [serverSocket] = await once(closingApp.server, 'connection');
+
+  await closingApp.close();
+
+  assert.equal(serverSocket.destroyed, true);
 });
