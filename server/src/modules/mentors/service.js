@@ -24,10 +24,15 @@ const MAX_LISTED_TOPIC_COUNT = 40;
 const COMBINED_SEARCH_VECTOR_SQL =
   '(mentor_profiles.search_vector || (SELECT search_vector FROM users WHERE users.id = mentor_profiles.id))';
 
-function findLongestToken(searchText) {
-  return extractSearchTokens(searchText).sort(
-    (first, second) => second.length - first.length,
-  )[0];
+/** The longest token selects candidates from the indexes, and the remaining tokens filter them. */
+function buildSearchQueries(searchText) {
+  const [longestToken, ...remainingTokens] = extractSearchTokens(
+    searchText,
+  ).sort((first, second) => second.length - first.length);
+  return {
+    candidateQuery: buildSearchQuery(longestToken),
+    remainingQuery: buildSearchQuery(remainingTokens.join(' ')),
+  };
 }
 
 function selectMatchingIds(db, table, searchQuery) {
@@ -39,16 +44,10 @@ function selectMatchingIds(db, table, searchQuery) {
 function applyMentorFilters(
   query,
   db,
-  { searchQuery, candidateQuery, topicKey, beginnerFriendly, maxPriceCoins },
+  { candidateQuery, remainingQuery, topicKey, beginnerFriendly, maxPriceCoins },
 ) {
-  if (searchQuery) {
-    // Each token may match either the mentor profile or the member's name, headline and skills.
-    query.modify(
-      applySearchFilter,
-      db.raw(COMBINED_SEARCH_VECTOR_SQL),
-      searchQuery,
-    );
-    // No index covers the combined vector, so one token also selects candidates from the two indexes.
+  // Each token may match either the mentor profile or the member's name, headline and skills.
+  if (candidateQuery) {
     query.whereIn(
       'mentorProfiles.id',
       selectMatchingIds(db, 'mentorProfiles', candidateQuery).union(
@@ -56,6 +55,11 @@ function applyMentorFilters(
           "'mentor' = ANY(roles)",
         ),
       ),
+    );
+    query.modify(
+      applySearchFilter,
+      db.raw(COMBINED_SEARCH_VECTOR_SQL),
+      remainingQuery,
     );
   }
   if (topicKey) {
@@ -126,8 +130,7 @@ export async function listMentors(
   const params = {
     viewerId,
     holdCutoffTime: getHoldCutoffTime(clock),
-    searchQuery: buildSearchQuery(searchText),
-    candidateQuery: buildSearchQuery(findLongestToken(searchText)),
+    ...buildSearchQueries(searchText),
     topicKey: topic ? getTagKey(topic) : undefined,
     ...filters,
   };
