@@ -143,13 +143,6 @@ export async function captureOfflineState(page, name) {
   await page.context().setOffline(false);
 }
 
-/** Saves the loading, error, loaded and offline states. `options` go to `captureRequestStates`. */
-export async function captureQueryStates(page, name, options) {
-  await captureRequestStates(page, name, options);
-  await captureScreen(page, name);
-  await captureOfflineState(page, name);
-}
-
 /** Restarts the app without its query cache. Use it as the `open` step of a screen that loads at start-up. */
 export async function restartWithoutCache(page) {
   await page.addInitScript(() => {

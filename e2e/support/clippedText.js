@@ -25,7 +25,7 @@ export function inspectTexts(root = document.body) {
   function isTruncated(element) {
     const { overflow, fontSize } = getComputedStyle(element);
     return (
-      overflow !== 'visible' &&
+      !/visible|auto|scroll/.test(overflow) &&
       (element.scrollWidth > element.clientWidth ||
         element.scrollHeight - element.clientHeight > parseFloat(fontSize) / 2)
     );

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { PAGE_MARGIN, RADIUS } from '../../../assets/theme';
+import { PAGE_MARGIN, RADIUS, TOUCH_TARGET } from '../../../assets/theme';
 import {
   Column,
   FieldFrame,
@@ -103,6 +103,10 @@ export function ArticleBodyField({ editorRef, onFormatsChange }) {
 
 const styles = StyleSheet.create({
   cover: { height: 54, aspectRatio: 16 / 9, borderRadius: RADIUS.card },
-  title: { maxHeight: 3 * ARTICLE_TITLE_STYLE.lineHeight, padding: 0 },
+  title: {
+    minHeight: TOUCH_TARGET,
+    maxHeight: 3 * ARTICLE_TITLE_STYLE.lineHeight,
+    padding: 0,
+  },
   bodyError: { paddingTop: 8, paddingHorizontal: PAGE_MARGIN },
 });
