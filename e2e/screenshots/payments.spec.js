@@ -33,7 +33,7 @@ test('payment', async ({ app, openApp }) => {
     coins: 1200,
   });
   const page = await openApp(buyer);
-  await openScreen(page, 'Payment', { purchaseIds: [order.id] });
+  await openScreen(page, 'Payment', { purchaseId: order.id });
   await captureScreen(page, 'payments/review');
   await pressButton(page, /^Pay /);
   await getCheckoutButton(page, 'Stay pending').waitFor();

@@ -53,7 +53,7 @@ export const MONEY_CASES = {
     expectedText: LISTING_TITLE,
     async setUp(app, user) {
       const order = await createSampleOrder(app, { buyer: user });
-      return { purchaseIds: [order.id] };
+      return { purchaseId: order.id };
     },
   },
   Receipt: {

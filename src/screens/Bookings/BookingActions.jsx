@@ -10,7 +10,7 @@ import { useCallPhase, useHasPassed } from './ServerClock';
 
 export function openBookingPayment(navigation, booking) {
   navigation.navigate(PAYMENT_ROUTES.payment, {
-    purchaseIds: [booking.id],
+    purchaseId: booking.id,
     invalidatedKeys: BOOKING_DEPENDENT_KEYS,
   });
 }

@@ -99,7 +99,7 @@ export function BackPitchButton({ pitch }) {
     await sheet.close();
     setBackingCount(backingCount + 1);
     navigation.navigate(PAYMENT_ROUTES.payment, {
-      purchaseIds: [backing.id],
+      purchaseId: backing.id,
       invalidatedKeys: [PITCHES_KEY],
     });
   }

@@ -47,7 +47,7 @@ export function BackingScreen({ navigation, route }) {
 
   function handlePay() {
     navigation.navigate(PAYMENT_ROUTES.payment, {
-      purchaseIds: [backingId],
+      purchaseId: backingId,
       invalidatedKeys: [PITCHES_KEY],
     });
   }

@@ -83,7 +83,7 @@ function useCheckoutForm({ group, defaultValues }) {
     const params = { orderId: order.id };
     if (order.status === 'pending_payment') {
       navigation.replace(PAYMENT_ROUTES.payment, {
-        purchaseIds: [order.id],
+        purchaseId: order.id,
         invalidatedKeys: ORDER_DEPENDENT_KEYS,
         nextRoute: { name: ORDER_ROUTES.order, params },
       });

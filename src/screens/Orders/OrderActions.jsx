@@ -58,7 +58,7 @@ function PayButton({ order }) {
       requiresNetwork
       onPress={() =>
         navigation.navigate(PAYMENT_ROUTES.payment, {
-          purchaseIds: [order.id],
+          purchaseId: order.id,
           invalidatedKeys: ORDER_DEPENDENT_KEYS,
         })
       }

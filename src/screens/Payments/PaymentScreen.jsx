@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { invalidateQueryKeys } from '../../api/hooks';
 import { usePurchase, usePurchaseUpdates } from '../../api/purchases';
@@ -18,13 +18,8 @@ import { PaymentReview } from './PaymentReview';
 import { getPaymentStage } from './paymentStages';
 import { useCheckout } from './useCheckout';
 
-function PurchasePayment({
-  purchaseId,
-  invalidatedKeys,
-  header,
-  continueLabel,
-  onContinue,
-}) {
+function PurchasePayment({ purchaseId, invalidatedKeys, onClose }) {
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const query = usePurchase(purchaseId);
   const checkout = useCheckout(purchaseId);
@@ -62,7 +57,7 @@ function PurchasePayment({
     if (isFinal) {
       return (
         <ActionBar>
-          <Button label={continueLabel} onPress={onContinue} />
+          <Button label={t('common.done')} onPress={onClose} />
         </ActionBar>
       );
     }
@@ -73,7 +68,7 @@ function PurchasePayment({
           purchase={purchase}
           stage={getPaymentStage(purchase)}
           checkout={checkout}
-          onSkip={onContinue}
+          onSkip={onClose}
         />
       </ActionBar>
     );
@@ -82,7 +77,7 @@ function PurchasePayment({
   return (
     <DetailScreen
       query={query}
-      header={header}
+      header={<Header title={t('payment.title')} onBack={onClose} />}
       skeleton={<HeroSkeleton />}
       renderContent={renderContent}
       renderFooter={renderFooter}
@@ -90,13 +85,9 @@ function PurchasePayment({
   );
 }
 
-/** Pays each of `purchaseIds` in turn, then opens `nextRoute` or goes back. */
+/** Pays the purchase with `purchaseId`, then opens `nextRoute` or goes back. */
 export function PaymentScreen({ navigation, route }) {
-  const { t } = useTranslation();
-  const { purchaseIds, invalidatedKeys, nextRoute } = route.params;
-  const [index, setIndex] = useState(0);
-  const total = purchaseIds.length;
-  const isLast = index === total - 1;
+  const { purchaseId, invalidatedKeys, nextRoute } = route.params;
 
   function closeScreen() {
     if (nextRoute) {
@@ -106,18 +97,12 @@ export function PaymentScreen({ navigation, route }) {
     }
   }
 
-  const title =
-    total === 1
-      ? t('payment.title')
-      : t('payment.numberedTitle', { number: index + 1, total });
   return (
     <PurchasePayment
-      key={purchaseIds[index]}
-      purchaseId={purchaseIds[index]}
+      key={purchaseId}
+      purchaseId={purchaseId}
       invalidatedKeys={invalidatedKeys}
-      header={<Header title={title} onBack={closeScreen} />}
-      continueLabel={isLast ? t('common.done') : t('payment.next')}
-      onContinue={isLast ? closeScreen : () => setIndex(index + 1)}
+      onClose={closeScreen}
     />
   );
 }

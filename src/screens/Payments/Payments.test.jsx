@@ -20,7 +20,7 @@ afterEach(async () => {
 async function openPaymentScreen(options = {}) {
   const { order, buyer } = await server.callFixture('createTestOrder', options);
   const device = await renderApp(server, { user: buyer });
-  await openScreen(PAYMENT_ROUTES.payment, { purchaseIds: [order.id] });
+  await openScreen(PAYMENT_ROUTES.payment, { purchaseId: order.id });
   return { buyer, device };
 }
 
@@ -102,29 +102,11 @@ test('shows that card payment is unavailable without a gateway', async () => {
   await server.callFixture('setCardPaymentAvailable', false);
   await renderApp(server, { user: buyer });
 
-  await openScreen(PAYMENT_ROUTES.payment, { purchaseIds: [order.id] });
+  await openScreen(PAYMENT_ROUTES.payment, { purchaseId: order.id });
 
   expect(
     await screen.findByText(/Card payments aren't available/),
   ).toBeOnTheScreen();
-});
-
-test('moves to the next purchase after a payment', async () => {
-  const { order, buyer } = await server.callFixture('createTestOrder');
-  const { order: nextOrder } = await server.callFixture('createTestOrder', {
-    buyer,
-    title: 'Acacia honey',
-  });
-  await renderApp(server, { user: buyer });
-  await openScreen(PAYMENT_ROUTES.payment, {
-    purchaseIds: [order.id, nextOrder.id],
-  });
-  await payAtCheckout(server);
-
-  await pressButton('Next payment');
-
-  expect(await screen.findByText('Acacia honey')).toBeOnTheScreen();
-  expect(screen.getByText('Payment 2 of 2')).toBeOnTheScreen();
 });
 
 test('lets the payee respond to a dispute', async () => {

@@ -1,4 +1,4 @@
 export const PAYMENT_ROUTES = {
-  payment: 'Payment', // { purchaseIds, invalidatedKeys?, nextRoute?: { name, params } }
+  payment: 'Payment', // { purchaseId, invalidatedKeys?, nextRoute?: { name, params } }
   receipt: 'Receipt', // { purchaseId }
 };
