@@ -56,7 +56,11 @@ export function ListingCard({ listing, style }) {
       />
       <Column gap={1} style={styles.details}>
         <Text numberOfLines={2}>{listing.title}</Text>
-        <Text variant="heading" color={getPriceColor(listing)}>
+        <Text
+          variant="heading"
+          color={getPriceColor(listing)}
+          maxFontSizeMultiplier={1.3}
+        >
           {formatListingPrice(t, listing)}
         </Text>
         <Text variant="secondary" numberOfLines={2}>
