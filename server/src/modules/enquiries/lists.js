@@ -64,7 +64,7 @@ export async function listReceivedEnquiries(
 }
 
 /** Returns `{ open, answered, closed }` for the business of `ownerId`. */
-export async function countReceivedEnquiries(db, ownerId) {
+async function countReceivedEnquiries(db, ownerId) {
   const counts = await countRowsByColumn(
     db('enquiries').modify(applyInboxFilter, db, ownerId),
     'status',
