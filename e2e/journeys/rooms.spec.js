@@ -35,3 +35,23 @@ test('a member who was offline catches up on a room and replies', async ({
 
   await expect(getText(senderPage, 'I have six in Kumasi.')).toBeInViewport();
 });
+
+test('the last message stays in view when the offline banner appears', async ({
+  app,
+  openApp,
+}) => {
+  const { room, members } = await createTestRoom(app, { name: 'Textiles' });
+  await sendNumberedMessages(app, {
+    threadId: room.id,
+    senders: [members[0]],
+    lastNumber: 40,
+  });
+  const page = await openApp(members[1]);
+  await openScreen(page, 'Room', { roomId: room.id });
+  await expect(getText(page, 'Message 40')).toBeInViewport({ ratio: 1 });
+
+  await page.context().setOffline(true);
+
+  await getText(page, "You're offline.").waitFor();
+  await expect(getText(page, 'Message 40')).toBeInViewport({ ratio: 1 });
+});

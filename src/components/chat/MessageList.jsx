@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
@@ -11,6 +11,7 @@ import { PAGE_MARGIN, RADIUS } from '../../assets/theme';
 import { useIsOnline } from '../../providers/DeviceProvider';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
+import { prepareListUpdate } from '../layout/prepareListUpdate';
 import { useCopyText } from '../overlays/useCopyText';
 import { ContentMenuSheet, useContentMenu } from '../safety/ContentMenu';
 import { MessageRow } from './MessageRow';
@@ -84,6 +85,7 @@ export function MessageList({
   const { menu, openMenu } = useMessageMenu();
   // The last sequence number when the member scrolled up, or null while they are near the end.
   const [seenSequence, setSeenSequence] = useState(null);
+  const heightRef = useRef(0);
   const messages = useMemo(
     () => [...chat.items, ...outbox.entries],
     [chat.items, outbox.entries],
@@ -91,6 +93,7 @@ export function MessageList({
   const { kind, lastSequence } = chat.thread;
   const firstSequence = chat.items[0]?.sequence;
   const hasEarlierMessages = firstSequence > 1;
+  prepareListUpdate(listRef.current, messages);
 
   function getAuthorId(message) {
     return message.sequence ? message.author?.id : userId;
@@ -134,6 +137,14 @@ export function MessageList({
     setSeenSequence(isNearEnd ? null : (seenSequence ?? lastSequence));
   }
 
+  // The offline banner or a taller composer shrinks the list. FlashList keeps its offset, which hides the last message.
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.height < heightRef.current && seenSequence === null) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+    heightRef.current = layout.height;
+  }
+
   const earlierMessagesButton = (
     <Button
       variant="text"
@@ -147,7 +158,7 @@ export function MessageList({
     />
   );
   return (
-    <View style={styles.container}>
+    <View onLayout={handleLayout} style={styles.container}>
       <FlashList
         ref={listRef}
         data={messages}

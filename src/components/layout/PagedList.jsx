@@ -10,6 +10,7 @@ import { Button } from '../controls/Button';
 import { hasContent, QueryFallback } from '../states/QueryFallback';
 import { CardListSkeleton } from '../states/Skeleton';
 import { Spinner } from '../states/Spinner';
+import { prepareListUpdate } from './prepareListUpdate';
 import { ScrollContent, useContentBottomPadding } from './Screen';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -51,9 +52,11 @@ function ItemList({
   ...listProps
 }) {
   const defaultListRef = useRef(null);
+  const ref = listRef ?? defaultListRef;
   const refreshControl = useRefreshControl(query);
   const paddingBottom = useContentBottomPadding();
-  useScrollToTop(listRef ?? defaultListRef);
+  useScrollToTop(ref);
+  prepareListUpdate(ref.current, items);
 
   function handleEndReached() {
     if (
@@ -67,7 +70,7 @@ function ItemList({
 
   return (
     <FlashList
-      ref={listRef ?? defaultListRef}
+      ref={ref}
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (
