@@ -41,5 +41,5 @@ export function Header({ title, subtitle, actions, onBack }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingHorizontal: 6 },
-  titles: { paddingHorizontal: 6 },
+  titles: { paddingVertical: 4, paddingHorizontal: 6 },
 });

@@ -22,8 +22,8 @@ export const CommentRow = memo(function CommentRowContent({ comment, onEdit }) {
     deleteItem: () => deleteComment.mutateAsync(comment),
   });
   return (
-    <Column gap={2} style={styles.row}>
-      <Row gap={0}>
+    <Column gap={4} style={styles.row}>
+      <Row gap={0} align="flex-start">
         <AuthorLink item={comment} avatarSize={AVATAR_SIZE} />
         <ContentMenu
           targetType="comment"
@@ -33,6 +33,7 @@ export const CommentRow = memo(function CommentRowContent({ comment, onEdit }) {
           actions={actions}
           icon="dots-horizontal"
           color="textSecondary"
+          style={styles.menu}
         />
       </Row>
       <Column gap={8} style={styles.content}>
@@ -44,6 +45,7 @@ export const CommentRow = memo(function CommentRowContent({ comment, onEdit }) {
 });
 
 const styles = StyleSheet.create({
-  row: { paddingTop: 8, paddingBottom: 12, paddingLeft: 14, paddingRight: 2 },
+  row: { paddingVertical: 12, paddingLeft: 14, paddingRight: 2 },
+  menu: { marginTop: -10 },
   content: { paddingLeft: AVATAR_SIZE + 12, paddingRight: 12 },
 });

@@ -37,6 +37,7 @@ function PostMenu({ post, onRemoved }) {
       onBlocked={onRemoved}
       icon="dots-horizontal"
       color="textSecondary"
+      style={styles.menu}
     />
   );
 }
@@ -62,9 +63,8 @@ export function PostCard({ post, textProps, onComment, onRemoved, style }) {
   return (
     <PostSurface style={style}>
       <Column gap={8} style={styles.content}>
-        <Row gap={4} style={styles.header}>
-          <AuthorLink item={post} />
-          <PostTypeTag type={post.type} />
+        <Row gap={0} align="flex-start">
+          <AuthorLink item={post} tag={<PostTypeTag type={post.type} />} />
           <PostMenu post={post} onRemoved={onRemoved} />
         </Row>
         <ModerationNotice moderationStatus={post.moderationStatus} />
@@ -95,6 +95,6 @@ export const PostRow = memo(function PostRowContent({ post }) {
 
 const styles = StyleSheet.create({
   surface: { borderTopWidth: 1, borderBottomWidth: 1 },
-  content: { paddingTop: 10, paddingHorizontal: PAGE_MARGIN },
-  header: { marginRight: -10 },
+  content: { paddingTop: 12, paddingHorizontal: PAGE_MARGIN },
+  menu: { marginTop: -10, marginRight: -10 },
 });

@@ -58,12 +58,12 @@ export function ArticleCard({ article, isFeatured }) {
         </Row>
         <Row>
           <Avatar name={author.name} url={author.avatarUrl} size={24} />
-          <Column flex={1}>
+          <Row flex={1} rowGap={0} justify="space-between" canWrap>
             <Text variant="secondaryStrong" numberOfLines={1}>
               {author.name}
             </Text>
-          </Column>
-          <Text variant="secondary">{describeArticle(t, article)}</Text>
+            <Text variant="secondary">{describeArticle(t, article)}</Text>
+          </Row>
         </Row>
       </Column>
     </Card>

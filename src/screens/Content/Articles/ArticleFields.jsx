@@ -15,6 +15,8 @@ import { useDeviceAdapters } from '../../../providers/DeviceProvider';
 import { useTheme } from '../../../providers/ThemeProvider';
 import { ARTICLE_TITLE_STYLE, buildEditorStyle } from './articleStyles';
 
+const MAX_TITLE_SCALE = 1.2;
+
 /** Smaller than a CoverField, which would leave a small phone no room for the text. */
 export function ArticleCoverField() {
   const { t } = useTranslation();
@@ -61,7 +63,7 @@ export function ArticleTitleField() {
         multiline
         submitBehavior="blurAndSubmit"
         enterKeyHint="done"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
         style={[ARTICLE_TITLE_STYLE, styles.title, { color: colors.text }]}
       />
     </FieldFrame>
@@ -105,7 +107,7 @@ const styles = StyleSheet.create({
   cover: { height: 54, aspectRatio: 16 / 9, borderRadius: RADIUS.card },
   title: {
     minHeight: TOUCH_TARGET,
-    maxHeight: 3 * ARTICLE_TITLE_STYLE.lineHeight,
+    maxHeight: 3 * ARTICLE_TITLE_STYLE.lineHeight * MAX_TITLE_SCALE,
     padding: 0,
   },
   bodyError: { paddingTop: 8, paddingHorizontal: PAGE_MARGIN },

@@ -15,7 +15,7 @@ export const ARTICLE_TITLE_STYLE = {
 };
 
 /** Returns the style props of RenderHTML. */
-export function buildReaderStyles(colors) {
+export function buildReaderStyles(colors, fontScale) {
   const block = { marginTop: 0, marginBottom: BLOCK_GAP };
   const heading = {
     ...HEADING_STYLE,
@@ -28,8 +28,9 @@ export function buildReaderStyles(colors) {
       p: block,
       h2: heading,
       h3: { ...heading, fontSize: 18 },
-      ul: { ...block, paddingLeft: 20 },
-      ol: { ...block, paddingLeft: 24 },
+      // The padding is the width of the marker, which is clipped to it. 30 points hold two digits.
+      ul: { ...block, paddingLeft: 20 * fontScale },
+      ol: { ...block, paddingLeft: 30 * fontScale },
       li: { marginBottom: 6, paddingLeft: 4 },
       a: { color: colors.primary, textDecorationColor: colors.primary },
       hr: { ...block, backgroundColor: colors.border },
@@ -44,6 +45,11 @@ export function buildReaderStyles(colors) {
       },
     },
   };
+}
+
+/** RenderHTML centres a bullet on the unscaled line height. */
+export function buildBulletStyle(fontScale) {
+  return { top: ((fontScale - 1) * BODY_STYLE.lineHeight) / 2 };
 }
 
 function formatFontCss({ fontSize, lineHeight, fontWeight }) {
