@@ -42,11 +42,11 @@ for (const [routeName, screenCase] of Object.entries(SCREEN_CASES)) {
   test(`${routeName} screen`, async ({ app, openApp }) => {
     const { user, params } = await setUpScreen(app, routeName);
     const page = await openApp(user);
-    const open = () => openUncachedScreen(page, routeName, params);
+    const showScreen = () => openUncachedScreen(page, routeName, params);
     if (apiPath && !isRequestOptional) {
-      await captureRequestStates(page, name, { apiPath, open });
+      await captureRequestStates(page, name, { apiPath, showScreen });
     } else {
-      await open();
+      await showScreen();
     }
     await getText(page, expectedText).waitFor();
     await captureScreen(page, name);

@@ -10,7 +10,7 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions.js';
-import { captureScreen } from '../support/capture.js';
+import { captureScreen, captureThemes } from '../support/capture.js';
 import { test } from '../support/test.js';
 
 test.use({ seedNames: 'posts' });
@@ -49,6 +49,26 @@ test('feed', async ({ app, members, openApp }) => {
   await page.reload();
   await getText(page, 'The Square is quiet').waitFor();
   await captureScreen(page, 'square/feed-empty');
+});
+
+test('comment edited after a lost reply', async ({ members, openApp }) => {
+  const postId = await getNewestPostId(members.fuseina);
+  const page = await openApp(members.amara);
+  await openScreen(page, 'Post', { postId });
+  await fillField(page, 'Add a comment', 'Do you ship to Lagso?');
+  await getControl(page, 'button', /^Options for Comment/).waitFor();
+  await page.route(
+    `**/posts/${postId}/comments`,
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await pressButton(page, 'Send');
+  await getText(page, "We couldn't reach Dandali").waitFor();
+  await fillField(page, 'Add a comment', 'Do you ship to Lagos?');
+  await pressButton(page, 'Send');
+  await getText(page, 'Your first try was posted').waitFor();
+  // captureScreen would wait for the spinner behind the dialog.
+  await captureThemes(page, 'square/comment-replacement');
 });
 
 test('post and comments', async ({ members, openApp }) => {

@@ -72,7 +72,7 @@ async function saveAndCheck(page, fileName, findProblems) {
 }
 
 /** Saves `<name>.png` and `<name>.dark.png`, or only one picture in CAPTURE_LANGUAGE if that is set. */
-async function captureThemes(page, name) {
+export async function captureThemes(page, name) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await recordCapture(page, name);
   if (CAPTURE_LANGUAGE) {
@@ -108,10 +108,14 @@ export async function captureSheet(page, buttonName, name) {
 }
 
 /**
- * Saves, on a narrow phone, the loading and error states of the screen that `open` shows and that `apiPath`
+ * Saves, on a narrow phone, the loading and error states of the screen that `showScreen` opens and that `apiPath`
  * fills. The screen must not be cached yet. It is left loading again.
  */
-export async function captureRequestStates(page, name, { apiPath, open }) {
+export async function captureRequestStates(
+  page,
+  name,
+  { apiPath, showScreen },
+) {
   let failRequests;
   const failureTrigger = new Promise(resolve => {
     failRequests = resolve;
@@ -124,7 +128,7 @@ export async function captureRequestStates(page, name, { apiPath, open }) {
     },
   );
   await runInNarrowViewport(page, async () => {
-    await open();
+    await showScreen();
     await expect(getControl(page, 'progressbar', 'Loading')).toBeVisible();
     await captureThemes(page, `${name}-loading`);
     failRequests();
@@ -143,7 +147,7 @@ export async function captureOfflineState(page, name) {
   await page.context().setOffline(false);
 }
 
-/** Restarts the app without its query cache. Use it as the `open` step of a screen that loads at start-up. */
+/** Restarts the app without its query cache. Use it in the `showScreen` step of a screen that loads at start-up. */
 export async function restartWithoutCache(page) {
   await page.addInitScript(() => {
     Object.keys(localStorage)

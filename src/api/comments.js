@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import {
+  findListedItem,
   prependCachedItem,
   removeCachedItem,
   updateCachedItem,
@@ -34,24 +35,25 @@ export function useCreateComment(postId) {
     sendRequest: (client, values) =>
       client.post(`/posts/${postId}/comments`, values),
     onSuccess(newItem) {
-      prependCachedItem(queryClient, {
-        queryKey: [...COMMENTS_KEY, postId],
-        newItem,
-      });
-      adjustCommentCount(queryClient, postId, 1);
+      const queryKey = [...COMMENTS_KEY, postId];
+      // A retry can return a comment that a refetch has already listed and counted.
+      if (!findListedItem(queryClient, { queryKey, itemId: newItem.id })) {
+        prependCachedItem(queryClient, { queryKey, newItem });
+        adjustCommentCount(queryClient, postId, 1);
+      }
     },
   });
 }
 
-export function useUpdateComment(commentId) {
+export function useUpdateComment() {
   const queryClient = useQueryClient();
   return useApiMutation({
-    sendRequest: (client, values) =>
-      client.patch(`/comments/${commentId}`, values),
+    sendRequest: (client, { id, body }) =>
+      client.patch(`/comments/${id}`, { body }),
     onSuccess: changes =>
       updateCachedItem(queryClient, {
         queryKey: COMMENTS_KEY,
-        itemId: commentId,
+        itemId: changes.id,
         changes,
       }),
   });

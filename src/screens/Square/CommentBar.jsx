@@ -1,10 +1,7 @@
 import { COMMENT_BODY_LENGTH, commentSchema } from '@dandali/common/posts.js';
-import { nanoid } from 'nanoid/non-secure';
-import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useCreateComment } from '../../api/comments';
 import { CONTROL_HEIGHT, RADIUS } from '../../assets/theme';
 import {
   ActionBar,
@@ -21,6 +18,7 @@ import {
   useDiscardGuard,
 } from '../../components';
 import { useTheme } from '../../providers/ThemeProvider';
+import { useCommentSender } from './useCommentSender';
 
 function SendButton({ form }) {
   const { t } = useTranslation();
@@ -49,27 +47,20 @@ function SendButton({ form }) {
 /** The pinned comment field of `post`. */
 export function CommentBar({ post, inputRef, shouldFocus, onSent }) {
   const { t } = useTranslation();
-  const createComment = useCreateComment(post.id);
-  const attemptRef = useRef(null);
+  const sendComment = useCommentSender(post.id);
   const placeholder = t('comments.placeholder', { context: post.type });
-
-  function sendComment({ body }) {
-    // A retry of the same text reuses its key. A changed text needs a new one, or the server would ignore the change.
-    if (attemptRef.current?.body !== body) {
-      attemptRef.current = { body, idempotencyKey: nanoid() };
-    }
-    return createComment.mutateAsync(attemptRef.current);
-  }
 
   const form = useApiForm({
     schema: commentSchema,
     defaultValues: { body: '' },
     onSubmit: sendComment,
-    onSuccess({ earnedCoins }) {
-      attemptRef.current = null;
+    onSuccess({ body, earnedCoins }, values) {
       // The form stays open for another comment, which the discard guard must protect too.
       form.isSavedRef.current = false;
-      form.methods.reset();
+      // If the member kept an earlier comment, the typed text is still unsent.
+      if (body === values.body) {
+        form.methods.reset();
+      }
       Keyboard.dismiss();
       onSent();
       if (earnedCoins > 0) {

@@ -5,10 +5,11 @@ import { FormSheet, TextField, useApiForm } from '../../components';
 
 export function CommentEditorSheet({ sheet, comment, onSaved }) {
   const { t } = useTranslation();
+  const updateComment = useUpdateComment();
   const form = useApiForm({
     schema: commentSchema,
     defaultValues: { body: comment.body },
-    onSubmit: useUpdateComment(comment.id).mutateAsync,
+    onSubmit: ({ body }) => updateComment.mutateAsync({ id: comment.id, body }),
     onSuccess: () => sheet.close().then(onSaved),
   });
   return (

@@ -108,23 +108,53 @@ test('a failed like is rolled back', async () => {
   ).not.toBeSelected();
 });
 
-test('resending a comment after a lost reply stores it once', async () => {
-  const post = await openFeedAsReader();
-  dropNextResponse('POST', /comments$/);
-  await sendComment('Well done');
-  await screen.findByText(/We couldn't reach Dandali/);
+describe('after the reply to a comment is lost', () => {
+  async function sendCommentWithLostReply(body) {
+    const post = await openFeedAsReader();
+    dropNextResponse('POST', /comments$/);
+    await sendComment(body);
+    await screen.findByText(/We couldn't reach Dandali/);
+    return post;
+  }
 
-  await pressButton('Send');
+  async function listStoredBodies(post) {
+    const viewer = await server.callFixture('createTestUser');
+    const path = `/posts/${post.id}/comments`;
+    const { items } = await server.callFixture('callApi', viewer, 'GET', path);
+    return items.map(comment => comment.body);
+  }
 
-  expect(await screen.findByText('Well done')).toBeOnTheScreen();
-  const viewer = await server.callFixture('createTestUser');
-  const { commentCount } = await server.callFixture(
-    'callApi',
-    viewer,
-    'GET',
-    `/posts/${post.id}`,
-  );
-  expect(commentCount).toBe(1);
+  test('resending stores it once', async () => {
+    const post = await sendCommentWithLostReply('Well done');
+
+    await pressButton('Send');
+
+    await screen.findByText('Well done');
+    expect(await listStoredBodies(post)).toEqual(['Well done']);
+  });
+
+  test('a corrected text replaces it on confirmation', async () => {
+    const post = await sendCommentWithLostReply('Wel done');
+    await fillField('Add a comment', 'Well done');
+    await pressButton('Send');
+
+    await pressButton('Replace it');
+
+    await screen.findByText('Well done');
+    expect(await listStoredBodies(post)).toEqual(['Well done']);
+  });
+
+  test('the member can keep it and send the new text separately', async () => {
+    const post = await sendCommentWithLostReply('Well done');
+    await fillField('Add a comment', 'Do you ship?');
+    await pressButton('Send');
+
+    await pressButton('Keep it');
+    await pressButton('Send');
+
+    await screen.findByText('Do you ship?');
+    expect(await listStoredBodies(post)).toEqual(['Do you ship?', 'Well done']);
+  });
 });
 
 test("a post's menu stays open when its comments load", async () => {
