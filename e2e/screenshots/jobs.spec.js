@@ -1,5 +1,8 @@
 import { TEST_COVER_NOTE } from '@dandali/dev/testing/fixtures/jobs.js';
-import { createPdf } from '@dandali/dev/testing/fixtures/media.js';
+import {
+  createPdf,
+  uploadTestDocument,
+} from '@dandali/dev/testing/fixtures/media.js';
 import {
   fillField,
   getControl,
@@ -53,11 +56,13 @@ test('job detail and apply sheet', async ({ members, openApp }) => {
   await pickFiles(page, 'Attach your CV', {
     name: 'Amara Okafor CV.pdf',
     mimeType: 'application/pdf',
-    buffer: await createPdf({ paragraphs: [TEST_COVER_NOTE] }),
+    buffer: await createPdf({ paragraphs: [TEST_COVER_NOTE], pageCount: 3 }),
   });
   await pressButton(page, /Tap to preview/);
   await getControl(page, 'img', 'Page 1').waitFor();
   await captureScreen(page, 'jobs/cv-preview');
+  await getControl(page, 'img', 'Page 3').scrollIntoViewIfNeeded();
+  await getText(page, 'Page 3 of 3').waitFor();
   await pressButton(page, 'Back');
   await captureScreen(page, 'jobs/apply-complete');
   await pressButton(page, 'Close');
@@ -139,4 +144,20 @@ test('new employer', async ({ members, openApp }) => {
   await pressButton(page, 'Post a role');
   await pressButton(page, 'Publish role');
   await captureScreen(page, 'hiring/job-editor-invalid');
+});
+
+test('failed PDF download', async ({ app, members, openApp }) => {
+  const { url } = await uploadTestDocument(app, members.amara);
+  const page = await openApp(members.amara);
+  const downloadStart = new Promise(resolve => {
+    page.route('**/media/document/*', route =>
+      route.request().method() === 'GET' ? resolve(route) : route.continue(),
+    );
+  });
+  await openScreen(page, 'Document', { url, fileName: 'Amara Okafor CV.pdf' });
+  const downloadRoute = await downloadStart;
+  await captureScreen(page, 'jobs/cv-downloading');
+  await downloadRoute.abort();
+  await getText(page, "We couldn't open this PDF").waitFor();
+  await captureScreen(page, 'jobs/cv-failed');
 });

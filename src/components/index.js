@@ -74,11 +74,7 @@ export { usePermissionRequest } from './overlays/usePermissionRequest';
 export { usePhotoActions } from './overlays/usePhotoActions';
 export { EmptyState, NoResults } from './states/EmptyState';
 export { OfflineBanner } from './states/OfflineBanner';
+export { SkeletonBlock } from './states/Placeholders';
 export { ErrorState, QueryFallback } from './states/QueryFallback';
-export {
-  CardListSkeleton,
-  RowListSkeleton,
-  Skeleton,
-  SkeletonBlock,
-} from './states/Skeleton';
+export { CardListSkeleton, RowListSkeleton, Skeleton } from './states/Skeleton';
 export { Spinner } from './states/Spinner';

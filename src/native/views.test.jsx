@@ -57,3 +57,27 @@ test('PdfView deletes its finished or partial download when it closes', () => {
     [`/cache/${cacheFileName}.tmp`],
   ]);
 });
+
+test.each([
+  ['Password required or incorrect password.', true],
+  [`DownloadFailed:${PDF_SOURCE.uri}`, false],
+])(
+  'PdfView reports "%s" with isPasswordRequired %s',
+  (message, isPasswordRequired) => {
+    const onError = jest.fn();
+    render(<PdfView source={PDF_SOURCE} onError={onError} />);
+
+    screen.root.props.onError(new Error(message));
+
+    expect(onError).toHaveBeenCalledWith({ isPasswordRequired });
+  },
+);
+
+test('PdfView reports no progress for a download of unknown length', () => {
+  const renderProgress = jest.fn();
+  render(<PdfView source={PDF_SOURCE} renderProgress={renderProgress} />);
+
+  screen.root.props.renderActivityIndicator(-4096);
+
+  expect(renderProgress).toHaveBeenCalledWith(0);
+});

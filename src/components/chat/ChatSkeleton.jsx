@@ -1,6 +1,7 @@
 import { RADIUS } from '../../assets/theme';
 import { Column } from '../layout/Flex';
-import { Skeleton, SkeletonBlock } from '../states/Skeleton';
+import { SkeletonBlock } from '../states/Placeholders';
+import { Skeleton } from '../states/Skeleton';
 
 const BUBBLES = [
   { align: 'flex-start', width: '68%', height: 76 },

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,9 +8,16 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { CARD_GAP, RADIUS } from '../../assets/theme';
-import { useTheme } from '../../providers/ThemeProvider';
 import { Card } from '../content/Card';
-import { Column, Row } from '../layout/Flex';
+import { Column } from '../layout/Flex';
+import {
+  AuthoredCardPlaceholder,
+  DetailRowPlaceholder,
+  RowPlaceholder,
+  SkeletonBlock,
+  TagListPlaceholder,
+  TextCardPlaceholder,
+} from './Placeholders';
 
 const PULSE_DURATION_MS = 800;
 const PLACEHOLDER_INDEXES = [0, 1, 2, 3, 4];
@@ -39,28 +46,15 @@ export function Skeleton({ children }) {
   );
 }
 
-export function SkeletonBlock({
-  width = '100%',
-  height = 12,
-  borderRadius = RADIUS.card,
-}) {
-  const { colors } = useTheme();
+/** `children` are placeholders for whatever sits above the cards. */
+export function AuthoredCardListSkeleton({ children }) {
   return (
-    <View
-      style={{ width, height, borderRadius, backgroundColor: colors.border }}
-    />
-  );
-}
-
-function RowPlaceholder({ borderRadius }) {
-  return (
-    <Row gap={12}>
-      <SkeletonBlock width={44} height={44} borderRadius={borderRadius} />
-      <Column flex={1} gap={8}>
-        <SkeletonBlock width="65%" height={14} />
-        <SkeletonBlock width="40%" />
-      </Column>
-    </Row>
+    <Skeleton>
+      {children}
+      {PLACEHOLDER_INDEXES.map(index => (
+        <AuthoredCardPlaceholder key={index} />
+      ))}
+    </Skeleton>
   );
 }
 
@@ -70,10 +64,7 @@ export function CardListSkeleton() {
       {PLACEHOLDER_INDEXES.map(index => (
         <Card key={index} gap={14}>
           <RowPlaceholder />
-          <Row>
-            <SkeletonBlock width={64} height={24} />
-            <SkeletonBlock width={76} height={24} />
-          </Row>
+          <TagListPlaceholder />
           <SkeletonBlock width="50%" height={14} />
         </Card>
       ))}
@@ -106,13 +97,7 @@ export function DetailSkeleton() {
       <Card>
         <RowPlaceholder borderRadius={RADIUS.pill} />
       </Card>
-      <Card>
-        <SkeletonBlock width="35%" height={16} />
-        {PLACEHOLDER_INDEXES.map(index => (
-          <SkeletonBlock key={index} />
-        ))}
-        <SkeletonBlock width="60%" />
-      </Card>
+      <TextCardPlaceholder />
     </Skeleton>
   );
 }
@@ -136,10 +121,7 @@ export function HeroSkeleton() {
       </Card>
       <Card gap={18}>
         {PLACEHOLDER_INDEXES.map(index => (
-          <Row key={index} justify="space-between">
-            <SkeletonBlock width="35%" />
-            <SkeletonBlock width="25%" />
-          </Row>
+          <DetailRowPlaceholder key={index} />
         ))}
       </Card>
     </Skeleton>

@@ -10,6 +10,7 @@ import {
   PagedList,
   Screen,
 } from '../../components';
+import { AuthoredCardListSkeleton } from '../../components/states/Skeleton';
 import { ApplicantCard } from './ApplicantCard';
 import { ApplicantFilters } from './ApplicantFilters';
 import { BulkDecisionBar } from './BulkDecisionBar';
@@ -119,6 +120,7 @@ export function ApplicantList({ workflow, parentId, emptyAction }) {
       />
       <PagedList
         query={query}
+        skeleton={<AuthoredCardListSkeleton />}
         renderItem={renderItem}
         emptyState={emptyState}
       />

@@ -18,6 +18,7 @@ import { ContentMenu } from '../../components/safety/ContentMenu';
 import { formatLongDate } from '../../utils/dates';
 import { BadgeTags } from '../Assessments/BadgeTags';
 import { ApplicantDecision } from './ApplicantDecision';
+import { ApplicantSkeleton } from './ApplicationSkeletons';
 import { ApplicationStatusTag } from './ApplicationStatusTag';
 import { PrivateNote } from './PrivateNote';
 
@@ -140,6 +141,7 @@ export function ApplicantReview({
           index={applicationIds.indexOf(applicationId)}
         />
       }
+      skeleton={<ApplicantSkeleton />}
       renderContent={renderContent}
       renderFooter={application => (
         <ActionBar>

@@ -3,6 +3,7 @@ import { useApplication } from '../../api/applicants';
 import { DetailScreen, Header, Notice } from '../../components';
 import { ModerationNotice } from '../../components/safety/ModerationNotice';
 import { ApplicationCard } from './ApplicationCard';
+import { OwnApplicationSkeleton } from './ApplicationSkeletons';
 import { NextSteps } from './NextSteps';
 
 /** The screen on which an applicant follows one application. `renderDetails(application)` goes below its status. */
@@ -40,6 +41,7 @@ export function OwnApplication({
     <DetailScreen
       query={query}
       header={<Header title={t('applications.detailTitle')} />}
+      skeleton={<OwnApplicationSkeleton />}
       renderContent={renderContent}
       renderFooter={renderFooter}
     />

@@ -15,7 +15,9 @@ import {
   SelectChip,
   useSearchText,
 } from '../../components';
+import { Shortcut } from '../../components/controls/Shortcut';
 import { Toolbar } from '../../components/layout/Toolbar';
+import { AuthoredCardListSkeleton } from '../../components/states/Skeleton';
 import { BUSINESS_ROUTES } from '../../utils/routes/businesses';
 import { BusinessCard } from './BusinessCard';
 import { listCategoryOptions } from './businessLabels';
@@ -61,19 +63,13 @@ export function BusinessDirectoryScreen({ navigation, route }) {
           value={text}
           onChangeText={setText}
         />
-        <Row>
-          <Button
-            variant="tonal"
-            isCompact
-            flex={1}
+        <Row canWrap>
+          <Shortcut
             icon="storefront-outline"
             label={t('businesses.myBusiness')}
             onPress={openOwnBusiness}
           />
-          <Button
-            variant="tonal"
-            isCompact
-            flex={1}
+          <Shortcut
             icon="message-text-outline"
             label={t('enquiries.sentTitle')}
             onPress={() => navigation.navigate(BUSINESS_ROUTES.sentEnquiries)}
@@ -92,6 +88,7 @@ export function BusinessDirectoryScreen({ navigation, route }) {
       </ChipBar>
       <PagedList
         query={query}
+        skeleton={<AuthoredCardListSkeleton />}
         renderItem={business => <BusinessCard business={business} />}
         emptyState={emptyState}
       />

@@ -10,6 +10,8 @@ import {
   Header,
   Screen,
   ScrollContent,
+  Skeleton,
+  SkeletonBlock,
 } from '../../components';
 import { usePlayer } from '../../providers/PlayerProvider';
 import { ServerClockProvider, useCallPhase } from '../Bookings/ServerClock';
@@ -90,7 +92,18 @@ function BookingCall({ booking }) {
 export function CallScreen({ route }) {
   const query = useBooking(route.params.bookingId);
   if (!query.data) {
-    return <DetailScreen query={query} header={<Header />} />;
+    return (
+      <DetailScreen
+        query={query}
+        header={<Header />}
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock height={360} />
+            <SkeletonBlock height={76} />
+          </Skeleton>
+        }
+      />
+    );
   }
   return (
     <ServerClockProvider

@@ -1,62 +1,38 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDocumentSource } from '../../api/media';
-import {
-  ErrorState,
-  Header,
-  QueryFallback,
-  Screen,
-  ScrollContent,
-  Skeleton,
-  SkeletonBlock,
-} from '../../components';
-import { useDeviceAdapters } from '../../providers/DeviceProvider';
-import { useTheme } from '../../providers/ThemeProvider';
-
-function DocumentViewer({ source }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { PdfView } = useDeviceAdapters();
-  const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed) {
-    return (
-      <ErrorState
-        message={t('document.openFailed')}
-        onRetry={() => setHasFailed(false)}
-      />
-    );
-  }
-  return (
-    <PdfView
-      source={source}
-      onError={() => setHasFailed(true)}
-      style={[styles.viewer, { backgroundColor: colors.surfaceVariant }]}
-    />
-  );
-}
+import { Header, QueryFallback, Screen, ScrollContent } from '../../components';
+import { DocumentSkeleton } from './DocumentSkeleton';
+import { DocumentViewer } from './DocumentViewer';
 
 export function DocumentScreen({ route }) {
+  const { t } = useTranslation();
   const { url, fileName } = route.params;
   const query = useDocumentSource(url);
+  const [pageCount, setPageCount] = useState(null);
+  const header = (
+    <Header
+      title={fileName}
+      subtitle={
+        pageCount
+          ? t('document.pageCount', { count: pageCount })
+          : t('document.type')
+      }
+    />
+  );
   return (
-    <Screen header={<Header title={fileName} />}>
+    <Screen header={header}>
       {query.data ? (
-        <DocumentViewer source={query.data} />
+        <DocumentViewer
+          source={query.data}
+          pageCount={pageCount}
+          onLoad={setPageCount}
+        />
       ) : (
         <ScrollContent>
-          <QueryFallback
-            query={query}
-            skeleton={
-              <Skeleton>
-                <SkeletonBlock height={480} />
-              </Skeleton>
-            }
-          />
+          <QueryFallback query={query} skeleton={<DocumentSkeleton />} />
         </ScrollContent>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ viewer: { flex: 1 } });

@@ -6,7 +6,6 @@ import {
   Avatar,
   Button,
   Card,
-  EmptyState,
   Header,
   Notice,
   PagedList,
@@ -18,7 +17,9 @@ import { Panel } from '../../components/content/Panel';
 import { formatMoney } from '../../utils/money';
 import { CaseHeading } from './CaseHeading';
 import { DisputeEvidence } from './DisputeEvidence';
+import { EmptyQueue } from './EmptyQueue';
 import { NoteSheet } from './NoteSheet';
+import { QueueSkeleton } from './QueueSkeleton';
 import { useItemSheet } from './useItemSheet';
 
 function PartyStatement({ member, label, text }) {
@@ -114,11 +115,12 @@ export function DisputesScreen() {
     >
       <PagedList
         query={query}
+        skeleton={<QueueSkeleton />}
         renderItem={dispute => (
           <OpenDisputeCard dispute={dispute} onDecide={openSheet} />
         )}
         emptyState={
-          <EmptyState
+          <EmptyQueue
             icon="scale-balance"
             title={t('finance.disputes.emptyTitle')}
             message={t('finance.disputes.emptyMessage')}

@@ -9,7 +9,6 @@ import {
   Button,
   Card,
   Column,
-  EmptyState,
   Header,
   IconButton,
   PagedList,
@@ -24,7 +23,9 @@ import { Panel } from '../../components/content/Panel';
 import { joinDetails } from '../../utils/format';
 import { formatMoney } from '../../utils/money';
 import { CaseHeading } from './CaseHeading';
+import { EmptyQueue } from './EmptyQueue';
 import { NoteSheet } from './NoteSheet';
+import { QueueSkeleton } from './QueueSkeleton';
 import { useItemSheet } from './useItemSheet';
 
 function FailedRefundCard({ refund, onRecord }) {
@@ -108,11 +109,12 @@ export function FailedRefundsScreen() {
     >
       <PagedList
         query={query}
+        skeleton={<QueueSkeleton />}
         renderItem={refund => (
           <FailedRefundCard refund={refund} onRecord={openSheet} />
         )}
         emptyState={
-          <EmptyState
+          <EmptyQueue
             icon="cash-check"
             title={t('finance.refunds.emptyTitle')}
             message={t('finance.refunds.emptyMessage')}

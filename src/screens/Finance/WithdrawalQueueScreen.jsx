@@ -8,7 +8,6 @@ import {
   ChipTabs,
   CoinIcon,
   Column,
-  EmptyState,
   Header,
   Icon,
   PagedList,
@@ -22,6 +21,8 @@ import { formatElapsedTime } from '../../utils/dates';
 import { formatNumber, joinDetails } from '../../utils/format';
 import { formatCoins } from '../../utils/money';
 import { FINANCE_ROUTES } from '../../utils/routes/finance';
+import { EmptyQueue } from './EmptyQueue';
+import { QueueSkeleton } from './QueueSkeleton';
 import { WithdrawalFlags } from './WithdrawalFlags';
 
 function WithdrawalCard({ withdrawal, onPress }) {
@@ -78,6 +79,7 @@ export function WithdrawalQueueScreen({ navigation }) {
       <ChipTabs options={options} value={status} onChange={setStatus} />
       <PagedList
         query={query}
+        skeleton={<QueueSkeleton />}
         renderItem={withdrawal => (
           <WithdrawalCard
             withdrawal={withdrawal}
@@ -89,7 +91,7 @@ export function WithdrawalQueueScreen({ navigation }) {
           />
         )}
         emptyState={
-          <EmptyState
+          <EmptyQueue
             icon="bank-check"
             title={t('finance.queue.emptyTitle')}
             message={t(`finance.queue.emptyMessages.${status}`)}

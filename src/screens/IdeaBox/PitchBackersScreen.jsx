@@ -9,6 +9,7 @@ import {
   PagedList,
   RowListSkeleton,
   Screen,
+  SkeletonBlock,
   Text,
 } from '../../components';
 import { ShareButton } from '../../components/controls/ShareButton';
@@ -83,7 +84,11 @@ function BackerList({ pitchId }) {
             <BackerRow backing={backing} />
           </GroupedItem>
         )}
-        skeleton={<RowListSkeleton />}
+        skeleton={
+          <RowListSkeleton>
+            <SkeletonBlock height={132} />
+          </RowListSkeleton>
+        }
         emptyState={emptyState}
       />
     </Screen>

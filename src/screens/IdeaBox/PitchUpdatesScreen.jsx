@@ -7,6 +7,7 @@ import {
   PagedList,
   Screen,
 } from '../../components';
+import { AuthoredCardListSkeleton } from '../../components/states/Skeleton';
 import { PitchUpdateCard } from './PitchUpdateCard';
 
 export function PitchUpdatesScreen({ navigation, route }) {
@@ -22,6 +23,7 @@ export function PitchUpdatesScreen({ navigation, route }) {
     <Screen header={header} query={query}>
       <PagedList
         query={query}
+        skeleton={<AuthoredCardListSkeleton />}
         renderItem={update => <PitchUpdateCard update={update} />}
         emptyState={
           <EmptyState

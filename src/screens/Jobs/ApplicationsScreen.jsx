@@ -16,6 +16,7 @@ import { openTab } from '../../utils/navigation';
 import { PROGRAMME_ROUTES } from '../../utils/routes/programmes';
 import { TAB_ROUTES } from '../../utils/routes/tabs';
 import { ApplicationCard } from '../Applicants/ApplicationCard';
+import { ApplicationListSkeleton } from '../Applicants/ApplicationSkeletons';
 import { JOB_WORKFLOW, PROGRAMME_WORKFLOW } from '../Applicants/workflows';
 
 const GROUPS = ['all', 'active', 'closed'];
@@ -73,6 +74,7 @@ export function ApplicationsScreen({ navigation, route }) {
       <ChipTabs options={groupOptions} value={group} onChange={setGroup} />
       <PagedList
         query={query}
+        skeleton={<ApplicationListSkeleton />}
         renderItem={application => (
           <ApplicationCard
             workflow={workflow}

@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { formatLongDate } from '../../utils/dates';
 import { ProfileIdentity } from '../Profile/ProfileIdentity';
+import { ProfileSkeleton } from '../Profile/ProfileSkeleton';
 import { DecisionSheet } from './DecisionSheet';
 import { describeRemovalCount } from './moderationLabels';
 import { StaffActionList } from './StaffActionList';
@@ -122,6 +123,7 @@ export function MemberRecordScreen({ route }) {
       <StaffActionList
         query={query}
         header={member ? <MemberCard member={member} /> : null}
+        skeleton={<ProfileSkeleton />}
         emptyState={
           <EmptyState
             icon="shield-check-outline"

@@ -6,7 +6,6 @@ import {
   Avatar,
   Button,
   Card,
-  CardListSkeleton,
   Column,
   DetailScreen,
   Header,
@@ -15,10 +14,15 @@ import {
   Notice,
   Row,
   Section,
+  Skeleton,
   Tag,
   Text,
   useSheet,
 } from '../../components';
+import {
+  AuthoredCardPlaceholder,
+  TextCardPlaceholder,
+} from '../../components/states/Placeholders';
 import { formatElapsedTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { MODERATION_ROUTES } from '../../utils/routes/moderation';
@@ -160,7 +164,12 @@ export function ReportCaseScreen({ route }) {
     <DetailScreen
       query={useReportCase(route.params)}
       header={<Header title={t('moderation.case.title')} />}
-      skeleton={<CardListSkeleton />}
+      skeleton={
+        <Skeleton>
+          <AuthoredCardPlaceholder />
+          <TextCardPlaceholder />
+        </Skeleton>
+      }
       renderContent={reportCase => <CaseDetails reportCase={reportCase} />}
       renderFooter={reportCase => (
         <CaseDecisionBar key={reportCase.targetId} reportCase={reportCase} />

@@ -7,7 +7,6 @@ import {
   Avatar,
   Button,
   Card,
-  CardListSkeleton,
   DetailScreen,
   EmptyState,
   Header,
@@ -22,6 +21,7 @@ import { BrowseShopButton } from './BrowseShopButton';
 import { groupCartItems, hasInsufficientStock } from './cartGroups';
 import { CartItemRow } from './CartItemRow';
 import { TotalRow } from './OrderItems';
+import { CartSkeleton } from './OrderSkeletons';
 
 function CartGroup({ group }) {
   const { t } = useTranslation();
@@ -137,7 +137,7 @@ export function CartScreen({ navigation }) {
     <DetailScreen
       query={query}
       header={<Header title={t('cart.title')} actions={ordersButton} />}
-      skeleton={<CardListSkeleton />}
+      skeleton={<CartSkeleton />}
       renderContent={cart => <CartContent cart={cart} />}
     />
   );

@@ -25,6 +25,7 @@ import {
 } from '../../components';
 import { CardUnavailableNotice } from '../../components/money/CardUnavailableNotice';
 import { DetailRow } from '../../components/money/DetailRow';
+import { FormSkeleton } from '../../components/states/Skeleton';
 import { formatCoins } from '../../utils/money';
 import { PAYMENT_ROUTES } from '../../utils/routes/payments';
 import { ORDER_ROUTES } from '../../utils/routes/shop';
@@ -233,6 +234,7 @@ export function CheckoutScreen({ route }) {
     <DetailScreen
       query={group ? accountQuery : cartQuery}
       header={<Header title={t('checkout.title')} />}
+      skeleton={<FormSkeleton />}
       renderContent={() => (
         <EmptyState
           icon="cart-outline"

@@ -5,7 +5,6 @@ import { Divider } from 'react-native-paper';
 import { ORDERS_KEY, useOrder } from '../../api/orders';
 import {
   Card,
-  CardListSkeleton,
   Column,
   DetailScreen,
   Header,
@@ -38,6 +37,7 @@ import {
   listOrderSteps,
   STATUS_TONES,
 } from './orderLabels';
+import { OrderSkeleton } from './OrderSkeletons';
 
 const STATUS_ICONS = {
   pending_payment: 'clock-outline',
@@ -198,7 +198,7 @@ export function OrderScreen({ route }) {
     <DetailScreen
       query={query}
       header={<Header title={title} />}
-      skeleton={<CardListSkeleton />}
+      skeleton={<OrderSkeleton />}
       renderContent={order => <OrderDetails key={order.id} order={order} />}
       renderFooter={renderOrderFooter}
     />

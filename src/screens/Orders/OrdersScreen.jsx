@@ -14,6 +14,7 @@ import { SHOP_ROUTES } from '../../utils/routes/shop';
 import { SellingGate } from '../Shop/SellingGate';
 import { BrowseShopButton } from './BrowseShopButton';
 import { OrderCard } from './OrderCard';
+import { OrderListSkeleton } from './OrderSkeletons';
 
 const GROUPS_BY_ROLE = {
   buyer: ['all', 'active', 'closed'],
@@ -53,6 +54,7 @@ function OrderList({ orderRole, title, emptyAction }) {
       />
       <PagedList
         query={query}
+        skeleton={<OrderListSkeleton />}
         renderItem={order => <OrderCard order={order} />}
         emptyState={emptyState}
       />

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useUserId } from '../../api/context';
 import { useReview } from '../../api/reviews';
-import { CardListSkeleton, DetailScreen, Header } from '../../components';
+import { DetailScreen, Header } from '../../components';
 import { ReceivedReviewsLink } from './ReceivedReviewsLink';
 import { ReviewCard } from './ReviewCard';
+import { ReviewSkeleton } from './ReviewSkeletons';
 
 export function ReviewScreen({ route }) {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function ReviewScreen({ route }) {
     <DetailScreen
       query={query}
       header={<Header title={t('reviews.detailTitle')} />}
-      skeleton={<CardListSkeleton />}
+      skeleton={<ReviewSkeleton />}
       renderContent={review => (
         <>
           <ReviewCard review={review} />

@@ -10,6 +10,7 @@ import {
 import { hasContent } from '../../components/states/QueryFallback';
 import { RatingBreakdown } from './RatingBreakdown';
 import { ReviewCard } from './ReviewCard';
+import { ReviewListSkeleton } from './ReviewSkeletons';
 
 export function ReviewsScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function ReviewsScreen({ navigation, route }) {
             <RatingBreakdown rating={rating} starCounts={starCounts} />
           ) : null
         }
+        skeleton={<ReviewListSkeleton />}
         renderItem={review => <ReviewCard review={review} />}
         emptyState={emptyState}
       />

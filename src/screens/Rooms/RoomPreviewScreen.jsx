@@ -9,8 +9,10 @@ import {
   Hero,
   ListGroup,
   ListRow,
+  RowListSkeleton,
   Section,
   showErrorToast,
+  SkeletonBlock,
   Text,
 } from '../../components';
 import { RoomIcon } from './RoomIcon';
@@ -80,6 +82,11 @@ export function RoomPreviewScreen({ query }) {
     <DetailScreen
       query={query}
       header={<Header title={t('rooms.room')} />}
+      skeleton={
+        <RowListSkeleton>
+          <SkeletonBlock height={200} />
+        </RowListSkeleton>
+      }
       renderContent={room => <RoomOverview room={room} />}
       renderFooter={renderFooter}
     />

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useContentReview } from '../../api/safety';
 import {
   Card,
-  CardListSkeleton,
   DetailScreen,
   Header,
   IconCircle,
@@ -10,10 +9,15 @@ import {
   ListRow,
   Row,
   Section,
+  Skeleton,
   Text,
 } from '../../components';
 import { DisputeStatement } from '../../components/money/DisputeStatement';
 import { ImageTiles } from '../../components/safety/ImageTiles';
+import {
+  AuthoredCardPlaceholder,
+  TextCardPlaceholder,
+} from '../../components/states/Placeholders';
 import { AUTH_ROUTES } from '../../utils/routes/auth';
 
 const VISIBLE_OUTCOME = {
@@ -81,7 +85,12 @@ export function ContentReviewScreen({ navigation, route }) {
     <DetailScreen
       query={query}
       header={<Header title={t('safety.review.title')} />}
-      skeleton={<CardListSkeleton />}
+      skeleton={
+        <Skeleton>
+          <AuthoredCardPlaceholder />
+          <TextCardPlaceholder />
+        </Skeleton>
+      }
       renderContent={renderContent}
     />
   );

@@ -6,16 +6,31 @@ import { useOwnListings } from '../../api/listings';
 import {
   ActionBar,
   Button,
+  Card,
   ChipTabs,
   EmptyState,
   Header,
   PagedList,
   Screen,
+  Skeleton,
 } from '../../components';
+import { RowPlaceholder } from '../../components/states/Placeholders';
 import { ORDER_ROUTES, SHOP_ROUTES } from '../../utils/routes/shop';
 import { DraftBusinessNotice } from './DraftBusinessNotice';
 import { OwnListingCard } from './OwnListingCard';
 import { SellingGate } from './SellingGate';
+
+function OwnListingsSkeleton() {
+  return (
+    <Skeleton>
+      {[0, 1, 2, 3, 4].map(index => (
+        <Card key={index} padding={12}>
+          <RowPlaceholder size={76} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
 
 function hasUnpublishedOffers(page) {
   return (
@@ -72,6 +87,7 @@ function OwnListingList() {
         header={
           hasUnpublishedOffers(query.firstPage) ? <DraftBusinessNotice /> : null
         }
+        skeleton={<OwnListingsSkeleton />}
         renderItem={listing => <OwnListingCard listing={listing} />}
         emptyState={
           <EmptyState

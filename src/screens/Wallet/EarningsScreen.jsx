@@ -5,13 +5,32 @@ import {
   EmptyState,
   GroupedItem,
   Header,
+  Notice,
   PagedList,
   RowListSkeleton,
   Screen,
+  SkeletonBlock,
 } from '../../components';
-import { IntroductionHero } from '../../components/content/IntroductionHero';
+import { AmountHero } from '../../components/money/AmountHero';
+import { useCoinValueFormatter } from '../../components/money/useCoinValueFormatter';
+import { formatCoins } from '../../utils/money';
 import { WALLET_ROUTES } from '../../utils/routes/wallet';
 import { EarningRow } from './EarningRow';
+
+function EarningsTotal({ coins }) {
+  const { t } = useTranslation();
+  const formatCoinValue = useCoinValueFormatter();
+  return (
+    <>
+      <AmountHero
+        label={t('earnings.total')}
+        amount={formatCoins(coins)}
+        caption={formatCoinValue(coins)}
+      />
+      <Notice icon="shield-check-outline" message={t('earnings.explanation')} />
+    </>
+  );
+}
 
 export function EarningsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -23,10 +42,7 @@ export function EarningsScreen({ navigation }) {
         gap={0}
         header={
           query.firstPage?.items.length > 0 ? (
-            <IntroductionHero
-              icon="shield-check-outline"
-              message={t('earnings.explanation')}
-            />
+            <EarningsTotal coins={query.firstPage.unreleasedCoins} />
           ) : null
         }
         renderItem={(earning, position) => (
@@ -34,7 +50,12 @@ export function EarningsScreen({ navigation }) {
             <EarningRow earning={earning} />
           </GroupedItem>
         )}
-        skeleton={<RowListSkeleton />}
+        skeleton={
+          <RowListSkeleton>
+            <SkeletonBlock height={132} />
+            <SkeletonBlock height={60} />
+          </RowListSkeleton>
+        }
         emptyState={
           <EmptyState
             icon="clock-check-outline"

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { authorSchema } from '../users/authors.js';
-import { getWallet, listUnreleasedEarnings } from './service.js';
+import { getEarnings, getWallet } from './service.js';
 
 const purchaseLinkSchema = z.object({
   type: z.string(),
@@ -36,6 +36,10 @@ export const earningSchema = purchaseLinkSchema.extend({
   isDisputed: z.boolean(),
 });
 
+const earningsSchema = createPageSchema(earningSchema).extend({
+  unreleasedCoins: z.int(),
+});
+
 export function registerWalletRoutes(app) {
   app.get(
     '/wallet',
@@ -51,11 +55,11 @@ export function registerWalletRoutes(app) {
     {
       schema: {
         querystring: pageQuerySchema,
-        response: { 200: createPageSchema(earningSchema) },
+        response: { 200: earningsSchema },
       },
     },
     request =>
-      listUnreleasedEarnings(app.context, {
+      getEarnings(app.context, {
         userId: request.user.id,
         ...request.query,
       }),

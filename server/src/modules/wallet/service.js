@@ -73,3 +73,12 @@ export function listUnreleasedEarnings({ db }, { userId, cursor }) {
     }),
   });
 }
+
+/** Returns a page of unreleased earnings, and `unreleasedCoins`, the total of all pages. */
+export async function getEarnings(context, { userId, cursor }) {
+  const [page, unreleasedCoins] = await Promise.all([
+    listUnreleasedEarnings(context, { userId, cursor }),
+    sumUnreleasedCoins(context.db, userId),
+  ]);
+  return { ...page, unreleasedCoins };
+}

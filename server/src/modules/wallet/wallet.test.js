@@ -48,6 +48,15 @@ test('lists only paid purchases as unreleased earnings', async () => {
   ]);
 });
 
+test('totals the listed earnings', async () => {
+  const { payee } = await createPaidStubPurchase(app);
+  await createPaidStubPurchase(app, { payee });
+
+  const response = await payee.client.get('/wallet/earnings');
+
+  assert.equal(response.json().unreleasedCoins, 4000);
+});
+
 test('links a sale entry to its source', async () => {
   const { id, payee } = await createPaidStubPurchase(app);
   await scheduleStubPayout(app, id);
