@@ -25,6 +25,7 @@ export default defineConfig({
   globalSetup: './support/buildPreview.js',
   outputDir: '../test-results',
   reporter: [['list'], ['./support/coverageReporter.js']],
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {

@@ -39,12 +39,10 @@ export async function recordCapture(page, name) {
     sheetName: findSheetName(sheetComponentNames),
     ...description,
   };
-  test
-    .info()
-    .annotations.push({
-      type: ANNOTATION_TYPE,
-      description: JSON.stringify(record),
-    });
+  test.info().annotations.push({
+    type: ANNOTATION_TYPE,
+    description: JSON.stringify(record),
+  });
 }
 
 export function readCaptureRecords(testCase) {

@@ -1,7 +1,7 @@
 import fastifyPlugin from 'fastify-plugin';
 
 /** Lets `app.close()` wait for requests in progress, and for no other connection. */
-export default fastifyPlugin(async app => {
+export default fastifyPlugin(async function registerShutdown(app) {
   const sockets = new Set();
   app.server.on('connection', socket => {
     sockets.add(socket);

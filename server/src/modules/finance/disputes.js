@@ -1,5 +1,5 @@
 import { ConflictError, NotFoundError } from '../../lib/errors.js';
-import { fetchPage } from '../../lib/pagination.js';
+import { compilePageQuery } from '../../lib/pagination.js';
 import { sendNotification } from '../notifications/service.js';
 import { schedulePayout } from '../payments/payouts.js';
 import { cancelPurchase } from '../payments/purchases.js';
@@ -10,9 +10,8 @@ import {
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import { assertNoConflictOfInterest, logStaffAction } from '../users/staff.js';
 
-/** Each dispute carries what the system recorded about its order or booking, as evidence. */
-export function listOpenDisputes({ db }, { cursor }) {
-  const query = db('disputes')
+const fetchOpenDisputePage = compilePageQuery(db =>
+  db('disputes')
     .join('purchases', 'purchases.id', 'disputes.id')
     .leftJoin('orders', 'orders.id', 'disputes.id')
     .leftJoin('bookings', 'bookings.id', 'disputes.id')
@@ -30,27 +29,35 @@ export function listOpenDisputes({ db }, { cursor }) {
     )
     .modify(joinAuthor, 'purchases.buyerId', 'buyer')
     .modify(joinAuthor, 'purchases.payeeId', 'payee')
-    .where('disputes.status', 'open');
-  return fetchPage(query, {
-    cursor,
-    sortColumn: 'disputes.createdAt',
-    idColumn: 'disputes.id',
-    direction: 'asc',
-    serializeRow: row => ({
-      ...row,
-      price: { amountMinor: row.priceMinor, currency: row.priceCurrency },
-      order: row.statusDates && {
-        shippedAt: row.statusDates.shipped,
-        trackingNote: row.trackingNote,
-      },
-      booking: row.sessionStartAt && {
-        startAt: row.sessionStartAt,
-        status: row.bookingStatus,
-      },
-      buyer: serializeAuthor(row.buyer),
-      payee: serializeAuthor(row.payee),
-    }),
-  });
+    .whereRaw("disputes.status = 'open'"),
+);
+
+/** Each dispute carries what the system recorded about its order or booking, as evidence. */
+export function listOpenDisputes({ db }, { cursor }) {
+  return fetchOpenDisputePage(
+    db,
+    {},
+    {
+      cursor,
+      sortColumn: 'disputes.createdAt',
+      idColumn: 'disputes.id',
+      direction: 'asc',
+      serializeRow: row => ({
+        ...row,
+        price: { amountMinor: row.priceMinor, currency: row.priceCurrency },
+        order: row.statusDates && {
+          shippedAt: row.statusDates.shipped,
+          trackingNote: row.trackingNote,
+        },
+        booking: row.sessionStartAt && {
+          startAt: row.sessionStartAt,
+          status: row.bookingStatus,
+        },
+        buyer: serializeAuthor(row.buyer),
+        payee: serializeAuthor(row.payee),
+      }),
+    },
+  );
 }
 
 /** Ends a dispute with the `outcome` 'refunded' (to the buyer) or 'released' (to the payee). */
