@@ -76,5 +76,5 @@ export { EmptyState, NoResults } from './states/EmptyState';
 export { OfflineBanner } from './states/OfflineBanner';
 export { SkeletonBlock } from './states/Placeholders';
 export { ErrorState, QueryFallback } from './states/QueryFallback';
-export { CardListSkeleton, RowListSkeleton, Skeleton } from './states/Skeleton';
+export { RowListSkeleton, Skeleton } from './states/Skeleton';
 export { Spinner } from './states/Spinner';
