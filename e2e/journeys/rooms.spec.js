@@ -54,6 +54,12 @@ test('the last message stays in view when the composer grows', async ({
   const page = await openApp(members[1]);
   await openScreen(page, 'Room', { roomId: room.id });
   await expect(getNumberedMessage(page, 20)).toBeInViewport({ ratio: 1 });
+  // FlashList follows the first resize by itself, so the offline banner causes that one.
+  await page.context().setOffline(true);
+  await getText(page, "You're offline.").waitFor();
+  await page.context().setOffline(false);
+  await getText(page, "You're offline.").waitFor({ state: 'hidden' });
+  await getText(page, 'Reconnecting').waitFor({ state: 'hidden' });
 
   await fillField(page, 'Message Textiles', 'Adire\nKente\nBogolan\nKitenge');
 
