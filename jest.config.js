@@ -50,5 +50,7 @@ module.exports = {
   projects: ['android', 'ios'].map(createProject),
   globalSetup: '<rootDir>/src/test/startServerProcess.js',
   testTimeout: 180000,
+  // A worker whose heap has grown to gigabytes exits too slowly for Jest, which then reports a leak.
+  workerIdleMemoryLimit: '1GB',
   maxWorkers: '100%',
 };
