@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { test } from 'node:test';
+import { buildDevelopmentApp } from '@dandali/dev/app.js';
 import { createClient } from '@dandali/dev/testing/client.js';
 import {
   createTestSession,
@@ -9,8 +10,10 @@ import {
 } from '@dandali/dev/testing/fixtures/users.js';
 import {
   assertApiError,
+  connectTestSocket,
   createIsolatedTestApp,
   createSharedTestApp,
+  waitForEvent,
 } from '@dandali/dev/testing/serverTest.js';
 import { DAY_MS } from './lib/time.js';
 import { findUser } from './modules/users/queries.js';
@@ -152,4 +155,26 @@ test('closes a connection that has sent no request when it shuts down', async te
   await closingApp.close();
 
   assert.equal(serverSocket.destroyed, true);
+});
+
+test('publishes its queued socket events to other servers when it shuts down', async testContext => {
+  const socket = await connectTestSocket(
+    testContext,
+    app,
+    await createTestUser(app),
+  );
+  const receivedNumbers = [];
+  socket.on('test:number', number => receivedNumbers.push(number));
+  const environment = { DATABASE_URL: app.context.config.DATABASE_URL };
+  const closingApp = await buildDevelopmentApp({ environment });
+  const lastEvent = waitForEvent(socket, 'test:end');
+
+  for (const number of [1, 2, 3, 4, 5]) {
+    closingApp.context.io.emit('test:number', number);
+  }
+  closingApp.context.io.emit('test:end');
+  await closingApp.close();
+
+  await lastEvent;
+  assert.deepEqual(receivedNumbers, [1, 2, 3, 4, 5]);
 });

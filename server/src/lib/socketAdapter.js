@@ -4,7 +4,7 @@ import pg from 'pg';
 const CONNECTION_TIMEOUT_MS = 10000;
 
 /**
- * Returns `{ adapter, close }` for the Socket.IO adapter that connects the server processes.
+ * Returns `{ adapter, flushEvents, close }` for the Socket.IO adapter that connects the server processes.
  * `onReconnect` runs when a lost LISTEN connection has been replaced; events published during the outage are lost.
  */
 export async function createSocketAdapter({ databaseUrl, log, onReconnect }) {
@@ -47,6 +47,8 @@ export async function createSocketAdapter({ databaseUrl, log, onReconnect }) {
       },
       { errorHandler: logError },
     ),
+    // The pool serves its queue in order, and pool.end() would abandon it.
+    flushEvents: () => pool.query('SELECT 1').catch(logError),
     close: () => pool.end(),
   };
 }

@@ -82,6 +82,7 @@ export default fastifyPlugin(async function registerRealtime(app) {
     io.engine.close();
   });
   app.addHook('onClose', async () => {
+    await socketAdapter.flushEvents();
     await io.close();
     await socketAdapter.close();
   });
