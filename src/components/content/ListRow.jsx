@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 // Both grow with the font scale, so that large text shows as many words.
 const TITLE_LINE_COUNT = 2;
-const SUBTITLE_LINE_COUNT = 3;
+const SUBTITLE_LINE_COUNT = 4;
 
 /** A row with an icon circle (or `leading`), a title and a subtitle. Other props go to Touchable. */
 export function ListRow({

@@ -128,7 +128,12 @@ export function ToggleChip({ label, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, maxWidth: 280, justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: 280,
+    paddingVertical: 2,
+    justifyContent: 'center',
+  },
   pill: {
     minWidth: TOUCH_TARGET,
     paddingVertical: 6,

@@ -30,7 +30,7 @@ export function ApplicationCard({ workflow, application, onPress }) {
         <Row gap={12}>
           <CompanyLogo name={organisation.name} url={organisation.logoUrl} />
           <Column flex={1}>
-            <Text variant="heading" numberOfLines={2}>
+            <Text variant="heading" numberOfLines={onPress ? 2 : undefined}>
               {title}
             </Text>
             <Text variant="secondary" numberOfLines={2}>

@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   cover: { height: 54, aspectRatio: 16 / 9, borderRadius: RADIUS.card },
   title: {
     minHeight: TOUCH_TARGET,
-    maxHeight: 3 * ARTICLE_TITLE_STYLE.lineHeight * MAX_TITLE_SCALE,
+    maxHeight: 4 * ARTICLE_TITLE_STYLE.lineHeight * MAX_TITLE_SCALE,
     padding: 0,
   },
   bodyError: { paddingTop: 8, paddingHorizontal: PAGE_MARGIN },
