@@ -18,8 +18,8 @@ function ToastCard({ icon, color, message }) {
       style={[
         styles.toast,
         {
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
+          backgroundColor: colors[`${color}Container`],
+          borderColor: colors[color],
           boxShadow: `0 4px 16px ${colors.shadow}`,
         },
       ]}

@@ -24,6 +24,7 @@ export function ApplicationCard({ workflow, application, onPress }) {
     !application.isReviewerDeleted &&
     ['shortlisted', workflow.acceptedStatus].includes(status);
   const Summary = onPress ? Touchable : View;
+  const statusTag = <ApplicationStatusTag status={status} />;
   return (
     <ListGroup>
       <Summary onPress={onPress} style={styles.summary}>
@@ -39,8 +40,9 @@ export function ApplicationCard({ workflow, application, onPress }) {
                 !hasSteps && formatDay(application.updatedAt),
               )}
             </Text>
+            {onPress ? null : <Row style={styles.statusRow}>{statusTag}</Row>}
           </Column>
-          <ApplicationStatusTag status={status} />
+          {onPress ? statusTag : null}
         </Row>
         {hasSteps ? (
           <StepTracker
@@ -64,4 +66,7 @@ export function ApplicationCard({ workflow, application, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: 14, padding: 14 } });
+const styles = StyleSheet.create({
+  statusRow: { marginTop: 6 },
+  summary: { gap: 14, padding: 14 },
+});

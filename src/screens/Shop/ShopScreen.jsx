@@ -49,6 +49,8 @@ function MatchingBusinesses({ businesses, searchQuery }) {
           <BusinessRow key={business.id} business={business} />
         ))}
       </ListGroup>
+      {/* Heads the grid of listings, which follows this list header. */}
+      <Section title={t('shop.matchingItems')} />
     </Section>
   );
 }

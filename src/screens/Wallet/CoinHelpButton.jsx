@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Sheet, useSheet } from '../../components';
 import { Explanation } from '../../components/content/Explanation';
 
+const DAYS_PER_WEEK = 7;
+
 export function CoinHelpButton({ wallet }) {
   const { t } = useTranslation();
   const sheet = useSheet();
@@ -28,7 +30,11 @@ export function CoinHelpButton({ wallet }) {
           message={t('wallet.help.earn', {
             referralRewardCoins,
             activityRewardCoins,
-            activityWeeklyCapCoins,
+            // The cap can exceed what a week of daily rewards adds up to.
+            activityWeeklyCapCoins: Math.min(
+              activityWeeklyCapCoins,
+              DAYS_PER_WEEK * activityRewardCoins,
+            ),
           })}
         />
         <Explanation

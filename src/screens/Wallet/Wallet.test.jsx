@@ -155,3 +155,12 @@ test('shows the value of the balance at a rate that staff have just saved', asyn
 
   expect(await screen.findByText(/^Worth \$1 .*77$/)).toBeOnTheScreen();
 });
+
+test('states the weekly activity reward that seven days can reach', async () => {
+  await renderAppForNewUser(server);
+  await pressButton('Wallet, 0 coins');
+
+  await pressButton('How coins work');
+
+  expect(await screen.findByText(/up to 35 a week/)).toBeOnTheScreen();
+});

@@ -67,6 +67,15 @@ test('the review dates an unreleased earning', async () => {
   assert.match(response.body, /2,000 due on 15 March 2027/);
 });
 
+test('the review lists the remainder of earnings that have no date', async () => {
+  const { seller } = await createTestOrder(app, { status: 'shipped' });
+  await createTestOrder(app, { seller, status: 'paid' });
+
+  const response = await openReview(seller.email);
+
+  assert.match(response.body, /2,000 from other earnings/);
+});
+
 test('deletes an account by its phone number', async () => {
   const user = await createTestUser(app);
   await db('users')
