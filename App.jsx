@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayHost } from './src/components/overlays/OverlayHost';
+import { ToastHost } from './src/components/overlays/ToastHost';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { DeviceProvider } from './src/providers/DeviceProvider';
 import { LanguageProvider } from './src/providers/LanguageProvider';
@@ -20,19 +21,21 @@ export function App({ deviceAdapters, apiUrl }) {
         <PreferencesProvider>
           <LanguageProvider>
             <LinkProvider apiUrl={apiUrl}>
-              <SessionProvider apiUrl={apiUrl}>
-                <GestureHandlerRootView style={styles.root}>
-                  <KeyboardProvider>
-                    <ThemeProvider>
+              <GestureHandlerRootView style={styles.root}>
+                <KeyboardProvider>
+                  <ThemeProvider>
+                    <SessionProvider apiUrl={apiUrl}>
                       <OverlayHost>
                         <PlayerProvider>
                           <RootNavigator />
                         </PlayerProvider>
                       </OverlayHost>
-                    </ThemeProvider>
-                  </KeyboardProvider>
-                </GestureHandlerRootView>
-              </SessionProvider>
+                    </SessionProvider>
+                    {/* SessionProvider remounts its children when the account changes, which would drop a toast. */}
+                    <ToastHost />
+                  </ThemeProvider>
+                </KeyboardProvider>
+              </GestureHandlerRootView>
             </LinkProvider>
           </LanguageProvider>
         </PreferencesProvider>

@@ -2,7 +2,6 @@ import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import { createContext, useCallback, useContext, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ConfirmDialog } from './ConfirmDialog';
-import { ToastHost } from './ToastHost';
 
 const ConfirmContext = createContext(null);
 
@@ -14,7 +13,7 @@ export function useConfirm() {
   return useContext(ConfirmContext);
 }
 
-/** Renders dialogs and toasts in a native layer above any open sheet. */
+/** Renders dialogs in a native layer above any open sheet. */
 export function OverlayHost({ children }) {
   const [dialog, setDialog] = useState(null);
 
@@ -36,7 +35,6 @@ export function OverlayHost({ children }) {
         {dialog ? (
           <ConfirmDialog {...dialog.options} onClose={handleClose} />
         ) : null}
-        <ToastHost />
       </TrueSheetOverlay>
     </ConfirmContext>
   );

@@ -1,3 +1,4 @@
+import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -39,9 +40,12 @@ const TOAST_CONFIG = {
   ),
 };
 
+/** Renders toasts in a native layer above any open sheet. */
 export function ToastHost() {
   return (
-    <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 56} />
+    <TrueSheetOverlay>
+      <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 56} />
+    </TrueSheetOverlay>
   );
 }
 

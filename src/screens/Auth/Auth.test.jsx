@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { showToast } from '../../components';
 import {
   fillField,
   openScreen,
@@ -168,4 +169,15 @@ test("erases the account's cache when the session ends", async () => {
   await waitFor(async () =>
     expect(await readStorageText()).not.toContain('Zawadi Njeri'),
   );
+});
+
+test('keeps a toast when the session ends', async () => {
+  const { user } = await renderAppForNewUser(server);
+  await server.callFixture('waitUntilConnected', user);
+  showToast('Saved before sign-out');
+
+  await server.callFixture('callApi', user, 'POST', '/auth/sign-out-all');
+
+  await screen.findByText('Sign in or join');
+  expect(screen.getByText('Saved before sign-out')).toBeOnTheScreen();
 });
