@@ -81,9 +81,21 @@ export function useTabListQuery(options) {
   });
 }
 
+async function invalidateQueryKey(queryClient, queryKey) {
+  const initialFetchCount = queryClient.isFetching({
+    queryKey,
+    predicate: query => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
+  // React Query reuses an initial fetch instead of restarting it, although its reply may predate the change.
+  if (initialFetchCount > 0) {
+    await queryClient.invalidateQueries({ queryKey });
+  }
+}
+
 export function invalidateQueryKeys(queryClient, queryKeys) {
   for (const queryKey of queryKeys) {
-    queryClient.invalidateQueries({ queryKey });
+    invalidateQueryKey(queryClient, queryKey);
   }
 }
 
