@@ -130,7 +130,15 @@ module.exports = {
       rules: {
         'no-console': 'error',
         'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS],
-        'no-restricted-properties': ['error', ...UNAVAILABLE_PROPERTIES],
+        'no-restricted-properties': [
+          'error',
+          ...UNAVAILABLE_PROPERTIES,
+          {
+            property: 'invalidateQueries',
+            message:
+              'Use src/api/invalidation, which also covers a fetch in flight.',
+          },
+        ],
         'no-restricted-syntax': [
           'error',
           {
@@ -139,6 +147,12 @@ module.exports = {
             message: 'Use a ternary: a 0 outside <Text> crashes on a phone.',
           },
         ],
+      },
+    },
+    {
+      files: ['src/api/invalidation.js'],
+      rules: {
+        'no-restricted-properties': ['error', ...UNAVAILABLE_PROPERTIES],
       },
     },
     {

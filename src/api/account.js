@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { BUSINESSES_KEY } from './businesses';
 import { useApi } from './context';
 import { useApiMutation, useApiQuery } from './hooks';
+import { restartFetches } from './invalidation';
 import { JOBS_KEY } from './jobs';
 import { LISTINGS_KEY } from './listings';
 import { MENTORS_KEY } from './mentors';
@@ -28,6 +29,7 @@ export function useAccountCacheUpdate() {
       { queryKey: ACCOUNT_KEY },
       account => account && { ...account, ...changes },
     );
+    restartFetches(queryClient, ACCOUNT_KEY);
   };
 }
 

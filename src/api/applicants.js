@@ -4,6 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { updateCachedItem } from './cachedItems';
 import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { invalidateQueries } from './invalidation';
 
 function getDetailKey(resource, applicationId) {
   return [...resource.queryKey, 'detail', applicationId];
@@ -53,7 +54,7 @@ function useApplicationUpdate(resource, applicationId, sendRequest) {
         changes,
       }),
     onError() {
-      queryClient.invalidateQueries({ queryKey });
+      invalidateQueries(queryClient, { queryKey });
     },
     invalidatedKeys: [getApplicantsKey(resource), resource.ownParentsKey],
   });

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { PROFILES_KEY } from './account';
 import { updateCachedItem } from './cachedItems';
 import { useApiMutation, useApiQuery } from './hooks';
+import { invalidateQueries } from './invalidation';
 import { JOB_DETAILS_KEY } from './jobs';
 
 export const ASSESSMENTS_KEY = ['assessments'];
@@ -55,7 +56,7 @@ export function useSaveAnswers(attemptId) {
     scope: { id: attemptId },
     onError(error) {
       if (error.code === 'ATTEMPT_ENDED') {
-        queryClient.invalidateQueries({ queryKey: ATTEMPTS_KEY });
+        invalidateQueries(queryClient, { queryKey: ATTEMPTS_KEY });
       }
     },
   });

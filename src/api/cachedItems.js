@@ -1,11 +1,6 @@
 // These functions edit cached items in place, because a refetch would download every loaded page again.
 // They use setState, which keeps the fetch time and staleness that setQueryData would reset.
-
-export function findFetchingQueries(queryClient, queryKey) {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey, fetchStatus: 'fetching' });
-}
+import { restartFetches } from './invalidation';
 
 function findLoadedLists(queryClient, queryKey) {
   return queryClient
@@ -20,16 +15,6 @@ function updatePages(query, getItems) {
     items: getItems(page.items, pageIndex),
   }));
   query.setState({ data: { ...data, pages } });
-}
-
-// A fetch that started before a write would overwrite the edited pages with older ones.
-function restartFetches(queryClient, queryKey) {
-  for (const query of findFetchingQueries(queryClient, queryKey)) {
-    const filters = { queryKey: query.queryKey, exact: true };
-    queryClient
-      .cancelQueries(filters)
-      .then(() => queryClient.invalidateQueries(filters));
-  }
 }
 
 /** Returns `{ item, fetchedAt }` from the first cached list under `queryKey` that holds `itemId`, or null. */
@@ -70,7 +55,7 @@ export function removeCachedItem(queryClient, { queryKey, itemId }) {
 }
 
 /** Merges `changes` into the item with `itemId` in every cached list and detail under `queryKey`. */
-export function updateCachedItem(queryClient, { queryKey, itemId, changes }) {
+export function mergeCachedItem(queryClient, { queryKey, itemId, changes }) {
   function updateItem(item) {
     return item.id === itemId ? { ...item, ...changes } : item;
   }
@@ -82,4 +67,10 @@ export function updateCachedItem(queryClient, { queryKey, itemId, changes }) {
       query.setState({ data: updateItem(data) });
     }
   }
+}
+
+/** `mergeCachedItem` for a change that the server has stored, which a restarted fetch therefore includes. */
+export function updateCachedItem(queryClient, update) {
+  mergeCachedItem(queryClient, update);
+  restartFetches(queryClient, update.queryKey);
 }

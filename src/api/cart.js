@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useAccount } from './account';
 import { useApiMutation, useApiQuery } from './hooks';
+import { invalidateQueries, restartFetches } from './invalidation';
 
 export const CART_KEY = ['cart'];
 
@@ -38,10 +39,11 @@ function useCartMutation(options) {
       // An earlier reply would undo the optimistic update of a request that is still queued.
       if (queryClient.isMutating({ mutationKey: CART_KEY }) === 1) {
         queryClient.setQueriesData({ queryKey: CART_KEY }, cart);
+        restartFetches(queryClient, CART_KEY);
       }
     },
     onError: () => {
-      queryClient.invalidateQueries({ queryKey: CART_KEY });
+      invalidateQueries(queryClient, { queryKey: CART_KEY });
     },
     ...options,
   });

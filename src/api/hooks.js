@@ -7,6 +7,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useApi } from './context';
+import { invalidateQueryKeys } from './invalidation';
 
 const TAB_LIST_STALE_TIME_MS = 2 * 60 * 1000;
 
@@ -79,24 +80,6 @@ export function useTabListQuery(options) {
     staleTime: TAB_LIST_STALE_TIME_MS,
     ...options,
   });
-}
-
-async function invalidateQueryKey(queryClient, queryKey) {
-  const initialFetchCount = queryClient.isFetching({
-    queryKey,
-    predicate: query => query.state.data === undefined,
-  });
-  await queryClient.invalidateQueries({ queryKey });
-  // React Query reuses an initial fetch instead of restarting it, although its reply may predate the change.
-  if (initialFetchCount > 0) {
-    await queryClient.invalidateQueries({ queryKey });
-  }
-}
-
-export function invalidateQueryKeys(queryClient, queryKeys) {
-  for (const queryKey of queryKeys) {
-    invalidateQueryKey(queryClient, queryKey);
-  }
 }
 
 /**

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { findListedItem, updateCachedItem } from './cachedItems';
+import { findListedItem, mergeCachedItem } from './cachedItems';
 import { useApiMutation, useApiQuery, useTabListQuery } from './hooks';
+import { runAfterFetches } from './invalidation';
 
 export const JOBS_KEY = ['jobs'];
 export const JOB_DETAILS_KEY = [...JOBS_KEY, 'detail'];
@@ -36,11 +37,11 @@ export function useListedJob(jobId) {
 export function useSetJobSaved() {
   const queryClient = useQueryClient();
   function setCachedValue(itemId, isSaved) {
-    updateCachedItem(queryClient, {
-      queryKey: JOBS_KEY,
-      itemId,
-      changes: { isSaved },
-    });
+    const update = { queryKey: JOBS_KEY, itemId, changes: { isSaved } };
+    mergeCachedItem(queryClient, update);
+    runAfterFetches(queryClient, JOBS_KEY, () =>
+      mergeCachedItem(queryClient, update),
+    );
   }
   return useApiMutation({
     sendRequest: (client, { jobId, isSaved }) =>

@@ -40,7 +40,7 @@ export function useMarkAllNotificationsRead() {
   });
 }
 
-/** Takes `{ alert }` or `{ email }`. */
+/** Takes `{ alert }`, `{ email }` or `{ sms }`. */
 export function useUpdateNotificationChannels(category) {
   return useApiMutation({
     sendRequest: (client, channels) =>

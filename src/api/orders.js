@@ -3,6 +3,7 @@ import { findListedItem, updateCachedItem } from './cachedItems';
 import { CART_KEY } from './cart';
 import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 import { useIdempotencyKey } from './idempotency';
+import { invalidateQueries } from './invalidation';
 import { LISTINGS_KEY } from './listings';
 
 export const ORDERS_KEY = ['orders'];
@@ -55,7 +56,7 @@ function useOrderAction(orderId, action, invalidatedKeys = []) {
         changes: order,
       }),
     onError: () => {
-      queryClient.invalidateQueries({
+      invalidateQueries(queryClient, {
         queryKey: [...ORDERS_KEY, 'detail', orderId],
       });
     },

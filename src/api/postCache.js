@@ -1,8 +1,5 @@
-import {
-  findFetchingQueries,
-  findListedItem,
-  updateCachedItem,
-} from './cachedItems';
+import { findListedItem, mergeCachedItem } from './cachedItems';
+import { runAfterFetches } from './invalidation';
 
 const POSTS_KEY = ['posts'];
 export const POST_LIST_KEY = [...POSTS_KEY, 'list'];
@@ -17,7 +14,7 @@ export function findListedPost(queryClient, postId) {
 }
 
 function updateCachedPost(queryClient, postId, changes) {
-  updateCachedItem(queryClient, {
+  mergeCachedItem(queryClient, {
     queryKey: POSTS_KEY,
     itemId: postId,
     changes,
@@ -30,11 +27,8 @@ export function setCachedLikeState(queryClient, postId, likeState) {
     updateCachedPost(queryClient, postId, likeState);
   }
   applyLikeState();
-  for (const queryKey of [POSTS_KEY, COMMENTS_KEY]) {
-    for (const query of findFetchingQueries(queryClient, queryKey)) {
-      query.promise?.then(applyLikeState, applyLikeState);
-    }
-  }
+  runAfterFetches(queryClient, POSTS_KEY, applyLikeState);
+  runAfterFetches(queryClient, COMMENTS_KEY, applyLikeState);
 }
 
 /** Stores a fetched `post` for its own screen, and updates it in every list. */

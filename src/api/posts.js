@@ -5,6 +5,7 @@ import { prependCachedItem, removeCachedItem } from './cachedItems';
 import { useApi } from './context';
 import { ignoreNotFound } from './errors';
 import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { invalidateQueries } from './invalidation';
 import {
   cachePost,
   findListedPost,
@@ -101,7 +102,9 @@ export function addCreatedPost(queryClient, post) {
     matchesParams: ({ type = post.type, authorId = post.authorId }) =>
       type === post.type && authorId === post.authorId,
   });
-  queryClient.invalidateQueries({ queryKey: [...PROFILES_KEY, post.authorId] });
+  invalidateQueries(queryClient, {
+    queryKey: [...PROFILES_KEY, post.authorId],
+  });
 }
 
 export function useUpdatePost(postId) {

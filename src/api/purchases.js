@@ -3,6 +3,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { updateCachedItem } from './cachedItems';
 import { useSocketEvent } from './context';
 import { useApiMutation, useApiQuery } from './hooks';
+import { invalidateQueries } from './invalidation';
 
 export const PURCHASES_KEY = ['purchases'];
 
@@ -14,23 +15,17 @@ export function usePurchase(purchaseId) {
   });
 }
 
-/** Refetches the purchase, and the order or booking that shares its id, when the server reports a change. */
-export function usePurchaseUpdates(purchaseId) {
-  const queryClient = useQueryClient();
-
-  function invalidateDetails() {
-    queryClient.invalidateQueries({
-      predicate: query => query.state.data?.id === purchaseId,
-    });
-  }
-
-  useSocketEvent('purchase:changed', event => {
-    if (event.purchaseId === purchaseId) {
-      invalidateDetails();
-    }
+/** Invalidates the purchase, and the order, booking or backing that shares its id. */
+export function invalidatePurchase(queryClient, purchaseId) {
+  invalidateQueries(queryClient, {
+    predicate: query => query.queryKey.includes(purchaseId),
   });
-  // Approving a mobile money payment over USSD drops the data connection, and events are not replayed.
-  useSocketEvent('connect', invalidateDetails);
+}
+
+/** Approving a mobile money payment over USSD drops the data connection, and `purchase:changed` is not replayed. */
+export function useRefetchPurchaseOnConnect(purchaseId) {
+  const queryClient = useQueryClient();
+  useSocketEvent('connect', () => invalidatePurchase(queryClient, purchaseId));
 }
 
 function usePurchaseCacheUpdate() {

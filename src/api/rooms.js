@@ -3,6 +3,7 @@ import { findListedItem, updateCachedItem } from './cachedItems';
 import { getChatKey } from './chat/messageCache';
 import { useThreadSubject } from './chat/useThreadSubject';
 import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { invalidateQueries } from './invalidation';
 
 const ROOMS_KEY = ['rooms'];
 export const ROOM_LIST_KEY = [...ROOMS_KEY, 'list'];
@@ -41,7 +42,7 @@ function useRoomMutation(sendRequest) {
     sendRequest,
     onSuccess(room) {
       // Messages cached during an earlier membership are outdated.
-      queryClient.invalidateQueries({
+      invalidateQueries(queryClient, {
         queryKey: getChatKey(room.id),
         refetchType: 'none',
       });

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { invalidateQueries } from './invalidation';
 
 // The empty key matches every query. A change of visibility can affect any list or detail.
 export const ALL_QUERIES_KEY = [];
@@ -10,7 +11,7 @@ export function useCreateReport() {
     sendRequest: (client, values) => client.post('/reports', values),
     onSuccess(report) {
       if (report.hasHiddenTarget) {
-        queryClient.invalidateQueries({ queryKey: ALL_QUERIES_KEY });
+        invalidateQueries(queryClient, { queryKey: ALL_QUERIES_KEY });
       }
     },
   });

@@ -2,8 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { ACCOUNT_KEY, useAccount, useAccountCacheUpdate } from '../api/account';
 import { useApi, useSocketEvent } from '../api/context';
-import { invalidateQueryKeys } from '../api/hooks';
+import { invalidateQueryKeys } from '../api/invalidation';
 import { NOTIFICATIONS_KEY } from '../api/notifications';
+import { invalidatePurchase } from '../api/purchases';
 import { maintainConnection } from '../api/socket';
 import { WALLET_KEY } from '../api/wallet';
 import { useIsOnline } from './DeviceProvider';
@@ -23,7 +24,7 @@ function useExchangeRateUpdates() {
   });
 }
 
-/** Holds the socket open while online, and keeps the coin balance, unread count and exchange rates current. */
+/** Holds the socket open while online, and keeps the coin balance, unread count, purchases and exchange rates current. */
 export function useRealtimeConnection() {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -50,5 +51,8 @@ export function useRealtimeConnection() {
 
   useSocketEvent('wallet:changed', () =>
     invalidateQueryKeys(queryClient, [ACCOUNT_KEY, WALLET_KEY]),
+  );
+  useSocketEvent('purchase:changed', ({ purchaseId }) =>
+    invalidatePurchase(queryClient, purchaseId),
   );
 }

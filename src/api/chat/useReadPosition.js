@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { ACCOUNT_KEY } from '../account';
-import { invalidateQueryKeys, useApiMutation } from '../hooks';
+import { useApiMutation } from '../hooks';
+import { invalidateQueryKeys } from '../invalidation';
 import { NOTIFICATIONS_KEY } from '../notifications';
 import {
   getChatKey,

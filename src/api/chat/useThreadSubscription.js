@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useApi } from '../context';
+import { invalidateQueries } from '../invalidation';
 import { emitRequest } from '../socket';
 import { getChatKey, updateCachedThread } from './messageCache';
 
@@ -41,7 +42,7 @@ export function useThreadSubscription({ threadId, isActive }) {
         updateCachedThread(queryClient, threadId, changes);
       } catch (error) {
         if (error.code === 'NOT_FOUND') {
-          queryClient.invalidateQueries({ queryKey: getChatKey(threadId) });
+          invalidateQueries(queryClient, { queryKey: getChatKey(threadId) });
         } else if (!isStopped) {
           retryTimer = setTimeout(joinChannel, JOIN_RETRY_DELAY_MS);
         }

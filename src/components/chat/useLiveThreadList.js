@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSocketEvent } from '../../api/context';
+import { invalidateQueries } from '../../api/invalidation';
 
 /** Keeps the thread list under the constant `queryKey` current. An unfocused screen refetches when it regains focus. */
 export function useLiveThreadList(queryKey) {
@@ -9,7 +10,7 @@ export function useLiveThreadList(queryKey) {
   const isFocused = useIsFocused();
 
   function invalidateList() {
-    queryClient.invalidateQueries({
+    invalidateQueries(queryClient, {
       queryKey,
       refetchType: isFocused ? 'active' : 'none',
     });

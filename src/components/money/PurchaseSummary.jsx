@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePurchaseUpdates } from '../../api/purchases';
+import { useRefetchPurchaseOnConnect } from '../../api/purchases';
 import { formatDay, formatLongDate, formatTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { formatCoins, formatMoney, formatReference } from '../../utils/money';
@@ -145,6 +145,6 @@ export function PurchaseDetails({ purchase }) {
 
 /** PurchaseDetails for the detail screen of an order or booking, which it keeps current. */
 export function PurchaseSummary({ purchase }) {
-  usePurchaseUpdates(purchase.id);
+  useRefetchPurchaseOnConnect(purchase.id);
   return <PurchaseDetails purchase={purchase} />;
 }

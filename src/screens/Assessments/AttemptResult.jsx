@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BADGE_DEPENDENT_KEYS } from '../../api/assessments';
-import { invalidateQueryKeys } from '../../api/hooks';
+import { invalidateQueryKeys } from '../../api/invalidation';
 import {
   ActionBar,
   Button,

@@ -1,6 +1,7 @@
 import { LANGUAGE_NAMES } from '@dandali/common/languages.js';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { invalidateQueries } from '../../api/invalidation';
 import { PickerSheet } from '../../components/overlays/PickerSheet';
 import {
   DEVICE_LANGUAGE_SETTING,
@@ -22,7 +23,7 @@ export function LanguageSheet({ sheet }) {
   function handleChange(nextSetting) {
     changeSetting(nextSetting);
     // Cached replies hold text that the server translated, such as room names.
-    queryClient.invalidateQueries();
+    invalidateQueries(queryClient, { type: 'all' });
   }
 
   return (

@@ -8,7 +8,7 @@ import {
   useAccountCacheUpdate,
 } from '../../api/account';
 import { useApi, useSocketEvent } from '../../api/context';
-import { invalidateQueryKeys } from '../../api/hooks';
+import { invalidateQueryKeys } from '../../api/invalidation';
 import { NOTIFICATIONS_KEY } from '../../api/notifications';
 import { useDeviceAdapters } from '../../providers/DeviceProvider';
 import { describeNotification } from './describeNotification';

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useApi, useSocketEvent } from '../../api/context';
-import { invalidateQueryKeys } from '../../api/hooks';
+import { invalidateQueryKeys } from '../../api/invalidation';
 import { NOTIFICATION_TYPES } from './notificationTypes';
 
 /** On each reconnection, invalidates the queries behind the notifications that arrived since the previous one. */

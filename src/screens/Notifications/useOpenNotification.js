@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { invalidateQueryKeys } from '../../api/hooks';
+import { invalidateQueryKeys } from '../../api/invalidation';
 import { useMarkNotificationRead } from '../../api/notifications';
 import { navigationRef } from '../../utils/navigation';
 import { describeNotification } from './describeNotification';

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { invalidateQueryKeys } from '../../api/hooks';
-import { usePurchase, usePurchaseUpdates } from '../../api/purchases';
+import { invalidateQueryKeys } from '../../api/invalidation';
+import { usePurchase, useRefetchPurchaseOnConnect } from '../../api/purchases';
 import {
   ActionBar,
   Button,
@@ -24,7 +24,7 @@ function PurchasePayment({ purchaseId, invalidatedKeys, onClose }) {
   const query = usePurchase(purchaseId);
   const checkout = useCheckout(purchaseId);
   const isFinal = query.data !== undefined && query.data.status !== 'unpaid';
-  usePurchaseUpdates(purchaseId);
+  useRefetchPurchaseOnConnect(purchaseId);
 
   useEffect(() => {
     if (isFinal && invalidatedKeys) {
