@@ -105,7 +105,7 @@ export const NOTIFICATION_CATEGORIES = {
       'refund_failed',
       'rates_expiring',
     ],
-    otherTypes: ['report_queued'],
+    otherTypes: ['report_queued', 'programme_queued'],
   },
   account: {
     isMandatory: true,

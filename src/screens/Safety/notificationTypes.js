@@ -1,4 +1,5 @@
 import { MODERATION_KEY } from '../../api/moderation';
+import { PROGRAMMES_KEY } from '../../api/programmes';
 import { ALL_QUERIES_KEY } from '../../api/safety';
 import { ACCOUNT_ROUTES } from '../../utils/routes/account';
 import { MODERATION_ROUTES } from '../../utils/routes/moderation';
@@ -35,5 +36,11 @@ export const SAFETY_NOTIFICATION_TYPES = {
     tone: 'warning',
     route: MODERATION_ROUTES.queue,
     invalidatedKeys: [MODERATION_KEY],
+  },
+  programme_queued: {
+    icon: 'check-decagram-outline',
+    tone: 'warning',
+    route: MODERATION_ROUTES.programmeVerification,
+    invalidatedKeys: [MODERATION_KEY, PROGRAMMES_KEY],
   },
 };

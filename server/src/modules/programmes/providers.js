@@ -5,6 +5,7 @@ import { ValidationError } from '../../lib/errors.js';
 import { fetchPage } from '../../lib/pagination.js';
 import { buildSearchVector } from '../../lib/search.js';
 import { resolveOwnImageId } from '../media/service.js';
+import { notifyStaff } from '../notifications/staff.js';
 import { buildEditedModerationStatus } from '../visibility/filter.js';
 import {
   fetchProgramme,
@@ -56,24 +57,37 @@ function assertDeadlineNotPassed(deadline, clock) {
   }
 }
 
+function requestVerification(context, trx, programmeId) {
+  return notifyStaff(context, trx, {
+    type: 'programme_queued',
+    params: { programmeId },
+  });
+}
+
 export async function createProgramme(
   context,
   { userId, values: { logoUrl, ...values } },
 ) {
   const { db, clock } = context;
   assertDeadlineNotPassed(values.deadline, clock);
-  const { row } = await insertIdempotently(db, {
-    table: 'programmes',
-    ownerColumn: 'providerId',
-    values: {
-      ...values,
-      providerId: userId,
-      logoId: await resolveOwnImageId(db, userId, logoUrl),
-      searchVector: buildProgrammeSearchVector(values),
-      createdAt: clock.getCurrentTime(),
-    },
+  const programmeId = await db.transaction(async trx => {
+    const { row, isNew } = await insertIdempotently(trx, {
+      table: 'programmes',
+      ownerColumn: 'providerId',
+      values: {
+        ...values,
+        providerId: userId,
+        logoId: await resolveOwnImageId(trx, userId, logoUrl),
+        searchVector: buildProgrammeSearchVector(values),
+        createdAt: clock.getCurrentTime(),
+      },
+    });
+    if (isNew) {
+      await requestVerification(context, trx, row.id);
+    }
+    return row.id;
   });
-  return getProgramme(context, { viewerId: userId, programmeId: row.id });
+  return getProgramme(context, { viewerId: userId, programmeId });
 }
 
 /** Any text could introduce a fee or a false claim, so only the deadline can change without verification. */
@@ -84,13 +98,19 @@ function needsVerification(programme, { deadline, ...changes }) {
   );
 }
 
+function isDecided({ verified, revision, declinedRevision }) {
+  return verified || declinedRevision === revision;
+}
+
 export async function updateProgramme(
   context,
   { userId, programmeId, changes: { logoUrl, ...values } },
 ) {
   await context.db.transaction(async trx => {
     const programme = await fetchProgramme(
-      selectOwnProgrammes(trx, userId).forNoKeyUpdate('programmes'),
+      selectOwnProgrammes(trx, userId)
+        .select('programmes.declinedRevision')
+        .forNoKeyUpdate('programmes'),
       programmeId,
     );
     if (values.deadline && values.deadline !== programme.deadline) {
@@ -103,6 +123,9 @@ export async function updateProgramme(
     if (needsVerification(programme, changes)) {
       changes.verified = false;
       changes.revision = programme.revision + 1;
+      if (isDecided(programme)) {
+        await requestVerification(context, trx, programmeId);
+      }
     }
     await trx('programmes')
       .where({ id: programmeId })

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listNotificationsOfType } from '@dandali/dev/testing/fixtures/notifications.js';
 import {
   createTestProgramme,
   verifyTestProgramme,
@@ -66,4 +67,44 @@ test('revokes the mark of a verified programme', async () => {
   const response = await declineVerification(programme);
 
   assert.equal(response.json().verified, false);
+});
+
+async function countQueueNotifications(user) {
+  return (await listNotificationsOfType(app, user, 'programme_queued')).length;
+}
+
+test('notifies staff of a new programme', async () => {
+  const newModerator = await createTestModerator(app);
+
+  await createTestProgramme(app);
+
+  assert.equal(await countQueueNotifications(newModerator), 1);
+});
+
+for (const [state, decideProgramme] of [
+  ['verified', programme => verifyTestProgramme(app, programme)],
+  ['declined', declineVerification],
+]) {
+  test(`notifies staff of an edit to a ${state} programme`, async () => {
+    const { programme, provider } = await createTestProgramme(app);
+    await decideProgramme(programme);
+    const newModerator = await createTestModerator(app);
+
+    await provider.client.patch(`/programmes/${programme.id}`, {
+      title: 'Solar Skills Grant',
+    });
+
+    assert.equal(await countQueueNotifications(newModerator), 1);
+  });
+}
+
+test('does not notify staff of an edit to a programme that is already queued', async () => {
+  const { programme, provider } = await createTestProgramme(app);
+  const newModerator = await createTestModerator(app);
+
+  await provider.client.patch(`/programmes/${programme.id}`, {
+    title: 'Solar Skills Grant',
+  });
+
+  assert.equal(await countQueueNotifications(newModerator), 0);
 });
