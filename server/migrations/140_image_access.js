@@ -1,4 +1,4 @@
-const IMAGE_COLUMNS = {
+export const IMAGE_COLUMNS = {
   businesses: 'logo_id',
   contents: 'cover_id',
   employer_profiles: 'logo_id',

@@ -38,18 +38,13 @@ export function buildImageUri({ apiUrl }, url, variant) {
   return `${apiUrl}${url}${separator}variant=${variant}`;
 }
 
-export function useImageUri(url, variant) {
-  return buildImageUri(useApi(), url, variant);
+export function buildAuthorizationHeaders({ sessionStore }) {
+  return { Authorization: `Bearer ${sessionStore.getSession()?.accessToken}` };
 }
 
 /** Returns the `{ uri, headers }` with which a native view requests `url` as the member. */
-export function buildMediaSource({ apiUrl, sessionStore }, url) {
-  return {
-    uri: apiUrl + url,
-    headers: {
-      Authorization: `Bearer ${sessionStore.getSession().accessToken}`,
-    },
-  };
+export function buildMediaSource(api, url) {
+  return { uri: api.apiUrl + url, headers: buildAuthorizationHeaders(api) };
 }
 
 /** Resolves to the `{ uri, headers }` from which a native view can download a private document. */

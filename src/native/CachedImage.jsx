@@ -1,10 +1,18 @@
 import FastImage from '@d11/react-native-fast-image';
 
 /** FastImage caches by URI on disk, so a picture is downloaded once and shows offline. */
-export function CachedImage({ uri, resizeMode, label, style }) {
+export function CachedImage({
+  uri,
+  headers,
+  resizeMode,
+  label,
+  onError,
+  style,
+}) {
   return (
     <FastImage
-      source={{ uri }}
+      source={{ uri, headers }}
+      onError={onError}
       resizeMode={resizeMode}
       accessible={Boolean(label)}
       accessibilityLabel={label}

@@ -20,6 +20,20 @@ test('CachedImage passes its URI as the source', () => {
   });
 });
 
+test('CachedImage reports a failed load', () => {
+  const onError = jest.fn();
+  render(
+    <CachedImage
+      uri="https://api.example.com/media/image/1"
+      onError={onError}
+    />,
+  );
+
+  screen.root.props.onError();
+
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
 test('DatePicker reports the chosen date', () => {
   const onChange = jest.fn();
   render(

@@ -85,15 +85,18 @@ export default fastifyPlugin(async function registerAuthentication(app) {
     },
   );
 
+  app.decorate('authenticateRequest', request => {
+    const accessToken = request.headers.authorization?.replace(/^Bearer /i, '');
+    return app.authenticateToken(accessToken, request.routeOptions.config);
+  });
+
   app.addHook('onRequest', async (request, reply) => {
-    const routeConfig = request.routeOptions.config;
-    if (request.is404 || routeConfig.isPublic) {
+    if (request.is404 || request.routeOptions.config.isPublic) {
       return;
     }
     // The HTTP cache of a phone outlives sign-out, so it must not hold account data.
     reply.header('cache-control', 'no-store');
     reply.header('x-content-type-options', 'nosniff');
-    const accessToken = request.headers.authorization?.replace(/^Bearer /i, '');
-    request.user = await app.authenticateToken(accessToken, routeConfig);
+    request.user = await app.authenticateRequest(request);
   });
 });

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { before, describe, test } from 'node:test';
 import { createTestBusiness } from '@dandali/dev/testing/fixtures/businesses.js';
 import { createTestArticle } from '@dandali/dev/testing/fixtures/content.js';
 import { createTestListing } from '@dandali/dev/testing/fixtures/listings.js';
@@ -79,6 +79,10 @@ async function removeItem({ targetType, targetId }) {
   });
 }
 
+function hideItem({ targetType, targetId }) {
+  return createTestReports(app, { targetType, targetId, reporterCount: 3 });
+}
+
 async function getStatusCode(url) {
   return (await app.inject(url)).statusCode;
 }
@@ -98,6 +102,14 @@ for (const targetType of Object.keys(ITEM_CREATORS)) {
     const item = await createItemWithImage(targetType);
 
     await removeItem(item);
+
+    assert.equal(await getStatusCode(item.image.url), 404);
+  });
+
+  test(`stops serving the image of a hidden ${targetType} to a visitor`, async () => {
+    const item = await createItemWithImage(targetType);
+
+    await hideItem(item);
 
     assert.equal(await getStatusCode(item.image.url), 404);
   });
@@ -167,6 +179,77 @@ test('stops serving the image of a removed listing that an order shows', async (
   await removeItem(item);
 
   assert.equal(await getStatusCode(item.image.url), 404);
+});
+
+describe('the image of a hidden listing', () => {
+  let item;
+  let buyer;
+
+  before(async () => {
+    item = await createItemWithImage('listing');
+    ({ buyer } = await createTestOrder(app, {
+      listing: { id: item.targetId },
+      status: 'paid',
+    }));
+    await hideItem(item);
+  });
+
+  test('is served to its author', async () => {
+    const response = await item.author.client.get(item.image.url);
+
+    assert.equal(response.statusCode, 200);
+  });
+
+  test('is served to staff', async () => {
+    const response = await moderator.client.get(item.image.url);
+
+    assert.equal(response.statusCode, 200);
+  });
+
+  test('is served to a member who has ordered it', async () => {
+    const response = await buyer.client.get(item.image.url);
+
+    assert.equal(response.statusCode, 200);
+  });
+
+  test('is not served to another member', async () => {
+    const member = await createTestUser(app);
+
+    const response = await member.client.get(item.image.url);
+
+    assert.equal(response.statusCode, 404);
+  });
+
+  test('is excluded from shared caches', async () => {
+    const response = await item.author.client.get(item.image.url);
+
+    assert.equal(response.headers['cache-control'], 'private');
+  });
+});
+
+test('serves an image again after staff dismiss the reports that hid it', async () => {
+  const { image, targetType, targetId } = await createItemWithImage('post');
+  await hideItem({ targetType, targetId });
+
+  await decideTestCase(app, {
+    targetType,
+    targetId,
+    moderator,
+    outcome: 'dismissed',
+  });
+
+  assert.equal(await getStatusCode(image.url), 200);
+});
+
+test('serves a public image to a request with an invalid access token', async () => {
+  const { image } = await createItemWithImage('post');
+
+  const response = await app.inject({
+    url: image.url,
+    headers: { authorization: 'Bearer expired' },
+  });
+
+  assert.equal(response.statusCode, 200);
 });
 
 test('serves a removed image to staff through its case', async () => {

@@ -1,16 +1,17 @@
 import { MAX_UPLOAD_BYTES } from '@dandali/common/media.js';
 import { z } from 'zod';
-import { ValidationError } from '../../lib/errors.js';
+import { NotFoundError, ValidationError } from '../../lib/errors.js';
 import { idParamsSchema } from '../../lib/schemas.js';
-import { assertImageAccess, imageSignatureSchema } from './imageAccess.js';
+import {
+  canViewHiddenImage,
+  isPublicImage,
+  PUBLIC_IMAGE_CACHE_CONTROL,
+} from './imageAccess.js';
 import { getImageFileName, IMAGE_VARIANTS } from './images.js';
+import { imageSignatureSchema, isValidSignature } from './imageSignatures.js';
 import { assertDocumentAccess } from './service.js';
 import { DOCUMENT_FILE_NAME, getMediaDirectory } from './storage.js';
 import { saveUpload } from './uploads.js';
-
-// The bytes of an image never change, but a shared cache would keep serving one whose item has been removed.
-const IMAGE_CACHE_CONTROL =
-  'public, max-age=31536000, s-maxage=3600, immutable';
 
 const kindSchema = z.enum(Object.keys(MAX_UPLOAD_BYTES));
 
@@ -48,6 +49,19 @@ async function discardRemainingBody(request) {
 export function registerMediaRoutes(app) {
   const { context } = app;
 
+  async function canViewRestrictedImage(request) {
+    const mediaId = request.params.id;
+    const { signature } = request.query;
+    if (signature && isValidSignature(context, { mediaId, signature })) {
+      return true;
+    }
+    if (!request.headers.authorization) {
+      return false;
+    }
+    const user = await app.authenticateRequest(request);
+    return canViewHiddenImage(context, { mediaId, user });
+  }
+
   app.post(
     '/media',
     {
@@ -81,13 +95,17 @@ export function registerMediaRoutes(app) {
         }),
       },
     },
-    async ({ params, query }, reply) => {
-      await assertImageAccess(context, {
-        mediaId: params.id,
-        signature: query.signature,
-      });
+    async (request, reply) => {
+      const { params, query } = request;
+      const isPublic = await isPublicImage(context, params.id);
+      if (!isPublic && !(await canViewRestrictedImage(request))) {
+        throw new NotFoundError(`Image ${params.id} not found`);
+      }
       return reply
-        .header('cache-control', IMAGE_CACHE_CONTROL)
+        .header(
+          'cache-control',
+          isPublic ? PUBLIC_IMAGE_CACHE_CONTROL : 'private',
+        )
         .sendFile(
           getImageFileName(query.variant),
           getMediaDirectory(context.config, params.id),

@@ -1,7 +1,7 @@
 import { sliceCharacters } from '@dandali/common/text.js';
 import { compileQuery } from '../../lib/compiledQueries.js';
 import { compilePageQuery } from '../../lib/pagination.js';
-import { signImageUrl } from '../media/imageAccess.js';
+import { signImageUrl } from '../media/imageSignatures.js';
 import { joinAuthor, serializeAuthor } from '../users/authors.js';
 import {
   getReportTarget,

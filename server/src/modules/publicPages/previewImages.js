@@ -4,9 +4,13 @@ import { rename } from 'node:fs/promises';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import sharp from 'sharp';
+import { NotFoundError } from '../../lib/errors.js';
 import { idParamsSchema } from '../../lib/schemas.js';
 import { PAGE_ROUTE_OPTIONS, VIEW_DIRECTORY } from '../../plugins/pages.js';
-import { assertImageAccess } from '../media/imageAccess.js';
+import {
+  isPublicImage,
+  PUBLIC_IMAGE_CACHE_CONTROL,
+} from '../media/imageAccess.js';
 import { getImageFileName } from '../media/images.js';
 import { getMediaDirectory } from '../media/storage.js';
 import { parseMediaId } from '../media/urls.js';
@@ -42,7 +46,9 @@ export async function registerPreviewImageRoutes(app) {
     '/previews/:id.jpg',
     { ...PAGE_ROUTE_OPTIONS, schema: { hide: true, params: idParamsSchema } },
     async (request, reply) => {
-      await assertImageAccess(app.context, { mediaId: request.params.id });
+      if (!(await isPublicImage(app.context, request.params.id))) {
+        throw new NotFoundError(`Image ${request.params.id} not found`);
+      }
       const mediaDirectory = getMediaDirectory(
         app.context.config,
         request.params.id,
@@ -50,7 +56,9 @@ export async function registerPreviewImageRoutes(app) {
       if (!existsSync(path.join(mediaDirectory, PREVIEW_FILE_NAME))) {
         await writePreviewImage(mediaDirectory);
       }
-      return reply.sendFile(PREVIEW_FILE_NAME, mediaDirectory);
+      return reply
+        .header('cache-control', PUBLIC_IMAGE_CACHE_CONTROL)
+        .sendFile(PREVIEW_FILE_NAME, mediaDirectory, { cacheControl: false });
     },
   );
 }

@@ -2,7 +2,7 @@
 import { idSchema } from '@dandali/common/schemas.js';
 import { z } from 'zod';
 import { ValidationError } from '../../lib/errors.js';
-import { signImageUrl } from '../media/imageAccess.js';
+import { signImageUrl } from '../media/imageSignatures.js';
 import { getImageUrl } from '../media/urls.js';
 import { moderationStatusSchema } from './filter.js';
 
