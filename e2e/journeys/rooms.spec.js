@@ -31,11 +31,11 @@ test('a member who was offline catches up on a room and replies', async ({
 
   await page.context().setOffline(true);
   await getText(page, "You're offline.").waitFor();
-  await fillField(senderPage, 'Message Solar', 'Who stocks 200 W panels?');
+  await fillField(senderPage, 'Write a message', 'Who stocks 200 W panels?');
   await pressButton(senderPage, 'Send');
   await page.context().setOffline(false);
   await expect(getText(page, 'Who stocks 200 W panels?')).toBeInViewport();
-  await fillField(page, 'Message Solar', 'I have six in Kumasi.');
+  await fillField(page, 'Write a message', 'I have six in Kumasi.');
   await pressButton(page, 'Send');
 
   await expect(getText(senderPage, 'I have six in Kumasi.')).toBeInViewport();
@@ -61,7 +61,7 @@ test('the last message stays in view when the composer grows', async ({
   await getText(page, "You're offline.").waitFor({ state: 'hidden' });
   await getText(page, 'Reconnecting').waitFor({ state: 'hidden' });
 
-  await fillField(page, 'Message Textiles', 'Adire\nKente\nBogolan\nKitenge');
+  await fillField(page, 'Write a message', 'Adire\nKente\nBogolan\nKitenge');
 
   await expect(getNumberedMessage(page, 20)).toBeInViewport({ ratio: 1 });
 });

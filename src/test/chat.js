@@ -17,7 +17,7 @@ export function waitUntilCached(jsonFragment) {
 }
 
 export function typeMessage(body) {
-  return fillField(/^(Write a message|Message .+)$/, body);
+  return fillField('Write a message', body);
 }
 
 export async function sendMessage(body) {

@@ -39,7 +39,6 @@ function Chat({
   listKey,
   subjectQuery,
   renderHeader,
-  placeholder,
   emptyMessage,
   closedMessage,
   composerAction,
@@ -97,7 +96,6 @@ function Chat({
       threadId={threadId}
       canSend={chat.thread.canSend}
       closedMessage={closedMessage}
-      placeholder={placeholder ?? t('chat.composerLabel')}
       action={composerAction}
       onSend={handleSend}
     />

@@ -15,7 +15,7 @@ import { Row } from '../layout/Flex';
 const COUNTER_THRESHOLD = MESSAGE_LENGTH.max * 0.9;
 
 /** The message field, which keeps its draft per thread. `action` is an optional leading control. */
-export function Composer({ threadId, placeholder, action, onSend }) {
+export function Composer({ threadId, action, onSend }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const form = useDraft(
@@ -53,8 +53,8 @@ export function Composer({ threadId, placeholder, action, onSend }) {
         {action}
         <Input
           multiline
-          aria-label={placeholder}
-          placeholder={placeholder}
+          aria-label={t('chat.composerLabel')}
+          placeholder={t('chat.composerLabel')}
           value={field.value}
           onChangeText={field.onChange}
           style={[styles.input, { backgroundColor: colors.background }]}

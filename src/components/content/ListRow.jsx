@@ -4,15 +4,19 @@ import { Divider } from 'react-native-paper';
 import { RADIUS } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
 import { Touchable } from '../controls/Touchable';
-import { Column } from '../layout/Flex';
+import { Column, Row } from '../layout/Flex';
 import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
 
-// Both grow with the font scale, so that large text shows as many words.
+// These grow with the font scale, so that large text shows as many words.
+const MIN_TEXT_WIDTH = 104;
 const TITLE_LINE_COUNT = 2;
 const SUBTITLE_LINE_COUNT = 4;
 
-/** A row with an icon circle (or `leading`), a title and a subtitle. Other props go to Touchable. */
+/**
+ * A row with an icon circle (or `leading`), a title and a subtitle. `trailing` moves below them if it would leave
+ * them too narrow. Other props go to Touchable.
+ */
 export function ListRow({
   icon,
   tone,
@@ -28,23 +32,27 @@ export function ListRow({
   return (
     <Container style={styles.row} {...props}>
       {icon ? <IconCircle name={icon} tone={tone} /> : leading}
-      <Column flex={1}>
-        <Text
-          variant="label"
-          numberOfLines={Math.ceil(TITLE_LINE_COUNT * fontScale)}
+      <Row flex={1} gap={12} rowGap={6} canWrap>
+        <Column
+          style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
         >
-          {title}
-        </Text>
-        {subtitle ? (
           <Text
-            variant="secondary"
-            numberOfLines={Math.ceil(SUBTITLE_LINE_COUNT * fontScale)}
+            variant="label"
+            numberOfLines={Math.ceil(TITLE_LINE_COUNT * fontScale)}
           >
-            {subtitle}
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {trailing}
+          {subtitle ? (
+            <Text
+              variant="secondary"
+              numberOfLines={Math.ceil(SUBTITLE_LINE_COUNT * fontScale)}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {trailing}
+      </Row>
       {props.onPress && hasChevron ? <Icon name="chevron-right" /> : null}
     </Container>
   );
@@ -95,6 +103,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     paddingHorizontal: 14,
   },
+  texts: { flexGrow: 1, flexShrink: 1 },
   item: { borderLeftWidth: 1, borderRightWidth: 1 },
   firstItem: {
     borderTopWidth: 1,

@@ -69,6 +69,6 @@ export function StepTracker({ steps }) {
 
 const styles = StyleSheet.create({
   connector: { flex: 1, height: 2 },
-  date: { paddingHorizontal: 2 },
+  date: { paddingHorizontal: 6 },
   currentLabel: { fontWeight: '700' },
 });

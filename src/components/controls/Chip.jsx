@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { PAGE_MARGIN, RADIUS, TOUCH_TARGET } from '../../assets/theme';
 import { useTheme } from '../../providers/ThemeProvider';
 import { useCountryOptions } from '../../utils/countries';
@@ -11,6 +11,8 @@ import { PickerSheet } from '../overlays/PickerSheet';
 import { useSheet } from '../overlays/Sheet';
 import { Touchable } from './Touchable';
 
+const MAX_CHIP_WIDTH = 280;
+
 export function Chip({
   label,
   isSelected = false,
@@ -19,6 +21,7 @@ export function Chip({
   ...props
 }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const foreground = isSelected ? 'onPrimary' : 'text';
   const pillColors = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -30,7 +33,14 @@ export function Chip({
       style={styles.target}
       {...props}
     >
-      <Row gap={4} style={[styles.pill, pillColors]}>
+      <Row
+        gap={4}
+        style={[
+          styles.pill,
+          pillColors,
+          { maxWidth: MAX_CHIP_WIDTH * fontScale },
+        ]}
+      >
         {icon ? <Icon name={icon} size={16} color={foreground} /> : null}
         <Text variant="chip" color={foreground} numberOfLines={1}>
           {label}
@@ -130,7 +140,7 @@ export function ToggleChip({ label, value, onChange }) {
 const styles = StyleSheet.create({
   target: {
     minHeight: TOUCH_TARGET,
-    maxWidth: 280,
+    maxWidth: '100%',
     paddingVertical: 2,
     justifyContent: 'center',
   },

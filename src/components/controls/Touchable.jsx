@@ -1,15 +1,20 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { useIsOnline } from '../../providers/DeviceProvider';
 
+export function useIsInactive({ requiresNetwork = false, isDisabled = false }) {
+  const isOnline = useIsOnline();
+  return isDisabled || (requiresNetwork && !isOnline);
+}
+
 /** The base of every control. A control that writes to the server sets `requiresNetwork`, which disables it offline. */
 export function Touchable({
-  requiresNetwork = false,
-  isDisabled = false,
+  requiresNetwork,
+  isDisabled,
+  shouldDimWhenInactive = true,
   style,
   ...props
 }) {
-  const isOnline = useIsOnline();
-  const isInactive = isDisabled || (requiresNetwork && !isOnline);
+  const isInactive = useIsInactive({ requiresNetwork, isDisabled });
   return (
     <Pressable
       role="button"
@@ -17,7 +22,7 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        isInactive && styles.disabled,
+        isInactive && shouldDimWhenInactive && styles.disabled,
       ]}
       {...props}
     />

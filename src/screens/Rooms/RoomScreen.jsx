@@ -64,7 +64,6 @@ export function RoomScreen({ navigation, route }) {
       listKey={ROOM_LIST_KEY}
       subjectQuery={query}
       renderHeader={renderHeader}
-      placeholder={t('rooms.composerLabel', { name: room.name })}
       emptyMessage={t('rooms.emptyThread')}
       composerAction={postButton}
     />

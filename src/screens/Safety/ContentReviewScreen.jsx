@@ -19,6 +19,7 @@ import {
   TextCardPlaceholder,
 } from '../../components/states/Placeholders';
 import { AUTH_ROUTES } from '../../utils/routes/auth';
+import { ArticleBody } from '../Content/Articles/ArticleBody';
 
 const VISIBLE_OUTCOME = {
   name: 'visible',
@@ -37,7 +38,14 @@ export function ContentReviewScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useContentReview(route.params);
 
-  function renderContent({ title, text, images, note, moderationStatus }) {
+  function renderContent({
+    title,
+    text,
+    html,
+    images,
+    note,
+    moderationStatus,
+  }) {
     const { name, icon, tone } = OUTCOMES_BY_STATUS[moderationStatus];
     return (
       <>
@@ -58,12 +66,9 @@ export function ContentReviewScreen({ navigation, route }) {
         {title || text || images.length > 0 ? (
           <Section title={t('safety.review.content')}>
             <Card gap={8}>
-              {title ? <Text variant="bodyStrong">{title}</Text> : null}
-              {text ? (
-                <Text selectable numberOfLines={12}>
-                  {text}
-                </Text>
-              ) : null}
+              {title ? <Text variant="header">{title}</Text> : null}
+              {html ? <ArticleBody html={html} /> : null}
+              {text && !html ? <Text selectable>{text}</Text> : null}
               <ImageTiles urls={images} />
             </Card>
           </Section>

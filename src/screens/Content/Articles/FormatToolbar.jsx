@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS } from '../../../assets/theme';
+import { RADIUS, TOUCH_TARGET } from '../../../assets/theme';
 import { IconButton, Row, useSheet } from '../../../components';
 import { useTheme } from '../../../providers/ThemeProvider';
 import { LinkSheet } from './LinkSheet';
@@ -37,6 +37,13 @@ const FORMATS = [
   },
 ];
 
+/** Returns the space between buttons at which `width` ends in the middle of one, which shows that the row scrolls. */
+function getButtonGap(width) {
+  const wholeButtonsWidth = width - TOUCH_TARGET / 2;
+  const buttonCount = Math.floor(wholeButtonsWidth / TOUCH_TARGET);
+  return wholeButtonsWidth / buttonCount - TOUCH_TARGET;
+}
+
 /** The controls of the RichTextEditor adapter that `editorRef` points to. */
 export function FormatToolbar({ editorRef, activeFormats }) {
   const { t } = useTranslation();
@@ -44,6 +51,8 @@ export function FormatToolbar({ editorRef, activeFormats }) {
   const insets = useSafeAreaInsets();
   const linkSheet = useSheet();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const { width } = useWindowDimensions();
+  const gap = getButtonGap(isKeyboardVisible ? width - TOUCH_TARGET : width);
   const activeStyle = [
     styles.activeButton,
     { backgroundColor: colors.primaryContainer },
@@ -85,7 +94,7 @@ export function FormatToolbar({ editorRef, activeFormats }) {
         horizontal
         persistentScrollbar
         keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.buttons}
+        contentContainerStyle={[styles.buttons, { gap }]}
       >
         {FORMATS.map(renderFormatButton)}
         <IconButton
@@ -118,6 +127,6 @@ export function FormatToolbar({ editorRef, activeFormats }) {
 
 const styles = StyleSheet.create({
   toolbar: { borderTopWidth: 1 },
-  buttons: { paddingVertical: 4, paddingHorizontal: 2 },
+  buttons: { paddingVertical: 4 },
   activeButton: { borderRadius: RADIUS.card },
 });
