@@ -129,6 +129,8 @@ module.exports = {
       excludedFiles: TEST_FILES,
       rules: {
         'no-console': 'error',
+        // A string outside <Text>, even a space, is an error on a phone but not in a browser.
+        'react-native/no-raw-text': ['error', { skip: ['NativeText'] }],
         'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS],
         'no-restricted-properties': [
           'error',

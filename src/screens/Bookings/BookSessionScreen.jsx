@@ -193,7 +193,6 @@ export function BookSessionScreen({ navigation, route }) {
     return (
       <Screen header={<Header title={title} />}>
         <ScrollContent>
-          {' '}
           <EmptyState
             icon="calendar-remove-outline"
             title={t('bookings.form.noSlotsTitle')}

@@ -139,3 +139,16 @@ test('disables Join an hour before the start', async () => {
     await screen.findByRole('button', { name: 'Join call' }),
   ).toBeDisabled();
 });
+
+test('offers other mentors when one has no free slot', async () => {
+  const mentor = await server.callFixture('createTestMentor', {
+    isPaused: true,
+  });
+  await renderAppForNewUser(server);
+
+  await openScreen(BOOKING_ROUTES.create, { mentorId: mentor.id });
+
+  expect(
+    await screen.findByRole('button', { name: 'Find a mentor' }),
+  ).toBeOnTheScreen();
+});
