@@ -31,7 +31,13 @@ export function isToday(time) {
   return dayjs(time).isSame(dayjs(), 'day');
 }
 
-/** "Today", "Yesterday", "3 Jan", or "18 Dec 2025" in another year. */
+/** "3 Jan", or "18 Dec 2025" in another year. */
+function formatShortDate(time) {
+  const date = dayjs(time);
+  return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** "Today", "Yesterday", or the result of `formatShortDate`. */
 export function formatDay(time) {
   const date = dayjs(time);
   if (isToday(date)) {
@@ -40,12 +46,12 @@ export function formatDay(time) {
   if (isToday(date.add(1, 'day'))) {
     return i18next.t('time.yesterday');
   }
-  return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
+  return formatShortDate(date);
 }
 
-/** Like `formatDay`, for a narrow column: French abbreviates "Aujourd’hui". */
+/** For a narrow column, in which "Yesterday" and the French "Aujourd’hui" do not fit. */
 export function formatShortDay(time) {
-  return isToday(time) ? i18next.t('time.todayShort') : formatDay(time);
+  return isToday(time) ? i18next.t('time.todayShort') : formatShortDate(time);
 }
 
 /** "Just now", "12m ago", "2h ago", and after 24 hours the result of `formatDay`. */

@@ -100,19 +100,17 @@ export function ApplicantReview({
       <>
         <ListGroup>
           <MemberRow member={application.applicant} avatarSize={60} />
-          {application.badges.length > 0 ? (
-            <View style={styles.badges}>
-              <TagList>
-                <BadgeTags badges={application.badges} />
-              </TagList>
-            </View>
-          ) : null}
+          <View style={styles.tags}>
+            <TagList>
+              <ApplicationStatusTag status={application.status} />
+              <BadgeTags badges={application.badges} />
+            </TagList>
+          </View>
           <ListRow
             title={workflow.getSubject(application).title}
             subtitle={t('applicants.appliedOn', {
               date: formatLongDate(application.createdAt),
             })}
-            trailing={<ApplicationStatusTag status={application.status} />}
           />
           {application.applicant.isDeleted ? null : (
             <MessageButton
@@ -153,6 +151,6 @@ export function ApplicantReview({
 }
 
 const styles = StyleSheet.create({
-  badges: { paddingVertical: 12, paddingHorizontal: 14 },
+  tags: { paddingVertical: 12, paddingHorizontal: 14 },
   menuPlaceholder: { width: TOUCH_TARGET },
 });

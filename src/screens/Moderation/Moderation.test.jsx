@@ -215,3 +215,16 @@ test('reports a company', async () => {
     await screen.findByText('Thank you. Our team will review it.'),
   ).toBeOnTheScreen();
 });
+
+test('shows the author a hidden article in its paragraphs', async () => {
+  const { article, author } = await server.callFixture('createTestArticle', {
+    body: '<h2>Prices</h2><p>Ten reviews for $5</p>',
+  });
+  const target = { targetType: 'content', targetId: article.id };
+  await server.callFixture('createTestReports', target);
+  await renderApp(server, { user: author });
+
+  await openScreen(SAFETY_ROUTES.contentReview, target);
+
+  expect(await screen.findByText('Ten reviews for $5')).toBeOnTheScreen();
+});

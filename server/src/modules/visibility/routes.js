@@ -14,7 +14,13 @@ const reportResponseSchema = z.object({
 });
 
 const ownContentSchema = reportedContentSchema
-  .pick({ title: true, text: true, images: true, moderationStatus: true })
+  .pick({
+    title: true,
+    text: true,
+    html: true,
+    images: true,
+    moderationStatus: true,
+  })
   .extend({ note: z.string().nullable() });
 
 const blockRouteSchema = {
