@@ -60,6 +60,8 @@ export function useVerifyPurchase(purchaseId) {
   return useApiMutation({
     sendRequest: client => client.post(`/purchases/${purchaseId}/verify`, {}),
     onSuccess: usePurchaseCacheUpdate(),
+    // A delayed reply can overwrite the result of a webhook that has already been fetched.
+    invalidatedKeys: [[...PURCHASES_KEY, purchaseId]],
   });
 }
 
