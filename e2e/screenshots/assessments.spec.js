@@ -44,7 +44,9 @@ test('timed test and badge', async ({ app, members, openApp }) => {
     answers: answers.map((answer, index) => (index % 7 === 6 ? null : answer)),
   });
   const page = await openApp(members.grace);
-  await openScreen(page, 'AssessmentAttempt', { attemptId });
+  await openScreen(page, 'AssessmentIntro', { track: 'sales' });
+  await captureScreen(page, 'assessments/intro-in-progress');
+  await pressButton(page, 'Resume test');
   await captureScreen(page, 'assessments/question');
   await page.route('**/assessment-attempts/*', route => route.abort(), {
     times: 1,
@@ -56,6 +58,7 @@ test('timed test and badge', async ({ app, members, openApp }) => {
   await pressButton(page, 'All questions');
   await captureScreen(page, 'assessments/review');
   await pressButton(page, 'Submit answers');
+  await captureScreen(page, 'assessments/submit-dialog');
   await pressButton(page, 'Yes, submit');
   await getText(page, 'You passed!').waitFor();
   await captureScreen(page, 'assessments/result-passed');

@@ -136,6 +136,19 @@ test('completed session', async ({ app, openApp }) => {
   await captureScreen(page, 'bookings/completed');
 });
 
+test('call outside its period', async ({ app, openApp }) => {
+  const { booking, mentor, mentee } = await createTestBooking(app);
+  const page = await openApp(mentee);
+  await openScreen(page, 'Call', { bookingId: booking.id });
+  await getText(page, 'Not open yet').waitFor();
+  await captureScreen(page, 'call/upcoming');
+  app.context.clock.setTime(booking.joinClosesAt);
+  const mentorPage = await openApp(mentor);
+  await openScreen(mentorPage, 'Call', { bookingId: booking.id });
+  await getText(mentorPage, 'This call has ended').waitFor();
+  await captureScreen(mentorPage, 'call/closed');
+});
+
 test('call', async ({ app, members, openApp }) => {
   await addTestCoins(app, members.tunde, 400);
   const { booking, mentor, mentee } = await createJoinableBooking(app, {

@@ -20,3 +20,12 @@ test('tabs without content', async ({ app, openApp }) => {
   await openScreen(page, 'TrackRecord');
   await captureScreen(page, 'me/track-record-empty');
 });
+
+test('a screen that was never loaded, offline', async ({ app, openApp }) => {
+  const page = await openApp(await createTestUser(app));
+  await getText(page, 'The Square is quiet').waitFor();
+  await page.context().setOffline(true);
+  await selectTab(page, 'Jobs');
+  await getText(page, 'Not saved on this phone yet').waitFor();
+  await captureScreen(page, 'jobs/offline-uncached');
+});

@@ -1,10 +1,13 @@
 import { createTestOrder } from '@dandali/dev/testing/fixtures/orders.js';
 import { callApi } from '@dandali/dev/testing/fixtures/server.js';
-import { openTestDispute } from '@dandali/dev/testing/fixtures/payments.js';
+import {
+  openTestDispute,
+  resolveTestDispute,
+} from '@dandali/dev/testing/fixtures/payments.js';
 import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import { getText, openScreen, pressButton } from '../support/actions.js';
-import { captureScreen } from '../support/capture.js';
-import { getCheckoutButton } from '../support/checkout.js';
+import { captureScreen, captureThemes } from '../support/capture.js';
+import { getCheckoutButton, payAtCheckout } from '../support/checkout.js';
 import { test } from '../support/test.js';
 
 test.use({ workerName: 'payments' });
@@ -66,4 +69,19 @@ test('disputed receipt', async ({ app, openApp }) => {
   await captureScreen(page, 'payments/receipt-disputed');
   await pressButton(page, 'Give your side');
   await captureScreen(page, 'payments/dispute-response');
+  await pressButton(page, 'Close');
+  await resolveTestDispute(app, order.id, 'refunded');
+  await captureStage(page, 'Dispute closed', 'receipt-dispute-closed');
+});
+
+test('verification and cancellation', async ({ app, openApp }) => {
+  const { order, buyer } = await createTestOrder(app, LISTING);
+  const page = await openApp(buyer);
+  await page.route('**/purchases/*/verify', () => {});
+  await openScreen(page, 'Payment', { purchaseId: order.id });
+  await payAtCheckout(page, 'Decline');
+  await getText(page, 'Checking your payment').waitFor();
+  await captureThemes(page, 'payments/verifying');
+  await callApi(app, buyer, 'POST', `/orders/${order.id}/cancel`, {});
+  await captureStage(page, 'This can no longer be paid', 'cancelled');
 });

@@ -4,6 +4,7 @@ import {
   createTestOrder,
 } from '@dandali/dev/testing/fixtures/orders.js';
 import { openTestDispute } from '@dandali/dev/testing/fixtures/payments.js';
+import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
 import {
   fillField,
   getControl,
@@ -165,4 +166,31 @@ test('empty states', async ({ members, openApp }) => {
   await captureScreen(page, 'orders/cart-empty');
   await pressButton(page, 'My orders');
   await captureScreen(page, 'orders/list-empty');
+});
+
+for (const kind of ['product', 'declutter', 'service']) {
+  test(`new ${kind} listing`, async ({ members, openApp }) => {
+    const page = await openApp(members.amara);
+    await openScreen(page, 'ListingEditor', { kind });
+    await captureScreen(page, `selling/new-${kind}`);
+    await getControl(page, 'textbox', 'Price').scrollIntoViewIfNeeded();
+    await captureScreen(page, `selling/new-${kind}-price`);
+  });
+}
+
+test('sold and hidden listings', async ({ app, openApp }) => {
+  const { listing, seller } = await createTestListing(app);
+  const listingPath = `/listings/${listing.id}`;
+  const buyer = await createTestUser(app);
+  await addToCart(app, buyer, listing);
+  await seller.client.patch(listingPath, { stock: 0 });
+  const page = await openApp(buyer);
+  await openScreen(page, 'Listing', { listingId: listing.id });
+  await captureScreen(page, 'shop/detail-sold');
+  await seller.client.patch(listingPath, { status: 'hidden' });
+  await openScreen(page, 'Cart');
+  await captureScreen(page, 'orders/cart-unavailable');
+  const sellerPage = await openApp(seller);
+  await openScreen(sellerPage, 'Listing', { listingId: listing.id });
+  await captureScreen(sellerPage, 'shop/detail-hidden');
 });

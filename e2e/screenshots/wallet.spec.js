@@ -1,5 +1,7 @@
 import { renewSampleRates } from '@dandali/dev/sampleRates.js';
 import { createTestOrder } from '@dandali/dev/testing/fixtures/orders.js';
+import { createTestUser } from '@dandali/dev/testing/fixtures/users.js';
+import { createTestWithdrawal } from '@dandali/dev/testing/fixtures/withdrawals.js';
 import {
   fillField,
   getText,
@@ -89,13 +91,35 @@ test('disputes, refunds and rates', async ({ app, members, openApp }) => {
   await openScreen(page, 'Disputes');
   await captureScreen(page, 'finance/disputes');
   await captureSheet(page, 'Refund', 'finance/dispute-refund');
+  await captureSheet(page, 'Release', 'finance/dispute-release');
   await openScreen(page, 'FailedRefunds');
   await getText(page, 'Owed to').waitFor();
   await captureScreen(page, 'finance/refunds');
+  await captureSheet(page, 'Mark as refunded', 'finance/refund-record');
   await openScreen(page, 'ExchangeRates');
   await captureScreen(page, 'finance/rates');
   await captureSheet(page, 'Add a currency', 'finance/rate-add');
   await pressButton(page, /Ghana Cedi/);
   await fillField(page, 'Value of 1 US dollar', '155');
   await captureScreen(page, 'finance/rate-edit');
+});
+
+test('withdrawal with a shared phone and bank account', async ({
+  app,
+  members,
+  openApp,
+}) => {
+  async function createLinkedWithdrawal(name) {
+    const user = await createTestUser(app, {
+      name,
+      deviceId: 'shared-device-0001',
+      coinBalance: 1500,
+    });
+    return createTestWithdrawal(app, { user, accountNumber: '2208841107' });
+  }
+  await createLinkedWithdrawal('Sani Garba');
+  const { withdrawal } = await createLinkedWithdrawal('Musa Garba');
+  const page = await openApp(members.staff);
+  await openScreen(page, 'WithdrawalReview', { withdrawalId: withdrawal.id });
+  await captureScreen(page, 'finance/review-flagged');
 });
