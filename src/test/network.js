@@ -24,6 +24,15 @@ export function failNextRequest(method, pathPattern) {
   );
 }
 
+/** Answers the next matching request with status 500, which a query does not retry. */
+export function failNextRequestWithServerError(method, pathPattern) {
+  interceptNextRequest(
+    method,
+    pathPattern,
+    async () => new Response(null, { status: 500 }),
+  );
+}
+
 /** Lets the server handle the next matching request, then loses the reply. */
 export function dropNextResponse(method, pathPattern) {
   interceptNextRequest(method, pathPattern, async request => {
@@ -43,4 +52,15 @@ export function pauseNextRequest(method, pathPattern) {
     return sendRequest(request);
   });
   return resumeRequest;
+}
+
+/** Lets the server handle the next matching request, then resolves with a function that delivers the reply. */
+export function pauseNextResponse(method, pathPattern) {
+  return new Promise(resolve => {
+    interceptNextRequest(method, pathPattern, async request => {
+      const response = await sendRequest(request);
+      await new Promise(resumeResponse => resolve(resumeResponse));
+      return response;
+    });
+  });
 }

@@ -116,6 +116,25 @@ test('retries a code request after a network failure', async () => {
   expect(await screen.findByText('Enter your code')).toBeOnTheScreen();
 });
 
+test('signs in with a code that is resent after 30 seconds', async () => {
+  await renderApp(server);
+  await requestEmailCode('resend@example.com');
+  await screen.findByText('Enter your code');
+  const clockSpy = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => new Date().getTime() + 30 * 1000);
+
+  await pressButton('Send a new code');
+  await screen.findByText('New code sent');
+  clockSpy.mockRestore();
+  await fillField(
+    'Six-digit code',
+    await readSignInCode(server, 'resend@example.com'),
+  );
+
+  expect(await screen.findByText('Join Dandali')).toBeOnTheScreen();
+});
+
 test('disables sign-in while offline', async () => {
   const device = await renderApp(server);
 

@@ -173,6 +173,16 @@ describe('events', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a cancelled RSVP hides the online link again', async () => {
+    await attendEvent();
+
+    await pressButton("Can't go?");
+    await pressButton('Cancel my RSVP');
+
+    await screen.findByRole('button', { name: "RSVP: I'm going" });
+    expect(screen.queryByText('https://meet.example.com/portfolio')).toBeNull();
+  });
+
   test('an RSVP schedules a reminder an hour before the start', async () => {
     const { device } = await attendEvent();
 

@@ -197,3 +197,48 @@ test('shows the backing of a closed pitch as refunded', async () => {
 
   expect(await screen.findByText('Refunded')).toBeOnTheScreen();
 });
+
+test('discards a restored draft on confirmation', async () => {
+  await renderAppForNewUser(server, { roles: ['founder'] });
+  await openScreen(PITCH_ROUTES.editor);
+  await fillField('Title', 'Print school');
+  await waitUntilStored('Print school');
+  await pressButton('Back');
+  await openScreen(PITCH_ROUTES.editor);
+
+  await pressButton('Start again');
+  await pressButton('Discard');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('lets the founder delete an unpublished pitch', async () => {
+  const { pitch, founder } = await server.callFixture('createTestDraftPitch');
+  await renderApp(server, { user: founder });
+  await openScreen(PITCH_ROUTES.detail, { pitchId: pitch.id });
+  await pressButton(`Options for ${pitch.title}`);
+
+  await pressButton('Delete draft');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Draft deleted')).toBeOnTheScreen();
+});
+
+test('lets the founder delete an update', async () => {
+  const { pitch, founder } = await server.callFixture('createTestPitch');
+  await server.callFixture(
+    'callApi',
+    founder,
+    'POST',
+    `/pitches/${pitch.id}/updates`,
+    { body: 'The panels have arrived.' },
+  );
+  await renderApp(server, { user: founder });
+  await openScreen(PITCH_ROUTES.updates, { pitchId: pitch.id });
+  await pressButton("Options for Founder's update");
+
+  await pressButton('Delete update');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No updates yet')).toBeOnTheScreen();
+});

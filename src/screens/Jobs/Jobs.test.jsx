@@ -6,7 +6,7 @@ import {
   selectTab,
 } from '../../test/actions';
 import { createPickedFile, createPickedPdf } from '../../test/files';
-import { failNextRequest } from '../../test/network';
+import { failNextRequest, pauseNextRequest } from '../../test/network';
 import {
   renderApp,
   renderAppForNewUser,
@@ -62,6 +62,15 @@ test('filters the list by the search text', async () => {
   await fillField('Role, skill or company', 'astronaut');
 
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
+});
+
+test('shows the whole list again after a search without matches is cleared', async () => {
+  await openJobList('Locksmith');
+  await fillField('Role, skill or company', 'astronaut');
+
+  await pressButton('Clear search and filters');
+
+  expect(await screen.findByText('Locksmith')).toBeOnTheScreen();
 });
 
 test('rolls a saved job back when the request fails', async () => {
@@ -135,6 +144,19 @@ test('retries a failed CV upload', async () => {
   expect(
     await screen.findByLabelText('Remove Relevé_été.pdf'),
   ).toBeOnTheScreen();
+});
+
+test('sends an application after its CV upload is cancelled', async () => {
+  const { device } = await startApplication();
+  device.documentPicker.pickFile.mockResolvedValue(createPickedPdf('cv.pdf'));
+  const resumeRequest = pauseNextRequest('POST', /media/);
+  await pressButton('Attach your CV');
+  await pressButton('Cancel upload');
+  resumeRequest();
+
+  await pressButton('Send application');
+
+  expect(await screen.findByText(/^Application sent/)).toBeOnTheScreen();
 });
 
 test('attaches the last CV without another upload', async () => {

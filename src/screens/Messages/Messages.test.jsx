@@ -86,6 +86,19 @@ describe('a direct thread', () => {
     await expectDeliveredBodies(server, threadId, ['Do not lose me']);
   });
 
+  test('discards a failed message on confirmation', async () => {
+    disableSocket();
+    await openDirectThread();
+    failNextRequest('POST', /\/messages$/);
+    await sendMessage('Wrong thread');
+    await pressButton('Discard');
+    await screen.findByText('Discard this message?');
+
+    await pressButton('Discard');
+
+    expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
   test('offers a retry for a message that was being sent when the app closed', async () => {
     disableSocket();
     const { threadId } = await openDirectThread();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   openScreen,
@@ -223,4 +223,41 @@ test('opens a listed order offline after a restart, with its writes disabled', a
   expect(
     screen.getByRole('button', { name: 'Confirm receipt' }),
   ).toBeDisabled();
+});
+
+test('removes a cart item that is no longer for sale', async () => {
+  const { listing, seller } = await server.callFixture('createTestListing');
+  const buyer = await createBuyerWithCart(listing);
+  await server.callFixture(
+    'callApi',
+    seller,
+    'PATCH',
+    `/listings/${listing.id}`,
+    { status: 'hidden' },
+  );
+  await openCart(buyer);
+
+  await pressButton('Remove');
+
+  await waitFor(() =>
+    expect(screen.queryByText(/no longer for sale/)).toBeNull(),
+  );
+});
+
+test('lets the seller ship an order with a tracking note', async () => {
+  await openOrder('seller', { status: 'paid' });
+  await pressButton('Mark as shipped');
+  await fillField('Tracking note', 'STC bus, waybill 4471');
+
+  await pressButton('Confirm shipment');
+
+  expect(await screen.findByText('STC bus, waybill 4471')).toBeOnTheScreen();
+});
+
+test('opens a thread with the seller of an order', async () => {
+  await openOrder('buyer', { status: 'paid' });
+
+  await pressButton('Message seller');
+
+  expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
 });

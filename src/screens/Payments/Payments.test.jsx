@@ -5,6 +5,7 @@ import {
   finishCheckout,
   payAtCheckout,
 } from '../../test/checkout';
+import { pauseNextResponse } from '../../test/network';
 import { renderApp, renderAppForNewUser } from '../../test/renderApp';
 import { setUpTestServer } from '../../test/testServer';
 import { FINANCE_ROUTES } from '../../utils/routes/finance';
@@ -61,6 +62,20 @@ test('updates a pending payment when its webhook arrives', async () => {
   await screen.findByText('Waiting for your payment');
 
   await server.callFixture('completeCardPayment', payment);
+
+  expect(await screen.findByText('Payment received')).toBeOnTheScreen();
+});
+
+test('shows a payment that succeeds while its screen is loading', async () => {
+  const { order, buyer } = await server.callFixture('createTestOrder');
+  await renderApp(server, { user: buyer });
+  await server.callFixture('waitUntilConnected', buyer);
+  const pausedResponse = pauseNextResponse('GET', /^\/purchases\//);
+  await openScreen(PAYMENT_ROUTES.payment, { purchaseId: order.id });
+  const resumeResponse = await pausedResponse;
+
+  await server.callFixture('payByCard', buyer, order.id);
+  resumeResponse();
 
   expect(await screen.findByText('Payment received')).toBeOnTheScreen();
 });
@@ -136,7 +151,7 @@ test('lets staff release a disputed payment', async () => {
   expect(await server.callFixture('getWalletBalance', seller)).toBe(2000);
 });
 
-test('lets staff record a refund that the gateway rejected', async () => {
+async function openFailedRefund() {
   const { order, buyer } = await server.callFixture('createTestOrder', {
     status: 'paid',
   });
@@ -152,10 +167,22 @@ test('lets staff record a refund that the gateway rejected', async () => {
   });
   await renderAppForNewUser(server, { roles: ['moderator'] });
   await openScreen(FINANCE_ROUTES.failedRefunds);
+}
+
+test('lets staff record a refund that the gateway rejected', async () => {
+  await openFailedRefund();
 
   await pressButton('Mark as refunded');
   await fillField('Reference of your refund', 'TRF-0042');
   await pressButton('Confirm refund');
+
+  expect(await screen.findByText('No failed refunds')).toBeOnTheScreen();
+});
+
+test('lets staff retry a refund that the gateway rejected', async () => {
+  await openFailedRefund();
+
+  await pressButton('Retry');
 
   expect(await screen.findByText('No failed refunds')).toBeOnTheScreen();
 });

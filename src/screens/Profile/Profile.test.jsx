@@ -38,6 +38,16 @@ test('saves skills that were typed but not added', async () => {
   expect((await saveProfile(user)).skills).toEqual(['Excel', 'Sales']);
 });
 
+test('saves the skills that remain after one is removed', async () => {
+  const { user } = await openProfileEditor();
+  await fillField('Skills', 'Excel, Sales');
+  await pressButton('Add');
+
+  await pressButton('Remove Excel');
+
+  expect((await saveProfile(user)).skills).toEqual(['Sales']);
+});
+
 test("suggests the first empty field on the member's own profile", async () => {
   const { user } = await renderAppForNewUser(server);
 

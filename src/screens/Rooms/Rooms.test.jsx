@@ -12,7 +12,7 @@ import {
   sendMessage,
   waitUntilCached,
 } from '../../test/chat';
-import { failNextRequest } from '../../test/network';
+import { failNextRequest, pauseNextResponse } from '../../test/network';
 import { renderApp, renderAppForNewUser } from '../../test/renderApp';
 import { setUpTestServer } from '../../test/testServer';
 import { ROOM_ROUTES } from '../../utils/routes/rooms';
@@ -123,6 +123,46 @@ describe('a room', () => {
     expect(
       await screen.findByRole('button', { name: /My first 90 days/ }),
     ).toHaveTextContent(/Room post/);
+  });
+
+  test("updates a room post's card after the member likes the post", async () => {
+    const { room, sender } = await openRoom();
+    await server.callFixture('createTestPost', {
+      author: sender,
+      body: 'My first 90 days',
+      roomId: room.id,
+    });
+    await pressButton(/My first 90 days/);
+    const pausedResponse = pauseNextResponse('PUT', /like$/);
+    await pressButton('Like');
+    const resumeResponse = await pausedResponse;
+    resumeResponse();
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('1 like')).toBeOnTheScreen();
+  });
+
+  test('replaces a message that reports hide while it is on screen', async () => {
+    const { room, sender } = await openRoom();
+    await server.callFixture('waitUntilSubscribed', room.id);
+    const message = await server.callFixture(
+      'sendTestMessage',
+      sender,
+      room.id,
+      'Pay a fee to apply',
+    );
+    await screen.findByText('Pay a fee to apply');
+
+    await server.callFixture('setTestModerationStatus', {
+      targetType: 'message',
+      targetId: message.id,
+      moderationStatus: 'hidden',
+    });
+
+    expect(
+      await screen.findByText("This message isn't available"),
+    ).toBeOnTheScreen();
   });
 
   test('shows a failed message in the list', async () => {

@@ -160,3 +160,58 @@ test('counts an item from an earlier session and one just added in the cart butt
 
   expect(await screen.findByLabelText('Cart, 2 items')).toBeOnTheScreen();
 });
+
+test("opens a listing's photo in the viewer", async () => {
+  const seller = await server.callFixture('createTestSeller');
+  const front = await server.callFixture('uploadTestImage', seller);
+  const back = await server.callFixture('uploadTestImage', seller);
+  const { listing } = await server.callFixture('createTestListing', {
+    seller,
+    images: [front.url, back.url],
+  });
+  await renderAppForNewUser(server);
+  await openScreen(SHOP_ROUTES.detail, { listingId: listing.id });
+
+  await pressButton('Open photo 1 of 2');
+
+  expect(await screen.findByText('Photo 1 of 2')).toBeOnTheScreen();
+});
+
+async function openOwnListingMenu(listingOptions = {}) {
+  const { listing, seller } = await server.callFixture(
+    'createTestListing',
+    listingOptions,
+  );
+  await renderApp(server, { user: seller });
+  await openScreen(SHOP_ROUTES.myListings);
+  await openScreen(SHOP_ROUTES.detail, { listingId: listing.id });
+  await screen.findByRole('button', { name: 'Edit listing' });
+  await pressButton(`Options for ${listing.title}`);
+}
+
+test('lets the seller mark a used item as sold', async () => {
+  await openOwnListingMenu({ kind: 'declutter', stock: 1 });
+
+  await pressButton('Mark as sold');
+
+  expect(await screen.findByText('Sold')).toBeOnTheScreen();
+});
+
+test('lets the seller hide a listing', async () => {
+  await openOwnListingMenu();
+
+  await pressButton('Hide from buyers');
+
+  expect(
+    await screen.findByText(/^You've hidden this listing/),
+  ).toBeOnTheScreen();
+});
+
+test('returns to an updated list after the seller deletes a listing', async () => {
+  await openOwnListingMenu();
+
+  await pressButton('Delete listing');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Nothing listed yet')).toBeOnTheScreen();
+});

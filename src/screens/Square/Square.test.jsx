@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import {
   fillField,
   openScreen,
@@ -9,7 +11,9 @@ import { createFakeDevice } from '../../test/fakeDevice';
 import {
   dropNextResponse,
   failNextRequest,
+  failNextRequestWithServerError,
   pauseNextRequest,
+  pauseNextResponse,
 } from '../../test/network';
 import { renderApp, renderAppForNewUser } from '../../test/renderApp';
 import { setUpTestServer } from '../../test/testServer';
@@ -237,4 +241,36 @@ test('a blocked member returns to the feed after unblocking', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText(post.body)).toBeOnTheScreen();
+});
+
+test('pulling down loads a new post', async () => {
+  await openFeedAsReader();
+  await server.callFixture('createTestPost', { body: 'Market day in Tamale' });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Market day in Tamale')).toBeOnTheScreen();
+});
+
+test('a next page that failed loads on retry', async () => {
+  const author = await server.callFixture('createTestUser');
+  for (let postNumber = 1; postNumber <= 21; postNumber += 1) {
+    await server.callFixture('createTestPost', {
+      author,
+      body: `Post ${postNumber}`,
+    });
+  }
+  const pausedFirstPage = pauseNextResponse('GET', /^\/posts$/);
+  await renderAppForNewUser(server);
+  const resumeFirstPage = await pausedFirstPage;
+  failNextRequestWithServerError('GET', /^\/posts$/);
+  resumeFirstPage();
+  await screen.findByText('Post 21');
+  fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
+
+  await pressButton("Couldn't load more. Retry");
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(FlashList).props.data).toHaveLength(21),
+  );
 });

@@ -164,3 +164,17 @@ test('states the weekly activity reward that seven days can reach', async () => 
 
   expect(await screen.findByText(/up to 35 a week/)).toBeOnTheScreen();
 });
+
+test('opens the order of an unreleased earning', async () => {
+  const { seller } = await server.callFixture('createTestOrder', {
+    status: 'paid',
+  });
+  await renderApp(server, { user: seller });
+  await openScreen(WALLET_ROUTES.earnings);
+
+  await pressButton('Sale: Bolga market basket');
+
+  expect(
+    await screen.findByRole('button', { name: 'Mark as shipped' }),
+  ).toBeOnTheScreen();
+});
