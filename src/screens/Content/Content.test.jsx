@@ -10,6 +10,7 @@ import {
   selectTab,
 } from '../../test/actions';
 import { createFakeDevice } from '../../test/fakeDevice';
+import { pauseNextResponse } from '../../test/network';
 import {
   renderApp,
   renderAppForNewUser,
@@ -191,6 +192,19 @@ describe('events', () => {
         body: '“Portfolio night” starts at 18:00.',
         timestampMs: new Date(2099, 4, 12, 17, 0).getTime(),
       },
+    ]);
+  });
+
+  test('an RSVP during the first fetch of the reminders schedules one', async () => {
+    const pausedResponse = pauseNextResponse('GET', /^\/me\/reminders$/);
+    const { device } = await attendEvent();
+    await screen.findByText("You're on the list");
+
+    const resumeResponse = await pausedResponse;
+    resumeResponse();
+
+    expect(await waitForReminders(device, 1)).toMatchObject([
+      { body: '“Portfolio night” starts at 18:00.' },
     ]);
   });
 
