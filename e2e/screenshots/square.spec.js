@@ -1,4 +1,5 @@
 import { renderPicture } from '@dandali/dev/seed/pictures.js';
+import { uploadTestPhoto } from '@dandali/dev/testing/fixtures/media.js';
 import { createTestPost } from '@dandali/dev/testing/fixtures/posts.js';
 import { createTestReports } from '@dandali/dev/testing/fixtures/safety.js';
 import {
@@ -158,14 +159,17 @@ test('report and block', async ({ members, openApp }) => {
 });
 
 test('hidden content', async ({ app, members, openApp }) => {
+  const photo = await uploadTestPhoto(app, members.aminata);
   const { post } = await createTestPost(app, {
     author: members.aminata,
     body: 'Ten thousand followers in one week, guaranteed. Message me today.',
+    images: [photo.url],
   });
   const target = { targetType: 'post', targetId: post.id };
   await createTestReports(app, target);
   const page = await openApp(members.aminata);
   await getText(page, 'Hidden from other members').waitFor();
+  await page.locator('img[src^="blob:"]').waitFor({ state: 'attached' });
   await captureScreen(page, 'safety/hidden-post');
   await openScreen(page, 'ContentReview', target);
   await captureScreen(page, 'safety/content-review');
