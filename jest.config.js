@@ -18,7 +18,12 @@ const LIBRARY_TRANSFORMER = [
   },
 ];
 
-function createProject(platform) {
+// Every route, the shared components and the native adapters. No other directory of src/ reads the platform.
+const PLATFORM_TEST_PATTERN =
+  '<rootDir>/src/{components,native,navigation}/**/*.test.{js,jsx}';
+const FEATURE_TEST_PATTERN = '<rootDir>/src/screens/**/*.test.jsx';
+
+function createProject(platform, overrides) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
@@ -43,11 +48,19 @@ function createProject(platform) {
     ],
     setupFilesAfterEnv: ['<rootDir>/src/test/setup.js'],
     clearMocks: true,
+    ...overrides,
   };
 }
 
 module.exports = {
-  projects: ['android', 'ios'].map(createProject),
+  projects: [
+    createProject('android'),
+    createProject('ios', { testMatch: [PLATFORM_TEST_PATTERN] }),
+    createProject('ios', {
+      displayName: 'ios-features',
+      testMatch: [FEATURE_TEST_PATTERN],
+    }),
+  ],
   globalSetup: '<rootDir>/src/test/startServerProcess.js',
   testTimeout: 180000,
   // A worker whose heap has grown to gigabytes exits too slowly for Jest, which then reports a leak.
